@@ -1,0 +1,14 @@
+import os
+
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from palier.database import parse_database_url
+from palier.tables import metadata
+
+database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
+
+with create_engine(parse_database_url(database_url), poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection, target_metadata=metadata)
+    with context.begin_transaction():
+        context.run_migrations()

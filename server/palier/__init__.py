@@ -1,0 +1,1 @@
+"""Palier's API, workers and command line."""

@@ -1,0 +1,1 @@
+"""Item proposals from photos, dictation and earlier reports."""

@@ -1,0 +1,1 @@
+"""Extraction of rooms and items from a PDF report."""

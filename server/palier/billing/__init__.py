@@ -1,0 +1,1 @@
+"""The prepaid balance and report payments."""

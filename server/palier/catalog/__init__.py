@@ -1,0 +1,1 @@
+"""The bilingual vocabulary of rooms, items, materials and defects."""

@@ -1,0 +1,1 @@
+"""Properties, contacts and room templates."""

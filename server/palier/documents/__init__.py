@@ -1,0 +1,1 @@
+"""Snapshots, PDF rendering, timestamps and the archive."""

@@ -1,0 +1,1 @@
+"""Encrypted photos, videos and other files."""

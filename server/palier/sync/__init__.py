@@ -1,0 +1,1 @@
+"""Replication of team data to and from devices."""

@@ -1,0 +1,41 @@
+"""The Celery application. Each domain declares its tasks and schedule in its `tasks` module."""
+
+from typing import Any
+
+from celery import Celery
+
+from palier.settings import get_settings
+
+DEFAULT_QUEUE = "default"
+DOCUMENT_QUEUE = "documents"
+ANALYSIS_QUEUE = "analysis"
+
+
+def build_celery_configuration() -> dict[str, Any]:
+    settings = get_settings()
+    return {
+        "broker_url": settings.redis_url,
+        "broker_transport_options": {"global_keyprefix": settings.redis_key_prefix},
+        "broker_connection_max_retries": None,
+        "task_default_queue": DEFAULT_QUEUE,
+        "task_ignore_result": True,
+        "task_publish_retry": False,
+        "worker_prefetch_multiplier": 1,
+    }
+
+
+celery_app = Celery("palier")
+celery_app.add_defaults(build_celery_configuration)
+celery_app.autodiscover_tasks(
+    [
+        "palier.analysis",
+        "palier.analysis.pdf_import",
+        "palier.auth",
+        "palier.billing",
+        "palier.documents",
+        "palier.mail",
+        "palier.media",
+        "palier.sync",
+        "palier.teams",
+    ]
+)
