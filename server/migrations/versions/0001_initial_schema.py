@@ -391,6 +391,23 @@ def upgrade() -> None:
     op.create_index(op.f("ix_snapshot_report_id"), "snapshot", ["report_id"], unique=False)
     op.create_index(op.f("ix_snapshot_team_id"), "snapshot", ["team_id"], unique=False)
     op.create_table(
+        "stored_file",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("mime_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("wrapped_key", sa.LargeBinary(), nullable=False),
+        sa.Column("segment_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "digests", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("byte_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retain_until", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_stored_file_team_id"), "stored_file", ["team_id"], unique=False)
+    op.create_table(
         "team",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),

@@ -1,11 +1,13 @@
+from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlmodel import Field
+from sqlmodel import Field, SQLModel
 
 from palier.columns import (
     MAX_INTEGER,
+    big_integer_field,
     get_current_time,
     json_field,
     text_field,
@@ -55,3 +57,27 @@ class MediaFields(ApiModel):
 
 class Media(MediaFields, SyncedRow, table=True):
     remote_key: str | None = None
+
+
+class StoredFile(SQLModel, table=True):
+    """An encrypted file on the media volume. It is never replicated to devices."""
+
+    __tablename__ = "stored_file"
+
+    id: UUID = Field(primary_key=True)
+    team_id: UUID = Field(index=True)
+    mime_type: str
+    wrapped_key: bytes = Field(repr=False)
+    segment_count: int
+    digests: list[str] = json_field(default=[])
+    """SHA-256 of each plaintext segment received so far."""
+    byte_count: int = big_integer_field(default=0)
+    created_at: datetime = timestamp_field(default_factory=get_current_time)
+    completed_at: datetime | None = timestamp_field(default=None)
+    retain_until: date | None = None
+    """The file cannot be deleted before this date."""
+
+    @property
+    def remote_key(self) -> str:
+        """The file's directory, relative to the media volume."""
+        return f"{self.team_id}/{self.id}"
