@@ -43,6 +43,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/reports/{report_id}/snapshot": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Snapshot */
+        get: operations["get_snapshot"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -87,6 +104,16 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /**
+         * AnnotationPoint
+         * @description A position in image pixels.
+         */
+        AnnotationPoint: {
+            /** X */
+            x: number;
+            /** Y */
+            y: number;
+        };
         /** ErrorBody */
         ErrorBody: {
             /** Code */
@@ -98,6 +125,438 @@ export interface components {
         Readiness: {
             /** Isredisavailable */
             isRedisAvailable: boolean;
+        };
+        /** ReportSnapshot */
+        ReportSnapshot: {
+            /**
+             * Schemaversion
+             * @constant
+             */
+            schemaVersion: 1;
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /**
+             * Language
+             * @enum {string}
+             */
+            language: "fr" | "en";
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "move_in" | "move_out";
+            /** Ismoveout */
+            isMoveOut: boolean;
+            /** Titletext */
+            titleText: string;
+            /** Referencetext */
+            referenceText: string;
+            /**
+             * Inspectedat
+             * Format: date-time
+             */
+            inspectedAt: string;
+            /** Inspectedattext */
+            inspectedAtText: string;
+            /** Previousreportid */
+            previousReportId: string | null;
+            /** Moveinreportdate */
+            moveInReportDate: string | null;
+            /** Hasnomoveinreport */
+            hasNoMoveInReport: boolean;
+            /** Moveinreporttext */
+            moveInReportText: string;
+            /** Smokedetectorstatus */
+            smokeDetectorStatus: ("working" | "not_working" | "not_tested" | "absent") | null;
+            /** Smokedetectortext */
+            smokeDetectorText: string;
+            team: components["schemas"]["SnapshotTeam"];
+            property: components["schemas"]["SnapshotProperty"];
+            /** Parties */
+            parties: components["schemas"]["SnapshotParty"][];
+            /** Meters */
+            meters: components["schemas"]["SnapshotMeter"][];
+            /** Metermedia */
+            meterMedia: components["schemas"]["SnapshotMedia"][];
+            /** Keyentries */
+            keyEntries: components["schemas"]["SnapshotKeyEntry"][];
+            /** Rooms */
+            rooms: components["schemas"]["SnapshotRoom"][];
+            /** Generalremarks */
+            generalRemarks: string;
+            /** Generalmedia */
+            generalMedia: components["schemas"]["SnapshotMedia"][];
+            /** Notices */
+            notices: components["schemas"]["SnapshotFact"][];
+            totals: components["schemas"]["SnapshotTotals"];
+        };
+        /**
+         * SnapshotAnnotation
+         * @description Geometry is in image pixels. Text is drawn with its baseline starting at `points[0]`.
+         */
+        SnapshotAnnotation: {
+            /**
+             * Shape
+             * @enum {string}
+             */
+            shape: "arrow" | "rectangle" | "ellipse" | "text" | "freehand";
+            /** Points */
+            points: components["schemas"]["AnnotationPoint"][];
+            /** Colour */
+            colour: string;
+            /** Path */
+            path: string;
+            /** Strokewidth */
+            strokeWidth: number;
+            /** Text */
+            text: string | null;
+            /** Fontsize */
+            fontSize: number;
+        };
+        /** SnapshotConditionCount */
+        SnapshotConditionCount: {
+            /**
+             * Condition
+             * @enum {string}
+             */
+            condition: "new" | "good" | "fair" | "poor" | "broken";
+            /** Conditiontext */
+            conditionText: string;
+            /** Itemcount */
+            itemCount: number;
+        };
+        /** SnapshotFact */
+        SnapshotFact: {
+            /** Label */
+            label: string;
+            /** Text */
+            text: string;
+        };
+        /** SnapshotFile */
+        SnapshotFile: {
+            /**
+             * Fileid
+             * Format: uuid
+             */
+            fileId: string;
+            /** Sha256 */
+            sha256: string;
+        };
+        /** SnapshotItem */
+        SnapshotItem: {
+            /** Condition */
+            condition: ("new" | "good" | "fair" | "poor" | "broken") | null;
+            /** Conditiontext */
+            conditionText: string;
+            /** Quantity */
+            quantity: number;
+            /** Description */
+            description: string;
+            /** Materials */
+            materials: string[];
+            /** Defects */
+            defects: string[];
+            /** Cleanliness */
+            cleanliness: ("clean" | "to_clean") | null;
+            /** Workingorder */
+            workingOrder: ("working" | "not_working" | "not_tested" | "not_testable") | null;
+            /** Detailstext */
+            detailsText: string;
+            /** Defectstext */
+            defectsText: string;
+            /** Medianumberstext */
+            mediaNumbersText: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Roomname */
+            roomName: string;
+            /** Catalogkey */
+            catalogKey: string | null;
+            /**
+             * Category
+             * @enum {string}
+             */
+            category: "floor" | "walls" | "ceiling" | "equipment" | "furniture";
+            /** Previousitemid */
+            previousItemId: string | null;
+            moveIn: components["schemas"]["SnapshotItemState"] | null;
+            /** Ismissing */
+            isMissing: boolean;
+            /** Ischanged */
+            isChanged: boolean;
+            /** Isflagged */
+            isFlagged: boolean;
+        };
+        /** SnapshotItemState */
+        SnapshotItemState: {
+            /** Condition */
+            condition: ("new" | "good" | "fair" | "poor" | "broken") | null;
+            /** Conditiontext */
+            conditionText: string;
+            /** Quantity */
+            quantity: number;
+            /** Description */
+            description: string;
+            /** Materials */
+            materials: string[];
+            /** Defects */
+            defects: string[];
+            /** Cleanliness */
+            cleanliness: ("clean" | "to_clean") | null;
+            /** Workingorder */
+            workingOrder: ("working" | "not_working" | "not_tested" | "not_testable") | null;
+            /** Detailstext */
+            detailsText: string;
+            /** Defectstext */
+            defectsText: string;
+            /** Medianumberstext */
+            mediaNumbersText: string;
+        };
+        /** SnapshotKeyEntry */
+        SnapshotKeyEntry: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Label */
+            label: string;
+            /** Purpose */
+            purpose: string;
+            /** Count */
+            count: number;
+            /** Previouscount */
+            previousCount: number | null;
+            /** Previouscounttext */
+            previousCountText: string;
+            /** Ischanged */
+            isChanged: boolean;
+        };
+        /** SnapshotMedia */
+        SnapshotMedia: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "photo" | "video";
+            /** Isvideo */
+            isVideo: boolean;
+            /** Isfrommovein */
+            isFromMoveIn: boolean;
+            /** Number */
+            number: number;
+            /** Itemid */
+            itemId: string | null;
+            /** Captiontext */
+            captionText: string;
+            /**
+             * Capturedat
+             * Format: date-time
+             */
+            capturedAt: string;
+            /** Capturedattext */
+            capturedAtText: string;
+            /** Width */
+            width: number;
+            /** Height */
+            height: number;
+            /** Bytecount */
+            byteCount: number;
+            /** Mimetype */
+            mimeType: string;
+            /** Digests */
+            digests: string[];
+            thumbnail: components["schemas"]["SnapshotFile"] | null;
+            /** Annotations */
+            annotations: components["schemas"]["SnapshotAnnotation"][];
+        };
+        /** SnapshotMeter */
+        SnapshotMeter: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "electricity" | "gas" | "water_cold" | "water_hot" | "heat";
+            /** Kindtext */
+            kindText: string;
+            /** Status */
+            status: ("read" | "none" | "inaccessible") | null;
+            /**
+             * Tariff
+             * @enum {string}
+             */
+            tariff: "base" | "peak_off_peak";
+            /** Value */
+            value: number | null;
+            /** Offpeakvalue */
+            offPeakValue: number | null;
+            /** Previousvalue */
+            previousValue: number | null;
+            /** Previousoffpeakvalue */
+            previousOffPeakValue: number | null;
+            /** Unit */
+            unit: string;
+            /** Meternumber */
+            meterNumber: string;
+            /** Location */
+            location: string;
+            /** Mediaid */
+            mediaId: string | null;
+            /** Medianumberstext */
+            mediaNumbersText: string;
+            /** Indexes */
+            indexes: components["schemas"]["SnapshotMeterIndex"][];
+        };
+        /** SnapshotMeterIndex */
+        SnapshotMeterIndex: {
+            /** Tarifftext */
+            tariffText: string;
+            /** Valuetext */
+            valueText: string;
+            /** Previousvaluetext */
+            previousValueText: string;
+            /** Consumptiontext */
+            consumptionText: string;
+        };
+        /** SnapshotParty */
+        SnapshotParty: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Contactid
+             * Format: uuid
+             */
+            contactId: string;
+            /**
+             * Role
+             * @enum {string}
+             */
+            role: "tenant" | "landlord" | "representative";
+            /** Roletext */
+            roleText: string;
+            /** Fullname */
+            fullName: string;
+            /** Iscompany */
+            isCompany: boolean;
+            /** Address */
+            address: string | null;
+            /** Email */
+            email: string | null;
+            /** Phone */
+            phone: string | null;
+            /** Representedpartyid */
+            representedPartyId: string | null;
+            /** Representationtext */
+            representationText: string;
+            /** Forwardingaddress */
+            forwardingAddress: string | null;
+            /** Isforwardingaddresswithheld */
+            isForwardingAddressWithheld: boolean;
+            /** Forwardingaddresstext */
+            forwardingAddressText: string;
+        };
+        /** SnapshotProperty */
+        SnapshotProperty: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Addressline1 */
+            addressLine1: string;
+            /** Addressline2 */
+            addressLine2: string | null;
+            /** Postcode */
+            postcode: string;
+            /** City */
+            city: string;
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "flat" | "house" | "other";
+            /** Surfacem2 */
+            surfaceM2: number | null;
+            /** Roomcount */
+            roomCount: number | null;
+            /** Isfurnished */
+            isFurnished: boolean;
+            /** Floornumber */
+            floorNumber: string | null;
+            /** Doornumber */
+            doorNumber: string | null;
+            /** Heatingmode */
+            heatingMode: ("individual" | "collective") | null;
+            /** Heatingenergy */
+            heatingEnergy: ("electricity" | "gas" | "oil" | "wood" | "heat_pump" | "district" | "other") | null;
+            /** Hotwatermode */
+            hotWaterMode: ("individual" | "collective") | null;
+            /** Hotwaterenergy */
+            hotWaterEnergy: ("electricity" | "gas" | "oil" | "wood" | "heat_pump" | "district" | "other") | null;
+            /** Summarytext */
+            summaryText: string;
+            /** Facts */
+            facts: components["schemas"]["SnapshotFact"][];
+        };
+        /** SnapshotRoom */
+        SnapshotRoom: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Roomtype */
+            roomType: string;
+            /** Previousroomid */
+            previousRoomId: string | null;
+            /** Items */
+            items: components["schemas"]["SnapshotItem"][];
+            /** Media */
+            media: components["schemas"]["SnapshotMedia"][];
+        };
+        /** SnapshotTeam */
+        SnapshotTeam: {
+            /** Name */
+            name: string;
+            /** Address */
+            address: string;
+            logo: components["schemas"]["SnapshotFile"] | null;
+        };
+        /** SnapshotTotals */
+        SnapshotTotals: {
+            /** Roomcount */
+            roomCount: number;
+            /** Itemcount */
+            itemCount: number;
+            /** Mediacount */
+            mediaCount: number;
+            /** Flaggedcount */
+            flaggedCount: number;
+            /** Conditions */
+            conditions: components["schemas"]["SnapshotConditionCount"][];
         };
         /** UploadStatus */
         UploadStatus: {
@@ -206,6 +665,37 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["UploadStatus"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_snapshot: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                report_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReportSnapshot"];
                 };
             };
             /** @description Client Error */

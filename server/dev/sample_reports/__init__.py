@@ -1,0 +1,1 @@
+"""Example snapshots, and the script that issues them through the API."""
