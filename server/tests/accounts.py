@@ -2,10 +2,9 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from palier.auth.models import Account
-from palier.auth.tokens import create_token
+from palier.auth.sessions import start_session
 from palier.database import open_transaction
-from palier.sync.cursor import save_synced_row
-from palier.teams.models import Membership, Team
+from palier.teams.creation import add_member, create_empty_team
 
 
 @dataclass(frozen=True)
@@ -20,20 +19,18 @@ class SignedInUser:
         return {"Authorization": f"Bearer {self.token}"}
 
 
+def create_address():
+    return f"{uuid4().hex}@example.com"
+
+
 def create_member(team_id=None):
-    """Create a member of `team_id`, or the owner of a new team."""
-    role = "member" if team_id else "owner"
-    account = Account(email=f"{uuid4().hex}@example.com")
+    """Create a member of `team_id`, or the owner of a new team that has no templates."""
+    account = Account(email=create_address())
     with open_transaction() as session:
         session.add(account)
         if team_id is None:
-            team_id = uuid4()
-            team = Team(id=team_id, team_id=team_id, name="Agence Exemple")
-            session.add(team)
-            session.flush()
-            save_synced_row(session, team)
-        membership = Membership(
-            team_id=team_id, user_id=account.id, email=account.email, role=role, status="active"
-        )
-        save_synced_row(session, membership)
-    return SignedInUser(account.id, team_id, account.email, create_token(account.id, team_id))
+            create_empty_team(session, account, "Agence Exemple")
+        else:
+            add_member(session, team_id, account, "member")
+        grant = start_session(session, account, "Test device")
+    return SignedInUser(account.id, grant.team_id, account.email, grant.token)

@@ -2,14 +2,14 @@ from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-import jwt
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlmodel import col, select
+from sqlmodel import and_, col, select
 
-from palier.database import open_transaction
+from palier.auth.models import Account, DeviceSession
+from palier.auth.tokens import decode_token
+from palier.database import DatabaseSession, open_transaction
 from palier.errors import ApiError
-from palier.settings import get_settings
 from palier.teams.models import Membership, TeamRole
 
 bearer_scheme = HTTPBearer(auto_error=False)
@@ -24,40 +24,84 @@ class Member:
     role: TeamRole
 
 
+@dataclass(frozen=True)
+class SignedInDevice:
+    """A live session. Its user may have been removed from the team `team_id`."""
+
+    account: Account
+    device_session: DeviceSession
+    team_id: UUID
+
+
+def build_revoked_error() -> ApiError:
+    return ApiError(401, "invalid_token", "The token's session was revoked.")
+
+
 def authenticate_token(token: str) -> Member:
-    try:
-        claims = jwt.decode(token, get_settings().token_secret.get_secret_value(), ["HS256"])
-    except jwt.InvalidTokenError as error:
-        raise ApiError(401, "invalid_token", "The token is invalid or expired.") from error
-    user_id, team_id = UUID(claims["sub"]), UUID(claims["team"])
+    claims = decode_token(token)
+    is_current_membership = and_(
+        Membership.user_id == DeviceSession.user_id,
+        Membership.team_id == claims.team_id,
+        col(Membership.deleted_at).is_(None),
+    )
     with open_transaction() as session:
-        membership = session.exec(
-            select(Membership).where(
-                Membership.user_id == user_id,
-                Membership.team_id == team_id,
-                col(Membership.deleted_at).is_(None),
-            )
+        row = session.exec(
+            select(DeviceSession.user_id, col(Membership.role))
+            .outerjoin(Membership, is_current_membership)
+            .where(DeviceSession.id == claims.session_id)
         ).first()
-    if membership is None:
+    if row is None:
+        raise build_revoked_error()
+    user_id, role = row
+    if not role:
         raise ApiError(401, "membership_ended", "The user is not a member of the team.")
-    return Member(user_id, team_id, membership.role)
+    return Member(user_id, claims.team_id, role)
 
 
-def get_current_member(
+async def get_bearer_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> Member:
+) -> str:
     if credentials is None:
         raise ApiError(401, "invalid_token", "The Authorization header is missing.")
-    return authenticate_token(credentials.credentials)
+    return credentials.credentials
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+
+
+def get_current_member(token: BearerToken) -> Member:
+    return authenticate_token(token)
 
 
 CurrentMember = Annotated[Member, Depends(get_current_member)]
 
 
-def get_current_owner(member: CurrentMember) -> Member:
+def build_owner_required_error() -> ApiError:
+    return ApiError(403, "owner_required", "Only the team's owner may do this.")
+
+
+async def get_current_owner(member: CurrentMember) -> Member:
     if member.role != "owner":
-        raise ApiError(403, "owner_required", "Only the team's owner may do this.")
+        raise build_owner_required_error()
     return member
 
 
 CurrentOwner = Annotated[Member, Depends(get_current_owner)]
+
+
+def get_current_device(token: BearerToken, session: DatabaseSession) -> SignedInDevice:
+    """Authenticate an account route, and lock the account so that such requests take turns."""
+    claims = decode_token(token)
+    row = session.exec(
+        select(Account, DeviceSession)
+        .join(DeviceSession)
+        .where(DeviceSession.id == claims.session_id)
+        .with_for_update()
+    ).first()
+    if row is None:
+        raise build_revoked_error()
+    account, device_session = row
+    return SignedInDevice(account, device_session, claims.team_id)
+
+
+CurrentDevice = Annotated[SignedInDevice, Depends(get_current_device)]

@@ -1,6 +1,40 @@
-from pydantic import SecretStr
+from limits import parse_many
+from pydantic import SecretStr, field_validator
 from pydantic_settings import BaseSettings
+
+MIN_SECRET_LENGTH = 32
+MIN_DISTINCT_CHARACTER_COUNT = 12
+PLACEHOLDER_MARKERS = ("change", "example", "password", "placeholder", "replace", "secret")
 
 
 class AuthSettings(BaseSettings):
     token_secret: SecretStr
+    """Signs session tokens. Generate it with `openssl rand -base64 32`."""
+    client_rate_limit: str = "30/minute;300/hour"
+    """Sign-in requests allowed from one IP address."""
+    mail_rate_limit: str = "5/15 minutes;20/day"
+    """Codes, and separately invitations, that may be sent to one e-mail address."""
+    guess_rate_limit: str = "10/15 minutes;40/day"
+    """Wrong codes, and separately wrong passwords, allowed for one e-mail address."""
+    invitation_rate_limit: str = "100/day"
+    """Invitations that one user may send."""
+
+    @field_validator("token_secret", "master_key", check_fields=False)
+    @classmethod
+    def refuse_placeholder_secret(cls, secret: SecretStr) -> SecretStr:
+        value = secret.get_secret_value()
+        if (
+            len(value) < MIN_SECRET_LENGTH
+            or len(set(value)) < MIN_DISTINCT_CHARACTER_COUNT
+            or any(marker in value.lower() for marker in PLACEHOLDER_MARKERS)
+        ):
+            raise ValueError("is a placeholder or too short; use `openssl rand -base64 32`")
+        return secret
+
+    @field_validator(
+        "client_rate_limit", "mail_rate_limit", "guess_rate_limit", "invitation_rate_limit"
+    )
+    @classmethod
+    def check_rate_limit_syntax(cls, value: str) -> str:
+        parse_many(value)
+        return value

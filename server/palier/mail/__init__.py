@@ -1,1 +1,1 @@
-"""Outgoing e-mail."""
+"""Outgoing e-mail. `outbox.queue_mail` is the entry point."""

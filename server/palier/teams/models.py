@@ -26,7 +26,7 @@ class Team(TeamFields, SyncedRow, table=True):
 
 class MembershipFields(ApiModel):
     user_id: UUID | None = Field(default=None, index=True)
-    email: str
+    email: str = Field(index=True)
     full_name: UserText = text_field(default="")
     role: TeamRole = text_field()
     status: MembershipStatus = text_field()

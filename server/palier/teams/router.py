@@ -1,3 +1,59 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
+from palier.auth.dependencies import CurrentDevice, CurrentMember, CurrentOwner
+from palier.auth.schemas import SessionGrant
+from palier.auth.sessions import renew_session
+from palier.database import DatabaseSession
+from palier.teams import company, invitations, members
+from palier.teams.schemas import CompanyDetails, InvitationRequest, OwnershipTransfer
+
 router = APIRouter(tags=["teams"])
+
+
+@router.put("/team", status_code=204)
+def update_company(body: CompanyDetails, owner: CurrentOwner, session: DatabaseSession) -> None:
+    company.update_details(session, owner, body)
+
+
+@router.post("/team/invitations", status_code=204)
+def invite_member(body: InvitationRequest, owner: CurrentOwner, session: DatabaseSession) -> None:
+    """Invite an address. Inviting it again resends the mail."""
+    invitations.send_invitation(session, owner, body.email)
+
+
+@router.delete("/team/invitations/{invitation_id}", status_code=204)
+def revoke_invitation(invitation_id: UUID, owner: CurrentOwner, session: DatabaseSession) -> None:
+    invitations.revoke_invitation(session, owner, invitation_id)
+
+
+@router.delete("/team/members/{membership_id}", status_code=204)
+def remove_member(membership_id: UUID, owner: CurrentOwner, session: DatabaseSession) -> None:
+    members.remove_member(session, owner, membership_id)
+
+
+@router.put("/team/owner", status_code=204)
+def transfer_team(body: OwnershipTransfer, owner: CurrentOwner, session: DatabaseSession) -> None:
+    members.transfer_ownership(session, owner, body.membership_id)
+
+
+@router.post("/team/leave", status_code=204)
+def leave_team(member: CurrentMember, session: DatabaseSession) -> None:
+    members.leave_team(session, member)
+
+
+@router.post("/account/invitations/{invitation_id}/accept")
+def accept_invitation(
+    invitation_id: UUID, device: CurrentDevice, session: DatabaseSession
+) -> SessionGrant:
+    """Join the inviting team, and return a token for it."""
+    team_id = invitations.accept_invitation(session, device.account, invitation_id)
+    return renew_session(session, device, team_id)
+
+
+@router.delete("/account/invitations/{invitation_id}", status_code=204)
+def decline_invitation(
+    invitation_id: UUID, device: CurrentDevice, session: DatabaseSession
+) -> None:
+    invitations.decline_invitation(session, device.account, invitation_id)

@@ -1,0 +1,63 @@
+"""Sign-up and sign-in. Neither response depends on whether the account exists."""
+
+from sqlmodel import Session, select
+
+from palier.auth.codes import CODE_LIFETIME, consume_code, create_code
+from palier.auth.mails import build_code_mail
+from palier.auth.models import Account
+from palier.auth.passwords import hash_password, verify_password
+from palier.auth.profile import replace_password
+from palier.auth.schemas import CodeRequest, CodeSignIn, PasswordSignIn, SessionGrant
+from palier.auth.sessions import start_session
+from palier.errors import ApiError
+from palier.mail.outbox import queue_mail
+from palier.teams.invitations import accept_invitation
+from palier.teams.queries import find_account, list_received_invitations
+
+
+def send_code(session: Session, request: CodeRequest) -> None:
+    code = create_code(session, request.email)
+    invitations = list_received_invitations(session, request.email)
+    inviting_team = None
+    if find_account(session, request.email) is None and invitations:
+        inviting_team = invitations[0].team_name or invitations[0].owner_name
+    mail = build_code_mail(request.email, request.language, code, inviting_team)
+    queue_mail(session, mail, CODE_LIFETIME)
+
+
+def lock_account(session: Session, email: str) -> Account | None:
+    return session.exec(select(Account).where(Account.email == email).with_for_update()).first()
+
+
+def create_account(session: Session, request: CodeSignIn) -> Account:
+    """An invited newcomer joins the team that invited them last."""
+    account = Account(email=request.email, language=request.language)
+    if request.password:
+        account.password_hash = hash_password(request.password)
+    session.add(account)
+    session.flush()
+    if invitations := list_received_invitations(session, account.email):
+        accept_invitation(session, account, invitations[0].id)
+    return account
+
+
+def sign_in_with_code(session: Session, request: CodeSignIn) -> SessionGrant:
+    consume_code(request.email, request.code)
+    account = lock_account(session, request.email)
+    if account is None:
+        account = create_account(session, request)
+    elif request.password:
+        replace_password(session, account, request.password, kept_session_id=None)
+    return start_session(session, account, request.device_name)
+
+
+def sign_in_with_password(session: Session, request: PasswordSignIn) -> SessionGrant:
+    account = find_account(session, request.email)
+    password_hash = account.password_hash if account else None
+    is_valid = verify_password(request.email, request.password, password_hash)
+    # The slow check runs without the lock, so the password may have changed during it.
+    session.expire_all()
+    account = lock_account(session, request.email) if is_valid else None
+    if account is None or account.password_hash != password_hash:
+        raise ApiError(401, "invalid_credentials", "The e-mail address or password is wrong.")
+    return start_session(session, account, request.device_name)
