@@ -44,17 +44,36 @@ class SnapshotFact(ApiModel):
     text: Text
 
 
+class SnapshotLabelLine(ApiModel):
+    """`x` is the centre of the line and `y` its baseline."""
+
+    text: Text
+    x: float
+    y: float
+
+
+class SnapshotAnnotationLabel(ApiModel):
+    x: float
+    y: float
+    width: float
+    height: float
+    corner_radius: float
+    font_size: float
+    text_colour: HexColour
+    lines: list[SnapshotLabelLine]
+
+
 class SnapshotAnnotation(ApiModel):
-    """Geometry is in image pixels. Text is drawn with its baseline starting at `points[0]`."""
+    """An annotation and its drawing, in image pixels."""
 
     shape: AnnotationShape
     points: list[AnnotationPoint]
+    text: Text | None
     colour: HexColour
     path: PathData
     """SVG path data, stroked and not filled. Empty for text."""
     stroke_width: float
-    text: Text | None
-    font_size: float
+    label: SnapshotAnnotationLabel | None
 
 
 class SnapshotMedia(ApiModel):

@@ -659,7 +659,7 @@ export interface components {
         };
         /**
          * SnapshotAnnotation
-         * @description Geometry is in image pixels. Text is drawn with its baseline starting at `points[0]`.
+         * @description An annotation and its drawing, in image pixels.
          */
         SnapshotAnnotation: {
             /**
@@ -669,16 +669,34 @@ export interface components {
             shape: "arrow" | "rectangle" | "ellipse" | "text" | "freehand";
             /** Points */
             points: components["schemas"]["AnnotationPoint"][];
+            /** Text */
+            text: string | null;
             /** Colour */
             colour: string;
             /** Path */
             path: string;
             /** Strokewidth */
             strokeWidth: number;
-            /** Text */
-            text: string | null;
+            label: components["schemas"]["SnapshotAnnotationLabel"] | null;
+        };
+        /** SnapshotAnnotationLabel */
+        SnapshotAnnotationLabel: {
+            /** X */
+            x: number;
+            /** Y */
+            y: number;
+            /** Width */
+            width: number;
+            /** Height */
+            height: number;
+            /** Cornerradius */
+            cornerRadius: number;
             /** Fontsize */
             fontSize: number;
+            /** Textcolour */
+            textColour: string;
+            /** Lines */
+            lines: components["schemas"]["SnapshotLabelLine"][];
         };
         /** SnapshotConditionCount */
         SnapshotConditionCount: {
@@ -803,6 +821,18 @@ export interface components {
             previousCountText: string;
             /** Ischanged */
             isChanged: boolean;
+        };
+        /**
+         * SnapshotLabelLine
+         * @description `x` is the centre of the line and `y` its baseline.
+         */
+        SnapshotLabelLine: {
+            /** Text */
+            text: string;
+            /** X */
+            x: number;
+            /** Y */
+            y: number;
         };
         /** SnapshotMedia */
         SnapshotMedia: {
