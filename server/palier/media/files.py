@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 
 from cryptography.exceptions import InvalidTag
 from sqlalchemy import ColumnElement, delete, event, func, or_, update
+from sqlalchemy.orm import SessionTransaction
 from sqlmodel import Session, col, select
 
 from palier.columns import get_current_time
@@ -67,8 +68,7 @@ def write_file(
     # The insert fails on an existing id, before any of that file's segments is overwritten.
     session.add(file)
     session.flush()
-    directory = get_file_directory(file)
-    event.listen(session, "after_rollback", lambda _: remove_directory(directory), once=True)
+    _remove_unless_committed(session, get_file_directory(file))
     for index, plaintext in enumerate(split_into_segments(chunks)):
         write_atomically(get_segment_path(file, index), cipher.encrypt_segment(index, plaintext))
         file.digests = [*file.digests, compute_digest(plaintext)]
@@ -77,6 +77,20 @@ def write_file(
         raise ValueError(f"byte_count is {byte_count}, but chunks has {file.byte_count} bytes.")
     file.completed_at = get_current_time()
     return file
+
+
+def _remove_unless_committed(session: Session, directory: Path) -> None:
+    is_pending = True
+
+    @event.listens_for(session, "after_commit")
+    def keep_segments(_: Session) -> None:
+        nonlocal is_pending
+        is_pending = False
+
+    @event.listens_for(session, "after_transaction_end")
+    def remove_segments(_: Session, transaction: SessionTransaction) -> None:
+        if is_pending and transaction.parent is None:
+            remove_directory(directory)
 
 
 def write_bytes(

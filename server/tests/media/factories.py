@@ -5,6 +5,8 @@ from uuid import UUID, uuid4
 
 from PIL import ExifTags, Image
 
+from palier.database import open_transaction
+from palier.media.files import write_bytes
 from palier.media.segments import (
     SEGMENT_BYTE_COUNT,
     FileCipher,
@@ -28,6 +30,11 @@ def build_jpeg(size=(64, 48), colour="navy"):
 
 def build_video(segment_count):
     return b"\0\0\0\x18ftypmp42".ljust((segment_count - 1) * SEGMENT_BYTE_COUNT + 100, b"v")
+
+
+def store_file(user, content=b"%PDF", mime_type="application/pdf"):
+    with open_transaction() as session:
+        return write_bytes(session, user.team_id, mime_type, content)
 
 
 @dataclass

@@ -1,0 +1,15 @@
+export { createFileStorage } from './fileStorage';
+export {
+  createPlaintextCopy,
+  deletePlaintextCopies,
+  savePlaintextCopy,
+  sharePlaintextCopy,
+} from './plaintextCopies';
+export {
+  StorageFullError,
+  type ChunkSource,
+  type FileDescription,
+  type FileLease,
+  type FileStorage,
+  type StorageOwner,
+} from './types';
