@@ -25,6 +25,6 @@ def delete_abandoned_uploads() -> None:
         )
 
 
-@celery_app.on_after_finalize.connect  # type: ignore[union-attr]
+@celery_app.on_after_finalize.connect
 def schedule_tasks(sender: Celery, **_: Any) -> None:
     sender.add_periodic_task(crontab(hour=3, minute=20), delete_abandoned_uploads.s())

@@ -6,9 +6,8 @@ from sqlalchemy.exc import IntegrityError
 
 from palier.columns import get_current_time
 from palier.database import open_transaction
-from palier.media import files
+from palier.media import files, tasks
 from palier.media.models import StoredFile
-from palier.media.tasks import delete_abandoned_uploads
 from palier.media.volume import get_file_directory, get_segment_path
 from palier.settings import get_settings
 from tests.media.factories import DeviceFile, build_video, download_file, store_file
@@ -107,6 +106,6 @@ def test_only_old_incomplete_uploads_are_deleted(client, owner):
         for row in rows[:2]:
             row.created_at = get_current_time() - timedelta(days=31)
 
-    delete_abandoned_uploads()
+    tasks.delete_abandoned_uploads()
 
     assert [is_stored(row) for row in rows] == [False, True, True]
