@@ -32,6 +32,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("full_name", sa.Text(), nullable=False),
         sa.Column("role", sa.Text(), nullable=False),
         sa.Column("is_company", sa.Boolean(), nullable=False),
@@ -40,7 +41,12 @@ def upgrade() -> None:
         sa.Column("address", sa.Text(), nullable=True),
         sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(op.f("ix_contact_team_id"), "contact", ["team_id"], unique=False)
+    op.create_index("ix_contact_team_id_cursor", "contact", ["team_id", "cursor"], unique=False)
+    op.create_table(
+        "database_restore",
+        sa.Column("restored_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("restored_at"),
+    )
     op.create_table(
         "issued_document",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -51,6 +57,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("pdf_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("sha256", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -66,7 +73,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("report_id"),
     )
     op.create_index(
-        op.f("ix_issued_document_team_id"), "issued_document", ["team_id"], unique=False
+        "ix_issued_document_team_id_cursor", "issued_document", ["team_id", "cursor"], unique=False
     )
     op.create_table(
         "item",
@@ -78,6 +85,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("room_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("catalog_key", sa.Text(), nullable=True),
@@ -105,7 +113,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_item_room_id"), "item", ["room_id"], unique=False)
-    op.create_index(op.f("ix_item_team_id"), "item", ["team_id"], unique=False)
+    op.create_index("ix_item_team_id_cursor", "item", ["team_id", "cursor"], unique=False)
     op.create_table(
         "key_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -116,6 +124,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("label", sa.Text(), nullable=False),
         sa.Column("purpose", sa.Text(), nullable=False),
@@ -125,7 +134,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_key_entry_report_id"), "key_entry", ["report_id"], unique=False)
-    op.create_index(op.f("ix_key_entry_team_id"), "key_entry", ["team_id"], unique=False)
+    op.create_index("ix_key_entry_team_id_cursor", "key_entry", ["team_id", "cursor"], unique=False)
     op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -136,6 +145,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("room_id", sa.Uuid(), nullable=True),
         sa.Column("item_id", sa.Uuid(), nullable=True),
@@ -160,7 +170,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_media_report_id"), "media", ["report_id"], unique=False)
-    op.create_index(op.f("ix_media_team_id"), "media", ["team_id"], unique=False)
+    op.create_index("ix_media_team_id_cursor", "media", ["team_id", "cursor"], unique=False)
     op.create_table(
         "membership",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -171,6 +181,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("full_name", sa.Text(), nullable=False),
@@ -179,7 +190,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_membership_email"), "membership", ["email"], unique=False)
-    op.create_index(op.f("ix_membership_team_id"), "membership", ["team_id"], unique=False)
+    op.create_index(
+        "ix_membership_team_id_cursor", "membership", ["team_id", "cursor"], unique=False
+    )
     op.create_index(op.f("ix_membership_user_id"), "membership", ["user_id"], unique=False)
     op.create_table(
         "meter_reading",
@@ -191,6 +204,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
         sa.Column("order", sa.Float(), nullable=False),
@@ -209,7 +223,18 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_meter_reading_report_id"), "meter_reading", ["report_id"], unique=False
     )
-    op.create_index(op.f("ix_meter_reading_team_id"), "meter_reading", ["team_id"], unique=False)
+    op.create_index(
+        "ix_meter_reading_team_id_cursor", "meter_reading", ["team_id", "cursor"], unique=False
+    )
+    op.create_table(
+        "op_result",
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("op_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "outcome", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.PrimaryKeyConstraint("team_id", "op_id"),
+    )
     op.create_table(
         "outgoing_mail",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -229,6 +254,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("snapshot_sha256", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("provider_order_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -238,7 +264,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("report_id"),
     )
-    op.create_index(op.f("ix_payment_team_id"), "payment", ["team_id"], unique=False)
+    op.create_index("ix_payment_team_id_cursor", "payment", ["team_id", "cursor"], unique=False)
     op.create_table(
         "property",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -249,6 +275,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("address_line1", sa.Text(), nullable=False),
         sa.Column("address_line2", sa.Text(), nullable=True),
         sa.Column("postcode", sa.Text(), nullable=False),
@@ -266,7 +293,7 @@ def upgrade() -> None:
         sa.Column("notes", sa.Text(), nullable=True),
         sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(op.f("ix_property_team_id"), "property", ["team_id"], unique=False)
+    op.create_index("ix_property_team_id_cursor", "property", ["team_id", "cursor"], unique=False)
     op.create_table(
         "report",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -277,6 +304,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("property_id", sa.Uuid(), nullable=False),
         sa.Column("type", sa.Text(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
@@ -291,7 +319,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_report_property_id"), "report", ["property_id"], unique=False)
-    op.create_index(op.f("ix_report_team_id"), "report", ["team_id"], unique=False)
+    op.create_index("ix_report_team_id_cursor", "report", ["team_id", "cursor"], unique=False)
     op.create_table(
         "report_party",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -302,6 +330,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("contact_id", sa.Uuid(), nullable=False),
         sa.Column("role", sa.Text(), nullable=False),
@@ -312,7 +341,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_report_party_report_id"), "report_party", ["report_id"], unique=False)
-    op.create_index(op.f("ix_report_party_team_id"), "report_party", ["team_id"], unique=False)
+    op.create_index(
+        "ix_report_party_team_id_cursor", "report_party", ["team_id", "cursor"], unique=False
+    )
+    op.create_table(
+        "report_write",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("report_id", "device_id"),
+    )
+    op.create_index(op.f("ix_report_write_team_id"), "report_write", ["team_id"], unique=False)
     op.create_table(
         "room",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -323,6 +363,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("room_type", sa.Text(), nullable=False),
@@ -336,7 +377,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_room_report_id"), "room", ["report_id"], unique=False)
-    op.create_index(op.f("ix_room_team_id"), "room", ["team_id"], unique=False)
+    op.create_index("ix_room_team_id_cursor", "room", ["team_id", "cursor"], unique=False)
     op.create_table(
         "room_template",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -347,6 +388,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("room_type", sa.Text(), nullable=False),
         sa.Column(
@@ -356,7 +398,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(op.f("ix_room_template_team_id"), "room_template", ["team_id"], unique=False)
+    op.create_index(
+        "ix_room_template_team_id_cursor", "room_template", ["team_id", "cursor"], unique=False
+    )
     op.create_table(
         "sign_in_code",
         sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -375,6 +419,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("snapshot_id", sa.Uuid(), nullable=False),
         sa.Column("snapshot_sha256", sa.Text(), nullable=False),
@@ -392,7 +437,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_signature_report_id"), "signature", ["report_id"], unique=False)
-    op.create_index(op.f("ix_signature_team_id"), "signature", ["team_id"], unique=False)
+    op.create_index("ix_signature_team_id_cursor", "signature", ["team_id", "cursor"], unique=False)
     op.create_table(
         "snapshot",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -403,13 +448,14 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("content", sa.Text(), nullable=False),
         sa.Column("sha256", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_snapshot_report_id"), "snapshot", ["report_id"], unique=False)
-    op.create_index(op.f("ix_snapshot_team_id"), "snapshot", ["team_id"], unique=False)
+    op.create_index("ix_snapshot_team_id_cursor", "snapshot", ["team_id", "cursor"], unique=False)
     op.create_table(
         "stored_file",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -437,6 +483,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("deletion_base_cursor", sa.BigInteger(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("address", sa.Text(), nullable=False),
         sa.Column("logo_file_id", sa.Uuid(), nullable=True),
@@ -444,7 +491,7 @@ def upgrade() -> None:
         sa.Column("change_counter", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(op.f("ix_team_team_id"), "team", ["team_id"], unique=False)
+    op.create_index("ix_team_team_id_cursor", "team", ["team_id", "cursor"], unique=False)
     op.create_table(
         "device_session",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -3,17 +3,18 @@
 from uuid import UUID
 
 from sqlalchemy import update
-from sqlmodel import Session, col
+from sqlmodel import Session, col, select
 
 from palier.columns import get_current_time
-from palier.database import run_after_commit
-from palier.redis_client import build_redis_key, get_redis
+from palier.database import open_transaction
+from palier.sync.hints import publish_access_change, publish_cursor
 from palier.sync.rows import SyncedRow
-from palier.teams.models import Team
+from palier.teams.models import Membership, Team
 
 
-def get_hint_channel(team_id: UUID) -> str:
-    return build_redis_key(f"team:{team_id}")
+def read_team_cursor(team_id: UUID) -> int:
+    with open_transaction() as session:
+        return session.exec(select(Team.change_counter).where(Team.id == team_id)).first() or 0
 
 
 def lock_team(session: Session, team_id: UUID) -> int:
@@ -30,14 +31,14 @@ def lock_team(session: Session, team_id: UUID) -> int:
             .values(change_counter=Team.change_counter + 1)
             .returning(col(Team.change_counter))
         ).scalar_one()
-        run_after_commit(
-            session, lambda: get_redis().publish(get_hint_channel(team_id), cursors[team_id])
-        )
+        publish_cursor(session, team_id, cursors[team_id])
     return cursors[team_id]
 
 
 def save_synced_row(session: Session, row: SyncedRow) -> None:
     """Store a row that the server created or changed, so that devices pull it."""
+    if isinstance(row, Membership) and row.user_id:
+        publish_access_change(session, row.user_id)
     with session.no_autoflush:
         row.cursor = lock_team(session, row.team_id)
     row.version += 1

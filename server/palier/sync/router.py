@@ -1,3 +1,61 @@
-from fastapi import APIRouter
+from collections.abc import Callable, Coroutine
+from typing import Annotated, Any
 
-router = APIRouter(tags=["sync"])
+from fastapi import APIRouter, Query, Request, Response, WebSocket
+from fastapi.routing import APIRoute
+
+from palier.auth.dependencies import CurrentMember
+from palier.database import DatabaseSession
+from palier.request_body import read_limited_body
+from palier.sync.change_schemas import ChangePage
+from palier.sync.changes import DEFAULT_PAGE_SIZE, read_change_page
+from palier.sync.hint_hub import run_hint_hub
+from palier.sync.hint_socket import serve_hint_socket
+from palier.sync.schemas import MAX_REQUEST_BYTE_COUNT, SyncRequest, SyncResponse
+from palier.sync.service import push_ops
+
+
+class LimitedBodyRequest(Request):
+    async def body(self) -> bytes:
+        if not hasattr(self, "_body"):
+            self._body = await read_limited_body(self, MAX_REQUEST_BYTE_COUNT, "request_too_large")
+        return self._body
+
+
+class LimitedBodyRoute(APIRoute):
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_limited_request(request: Request) -> Response:
+            limited_request = LimitedBodyRequest(request.scope, request.receive)
+            # FastAPI would turn the refusal into a 400 if it were the first to read the body.
+            await limited_request.body()
+            return await handle_request(limited_request)
+
+        return handle_limited_request
+
+
+router = APIRouter(tags=["sync"], lifespan=run_hint_hub, route_class=LimitedBodyRoute)
+
+
+@router.post("/sync")
+def push_changes(
+    request: SyncRequest, member: CurrentMember, session: DatabaseSession
+) -> SyncResponse:
+    return push_ops(session, member, request)
+
+
+@router.get("/changes", response_model=ChangePage)
+def pull_changes(
+    member: CurrentMember,
+    session: DatabaseSession,
+    since: Annotated[int, Query(ge=0, lt=2**63)] = 0,
+    limit: Annotated[int, Query(ge=1, le=DEFAULT_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> Response:
+    page_json = read_change_page(session, member.team_id, since, limit)
+    return Response(page_json, media_type="application/json", headers={"Cache-Control": "no-store"})
+
+
+@router.websocket("/hints")
+async def stream_hints(websocket: WebSocket) -> None:
+    await serve_hint_socket(websocket, websocket.state.hint_hub)

@@ -304,6 +304,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Push Changes */
+        post: operations["push_changes"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/changes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Pull Changes */
+        get: operations["pull_changes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/media/{file_id}": {
         parameters: {
             query?: never;
@@ -427,6 +461,20 @@ export interface components {
             /** Invitations */
             invitations: components["schemas"]["InvitationSummary"][];
         };
+        /** Annotation */
+        Annotation: {
+            /**
+             * Shape
+             * @enum {string}
+             */
+            shape: "arrow" | "rectangle" | "ellipse" | "text" | "freehand";
+            /** Points */
+            points: components["schemas"]["AnnotationPoint"][];
+            /** Colour */
+            colour: string;
+            /** Text */
+            text: string | null;
+        };
         /**
          * AnnotationPoint
          * @description A position in image pixels.
@@ -436,6 +484,19 @@ export interface components {
             x: number;
             /** Y */
             y: number;
+        };
+        /** ChangePage */
+        ChangePage: {
+            /** Changes */
+            changes: (components["schemas"]["TeamChange"] | components["schemas"]["MembershipChange"] | components["schemas"]["PropertyChange"] | components["schemas"]["ContactChange"] | components["schemas"]["RoomTemplateChange"] | components["schemas"]["ReportChange"] | components["schemas"]["ReportPartyChange"] | components["schemas"]["RoomChange"] | components["schemas"]["ItemChange"] | components["schemas"]["MeterReadingChange"] | components["schemas"]["KeyEntryChange"] | components["schemas"]["MediaChange"] | components["schemas"]["SnapshotChange"] | components["schemas"]["SignatureChange"] | components["schemas"]["PaymentChange"] | components["schemas"]["IssuedDocumentChange"])[];
+            /** Cursor */
+            cursor: number;
+            /** Hasmore */
+            hasMore: boolean;
+            /** Remainingcount */
+            remainingCount: number;
+            /** Syncepoch */
+            syncEpoch: string;
         };
         /** CodeRequest */
         CodeRequest: {
@@ -481,6 +542,70 @@ export interface components {
             /** Address */
             address: string;
         };
+        /** ContactChange */
+        ContactChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "contact";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["ContactPayload"];
+        };
+        /** ContactPayload */
+        ContactPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /** Fullname */
+            fullName: string;
+            /**
+             * Role
+             * @enum {string}
+             */
+            role: "tenant" | "landlord" | "agent" | "other";
+            /** Iscompany */
+            isCompany: boolean;
+            /** Email */
+            email: string | null;
+            /** Phone */
+            phone: string | null;
+            /** Address */
+            address: string | null;
+        };
         /** DeviceSessionSummary */
         DeviceSessionSummary: {
             /**
@@ -510,6 +635,27 @@ export interface components {
             /** Message */
             message: string;
         };
+        /** FieldConflict */
+        FieldConflict: {
+            /** Opid */
+            opId: string;
+            /**
+             * Entity
+             * @enum {string}
+             */
+            entity: "team" | "membership" | "property" | "contact" | "room_template" | "report" | "report_party" | "room" | "item" | "meter_reading" | "key_entry" | "media" | "snapshot" | "signature" | "payment" | "issued_document";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Field */
+            field: string;
+            /** Localvalue */
+            localValue: unknown;
+            /** Remotevalue */
+            remoteValue: unknown;
+        };
         /** InvitationRequest */
         InvitationRequest: {
             /**
@@ -529,6 +675,528 @@ export interface components {
             teamName: string;
             /** Ownername */
             ownerName: string;
+        };
+        /** IssuedDocumentChange */
+        IssuedDocumentChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "issued_document";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["IssuedDocumentPayload"];
+        };
+        /** IssuedDocumentPayload */
+        IssuedDocumentPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /** Pdfkey */
+            pdfKey: string;
+            /** Sha256 */
+            sha256: string;
+            /** Timestamptoken */
+            timestampToken: string;
+            /**
+             * Timestamplevel
+             * @enum {string}
+             */
+            timestampLevel: "qualified" | "standard" | "test";
+            /**
+             * Issuedat
+             * Format: date-time
+             */
+            issuedAt: string;
+            /**
+             * Retainuntil
+             * Format: date
+             */
+            retainUntil: string;
+            /** Pagecount */
+            pageCount: number;
+            /** Photocount */
+            photoCount: number;
+            /** Bytecount */
+            byteCount: number;
+            /** Recipientcount */
+            recipientCount: number;
+        };
+        /** ItemChange */
+        ItemChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "item";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["ItemPayload"];
+        };
+        /** ItemPayload */
+        ItemPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Roomid
+             * Format: uuid
+             */
+            roomId: string;
+            /** Name */
+            name: string;
+            /** Catalogkey */
+            catalogKey: string | null;
+            /**
+             * Category
+             * @enum {string}
+             */
+            category: "floor" | "walls" | "ceiling" | "equipment" | "furniture";
+            /** Order */
+            order: number;
+            /** Quantity */
+            quantity: number;
+            /** Condition */
+            condition: ("new" | "good" | "fair" | "poor" | "broken") | null;
+            /** Description */
+            description: string;
+            /** Materials */
+            materials: string[];
+            /** Defects */
+            defects: string[];
+            /** Cleanliness */
+            cleanliness: ("clean" | "to_clean") | null;
+            /** Workingorder */
+            workingOrder: ("working" | "not_working" | "not_tested" | "not_testable") | null;
+            /**
+             * Source
+             * @enum {string}
+             */
+            source: "manual" | "ai_photo" | "ai_voice" | "import";
+            /** Aiconfidence */
+            aiConfidence: number | null;
+            /** Accepted */
+            accepted: boolean;
+            /** Previousitemid */
+            previousItemId: string | null;
+            moveIn: components["schemas"]["MoveInState"] | null;
+            /** Ismissing */
+            isMissing: boolean;
+        };
+        /** KeyEntryChange */
+        KeyEntryChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "key_entry";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["KeyEntryPayload"];
+        };
+        /** KeyEntryPayload */
+        KeyEntryPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /** Label */
+            label: string;
+            /** Purpose */
+            purpose: string;
+            /** Order */
+            order: number;
+            /** Count */
+            count: number;
+            /** Previouscount */
+            previousCount: number | null;
+        };
+        /**
+         * MalformedOp
+         * @description An op that is not a `SyncOp`. It is rejected without failing the request.
+         */
+        MalformedOp: {
+            /** Id */
+            id: string;
+        };
+        /** MediaChange */
+        MediaChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "media";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["MediaPayload"];
+        };
+        /** MediaPayload */
+        MediaPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /** Roomid */
+            roomId: string | null;
+            /** Itemid */
+            itemId: string | null;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "photo" | "video";
+            /** Annotations */
+            annotations: components["schemas"]["Annotation"][];
+            /**
+             * Capturedat
+             * Format: date-time
+             */
+            capturedAt: string;
+            /** Width */
+            width: number;
+            /** Height */
+            height: number;
+            /** Bytecount */
+            byteCount: number;
+            /** Mimetype */
+            mimeType: string;
+            /** Durationseconds */
+            durationSeconds: number | null;
+            /** Digests */
+            digests: string[];
+            /** Thumbnailfileid */
+            thumbnailFileId: string | null;
+            /** Thumbnailsha256 */
+            thumbnailSha256: string | null;
+            /** Remotekey */
+            remoteKey: string | null;
+        };
+        /** MembershipChange */
+        MembershipChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "membership";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["MembershipPayload"];
+        };
+        /** MembershipPayload */
+        MembershipPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /** Userid */
+            userId: string | null;
+            /** Email */
+            email: string;
+            /** Fullname */
+            fullName: string;
+            /**
+             * Role
+             * @enum {string}
+             */
+            role: "owner" | "member";
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "invited" | "active";
+        };
+        /** MeterReadingChange */
+        MeterReadingChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "meter_reading";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["MeterReadingPayload"];
+        };
+        /** MeterReadingPayload */
+        MeterReadingPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "electricity" | "gas" | "water_cold" | "water_hot" | "heat";
+            /** Order */
+            order: number;
+            /** Status */
+            status: ("read" | "none" | "inaccessible") | null;
+            /**
+             * Tariff
+             * @enum {string}
+             */
+            tariff: "base" | "peak_off_peak";
+            /** Value */
+            value: number | null;
+            /** Offpeakvalue */
+            offPeakValue: number | null;
+            /** Unit */
+            unit: string;
+            /** Meternumber */
+            meterNumber: string;
+            /** Location */
+            location: string;
+            /** Mediaid */
+            mediaId: string | null;
+            /** Previousvalue */
+            previousValue: number | null;
+            /** Previousoffpeakvalue */
+            previousOffPeakValue: number | null;
+        };
+        /**
+         * MoveInState
+         * @description An item as the move-in report recorded it.
+         */
+        MoveInState: {
+            /** Condition */
+            condition: ("new" | "good" | "fair" | "poor" | "broken") | null;
+            /**
+             * Quantity
+             * @default 1
+             */
+            quantity: number;
+            /**
+             * Description
+             * @default
+             */
+            description: string;
+            /**
+             * Materials
+             * @default []
+             */
+            materials: string[];
+            /**
+             * Defects
+             * @default []
+             */
+            defects: string[];
+            /** Cleanliness */
+            cleanliness: ("clean" | "to_clean") | null;
+            /** Workingorder */
+            workingOrder: ("working" | "not_working" | "not_tested" | "not_testable") | null;
+            /**
+             * Mediaids
+             * @default []
+             */
+            mediaIds: string[];
         };
         /** OwnershipTransfer */
         OwnershipTransfer: {
@@ -563,6 +1231,76 @@ export interface components {
             /** Newpassword */
             newPassword: string;
         };
+        /** PaymentChange */
+        PaymentChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "payment";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["PaymentPayload"];
+        };
+        /** PaymentPayload */
+        PaymentPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /** Snapshotsha256 */
+            snapshotSha256: string;
+            /** Providerorderid */
+            providerOrderId: string;
+            /** Amountcents */
+            amountCents: number;
+            /**
+             * Currency
+             * @constant
+             */
+            currency: "EUR";
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "created" | "approved" | "captured" | "failed";
+        };
         /** ProfileUpdate */
         ProfileUpdate: {
             /** Fullname */
@@ -570,10 +1308,259 @@ export interface components {
             /** Language */
             language?: ("fr" | "en") | null;
         };
+        /** PropertyChange */
+        PropertyChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "property";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["PropertyPayload"];
+        };
+        /** PropertyPayload */
+        PropertyPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /** Addressline1 */
+            addressLine1: string;
+            /** Addressline2 */
+            addressLine2: string | null;
+            /** Postcode */
+            postcode: string;
+            /** City */
+            city: string;
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "flat" | "house" | "other";
+            /** Surfacem2 */
+            surfaceM2: number | null;
+            /** Roomcount */
+            roomCount: number | null;
+            /** Isfurnished */
+            isFurnished: boolean;
+            /** Floornumber */
+            floorNumber: string | null;
+            /** Doornumber */
+            doorNumber: string | null;
+            /** Heatingmode */
+            heatingMode: ("individual" | "collective") | null;
+            /** Heatingenergy */
+            heatingEnergy: ("electricity" | "gas" | "oil" | "wood" | "heat_pump" | "district" | "other") | null;
+            /** Hotwatermode */
+            hotWaterMode: ("individual" | "collective") | null;
+            /** Hotwaterenergy */
+            hotWaterEnergy: ("electricity" | "gas" | "oil" | "wood" | "heat_pump" | "district" | "other") | null;
+            /** Notes */
+            notes: string | null;
+        };
         /** Readiness */
         Readiness: {
             /** Isredisavailable */
             isRedisAvailable: boolean;
+        };
+        /** RejectedOp */
+        RejectedOp: {
+            /** Opid */
+            opId: string;
+            /** Status */
+            status: number;
+            /** Code */
+            code: string;
+        };
+        /** ReportChange */
+        ReportChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "report";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["ReportPayload"];
+        };
+        /** ReportPartyChange */
+        ReportPartyChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "report_party";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["ReportPartyPayload"];
+        };
+        /** ReportPartyPayload */
+        ReportPartyPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /**
+             * Contactid
+             * Format: uuid
+             */
+            contactId: string;
+            /**
+             * Role
+             * @enum {string}
+             */
+            role: "tenant" | "landlord" | "representative";
+            /** Order */
+            order: number;
+            /** Representedpartyid */
+            representedPartyId: string | null;
+            /** Forwardingaddress */
+            forwardingAddress: string | null;
+            /** Isforwardingaddresswithheld */
+            isForwardingAddressWithheld: boolean;
+        };
+        /** ReportPayload */
+        ReportPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Propertyid
+             * Format: uuid
+             */
+            propertyId: string;
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "move_in" | "move_out";
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "draft" | "ready" | "signed" | "paid" | "issued";
+            /** Previousreportid */
+            previousReportId: string | null;
+            /**
+             * Inspectedat
+             * Format: date-time
+             */
+            inspectedAt: string;
+            /**
+             * Language
+             * @enum {string}
+             */
+            language: "fr" | "en";
+            /** Generalremarks */
+            generalRemarks: string;
+            /** Smokedetectorstatus */
+            smokeDetectorStatus: ("working" | "not_working" | "not_tested" | "absent") | null;
+            /** Moveinreportdate */
+            moveInReportDate: string | null;
+            /** Hasnomoveinreport */
+            hasNoMoveInReport: boolean;
+            /** Snapshotid */
+            snapshotId: string | null;
         };
         /** ReportSnapshot */
         ReportSnapshot: {
@@ -642,6 +1629,125 @@ export interface components {
             notices: components["schemas"]["SnapshotFact"][];
             totals: components["schemas"]["SnapshotTotals"];
         };
+        /** RoomChange */
+        RoomChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "room";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["RoomPayload"];
+        };
+        /** RoomPayload */
+        RoomPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /** Name */
+            name: string;
+            /** Roomtype */
+            roomType: string;
+            /** Order */
+            order: number;
+            /** Previousroomid */
+            previousRoomId: string | null;
+            /** Moveinmediaids */
+            moveInMediaIds: string[];
+        };
+        /** RoomTemplateChange */
+        RoomTemplateChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "room_template";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["RoomTemplatePayload"];
+        };
+        /** RoomTemplatePayload */
+        RoomTemplatePayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /** Name */
+            name: string;
+            /** Roomtype */
+            roomType: string;
+            /** Defaultitems */
+            defaultItems: string[];
+        };
         /** SessionGrant */
         SessionGrant: {
             /** Token */
@@ -656,6 +1762,98 @@ export interface components {
              * Format: uuid
              */
             teamId: string;
+        };
+        /** SignatureChange */
+        SignatureChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "signature";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["SignaturePayload"];
+        };
+        /** SignaturePayload */
+        SignaturePayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /**
+             * Snapshotid
+             * Format: uuid
+             */
+            snapshotId: string;
+            /** Snapshotsha256 */
+            snapshotSha256: string;
+            /**
+             * Partyid
+             * Format: uuid
+             */
+            partyId: string;
+            /**
+             * Outcome
+             * @enum {string}
+             */
+            outcome: "signed" | "refused";
+            /** Signername */
+            signerName: string;
+            /** Signercapacity */
+            signerCapacity: string;
+            /** Signeremail */
+            signerEmail: string | null;
+            /** Signercomment */
+            signerComment: string;
+            /** Consenttext */
+            consentText: string;
+            /**
+             * Signedat
+             * Format: date-time
+             */
+            signedAt: string;
+            /** Timezone */
+            timeZone: string;
+            /** Imagefileid */
+            imageFileId: string | null;
+            /** Imagesha256 */
+            imageSha256: string | null;
         };
         /**
          * SnapshotAnnotation
@@ -697,6 +1895,26 @@ export interface components {
             textColour: string;
             /** Lines */
             lines: components["schemas"]["SnapshotLabelLine"][];
+        };
+        /** SnapshotChange */
+        SnapshotChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "snapshot";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["SnapshotPayload"];
         };
         /** SnapshotConditionCount */
         SnapshotConditionCount: {
@@ -970,6 +2188,44 @@ export interface components {
             /** Forwardingaddresstext */
             forwardingAddressText: string;
         };
+        /** SnapshotPayload */
+        SnapshotPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /** Content */
+            content: string;
+            /** Sha256 */
+            sha256: string;
+        };
         /** SnapshotProperty */
         SnapshotProperty: {
             /**
@@ -1051,6 +2307,123 @@ export interface components {
             flaggedCount: number;
             /** Conditions */
             conditions: components["schemas"]["SnapshotConditionCount"][];
+        };
+        /** SyncOp */
+        SyncOp: {
+            /** Id */
+            id: string;
+            /**
+             * Entity
+             * @enum {string}
+             */
+            entity: "team" | "membership" | "property" | "contact" | "room_template" | "report" | "report_party" | "room" | "item" | "meter_reading" | "key_entry" | "media" | "snapshot" | "signature" | "payment" | "issued_document";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /**
+             * Op
+             * @enum {string}
+             */
+            op: "upsert" | "delete" | "restore";
+            /** Payload */
+            payload?: {
+                [key: string]: unknown;
+            } | null;
+            /** Basepayload */
+            basePayload?: {
+                [key: string]: unknown;
+            } | null;
+            /**
+             * Baseversion
+             * @default 0
+             */
+            baseVersion: number;
+            /** Createdat */
+            createdAt?: string | null;
+        };
+        /** SyncRequest */
+        SyncRequest: {
+            /** Ops */
+            ops: (components["schemas"]["SyncOp"] | components["schemas"]["MalformedOp"])[];
+            /** Deviceid */
+            deviceId?: string | null;
+            /** Syncepoch */
+            syncEpoch?: string | null;
+        };
+        /**
+         * SyncResponse
+         * @description Each op is in exactly one list. An op with conflicts still applied its other fields.
+         */
+        SyncResponse: {
+            /** Appliedids */
+            appliedIds: string[];
+            /** Conflicts */
+            conflicts: components["schemas"]["FieldConflict"][];
+            /** Rejected */
+            rejected: components["schemas"]["RejectedOp"][];
+            /** Cursor */
+            cursor: number;
+            /** Syncepoch */
+            syncEpoch: string;
+        };
+        /** TeamChange */
+        TeamChange: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            entity: "team";
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Version */
+            version: number;
+            /** Deleted */
+            deleted: boolean;
+            /** Deletionbasecursor */
+            deletionBaseCursor: number | null;
+            payload: components["schemas"]["TeamPayload"];
+        };
+        /** TeamPayload */
+        TeamPayload: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Teamid
+             * Format: uuid
+             */
+            teamId: string;
+            /** Createdby */
+            createdBy: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Version */
+            version: number;
+            /** Name */
+            name: string;
+            /** Address */
+            address: string;
+            /** Logofileid */
+            logoFileId: string | null;
+            /** Logosha256 */
+            logoSha256: string | null;
         };
         /** TeamSummary */
         TeamSummary: {
@@ -1624,6 +2997,71 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    push_changes: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SyncRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    pull_changes: {
+        parameters: {
+            query?: {
+                since?: number;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChangePage"];
+                };
             };
             /** @description Client Error */
             "4XX": {

@@ -1,0 +1,22 @@
+"""The sync epoch tells devices that the server may have lost data that it had confirmed."""
+
+from datetime import UTC, datetime
+
+from sqlmodel import Session, func, select
+
+from palier.columns import get_current_time
+from palier.sync.models import DatabaseRestore
+from palier.sync.timestamps import format_timestamp
+
+INITIAL_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+
+
+def get_sync_epoch(session: Session) -> str:
+    restored_at = session.exec(select(func.max(DatabaseRestore.restored_at))).one()
+    return format_timestamp(restored_at or INITIAL_EPOCH)
+
+
+def start_sync_epoch(session: Session) -> str:
+    restore = DatabaseRestore(restored_at=get_current_time())
+    session.add(restore)
+    return format_timestamp(restore.restored_at)

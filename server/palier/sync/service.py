@@ -1,0 +1,165 @@
+"""Applies the ops of a sync request, in order, in one transaction."""
+
+from typing import Any
+
+from pydantic_core import to_json
+from sqlalchemy import any_, bindparam, text
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, select
+
+from palier.auth.dependencies import Member
+from palier.documents.signed_copy import send_signed_copy
+from palier.errors import ApiError
+from palier.reports.models import Report
+from palier.sync.context import Conflict, PushContext
+from palier.sync.cursor import lock_team
+from palier.sync.deletion import apply_delete, apply_restore
+from palier.sync.entities import ENTITIES
+from palier.sync.epoch import get_sync_epoch
+from palier.sync.evidence import append_evidence
+from palier.sync.hierarchy import find_descendants
+from palier.sync.models import OpResult, ReportWrite
+from palier.sync.references import build_not_found_error, prefetch_rows
+from palier.sync.row_store import RowStore
+from palier.sync.schemas import MAX_OP_COUNT, MalformedOp, SyncOp, SyncRequest, SyncResponse
+from palier.sync.upsert import apply_upsert
+from palier.sync.validation import parse_payload
+
+Outcome = dict[str, Any]
+"""Empty for an applied op; otherwise it has the key `conflicts` or `rejection`."""
+
+_SELECT_OUTCOMES = select(OpResult.op_id, OpResult.outcome).where(
+    OpResult.team_id == bindparam("team_id"), col(OpResult.op_id) == any_(bindparam("op_ids"))
+)
+_INSERT_OUTCOMES = text("""
+    INSERT INTO op_result (team_id, op_id, outcome)
+    SELECT :team_id, key, value FROM jsonb_each(CAST(:outcomes AS jsonb))
+""")
+
+
+def push_ops(session: Session, member: Member, request: SyncRequest) -> SyncResponse:
+    if len(request.ops) > MAX_OP_COUNT:
+        raise ApiError(413, "too_many_ops", f"A request may have at most {MAX_OP_COUNT} ops.")
+    sync_epoch = get_sync_epoch(session)
+    if request.sync_epoch not in (None, sync_epoch):
+        raise ApiError(409, "sync_epoch_changed", "The server was restored. Pull from cursor 0.")
+
+    # The lock also serialises concurrent replays of an op.
+    store = RowStore(session, member.team_id, lock_team(session, member.team_id))
+    context = PushContext(store, member, request.device_id or member.user_id)
+    ops = {op.id: op for op in request.ops}
+    parameters = {"team_id": member.team_id, "op_ids": list(ops)}
+    outcomes: dict[str, Outcome] = dict(session.exec(_SELECT_OUTCOMES, params=parameters).all())
+    new_outcomes = _apply_ops(context, [op for op in ops.values() if op.id not in outcomes])
+    _store_effects(context, new_outcomes)
+
+    outcomes |= new_outcomes
+    return SyncResponse(
+        applied_ids=[op_id for op_id in ops if not outcomes[op_id]],
+        conflicts=[
+            {"opId": op_id, **conflict}
+            for op_id in ops
+            for conflict in outcomes[op_id].get("conflicts", [])
+        ],
+        rejected=[
+            {"opId": op_id, **outcomes[op_id]["rejection"]}
+            for op_id in ops
+            if "rejection" in outcomes[op_id]
+        ],
+        cursor=store.cursor,
+        sync_epoch=sync_epoch,
+    )
+
+
+def _apply_ops(context: PushContext, ops: list[SyncOp | MalformedOp]) -> dict[str, Outcome]:
+    outcomes: dict[str, Outcome] = {}
+    parsed_ops: list[tuple[SyncOp, dict[str, Any]]] = []
+    for op in ops:
+        if isinstance(op, MalformedOp):
+            outcomes[op.id] = {"rejection": {"status": 422, "code": "invalid_op"}}
+            continue
+        try:
+            parsed_ops.append((op, _parse_op(context.member, op)))
+        except ApiError as error:
+            outcomes[op.id] = _reject_op(context.store, op, error)
+
+    writes = [(ENTITIES[op.entity], op.entity_id, values) for op, values in parsed_ops]
+    prefetch_rows(context.store, writes)
+    for op, values in parsed_ops:
+        try:
+            conflicts = _apply_op(context, op, values)
+        except ApiError as error:
+            outcomes[op.id] = _reject_op(context.store, op, error)
+        else:
+            outcomes[op.id] = _report_conflicts(context.store, op, conflicts) if conflicts else {}
+    return outcomes
+
+
+def _parse_op(member: Member, op: SyncOp) -> dict[str, Any]:
+    entity = ENTITIES[op.entity]
+    if entity.access == "read_only":
+        raise ApiError(403, "read_only_entity", f"Only the server writes {entity.name}.")
+    if entity.name == "room_template" and member.role != "owner":
+        raise ApiError(403, "owner_required", "Only an owner may edit templates.")
+    return parse_payload(entity, op.payload or {}) if op.op == "upsert" else {}
+
+
+def _apply_op(context: PushContext, op: SyncOp, values: dict[str, Any]) -> list[Conflict]:
+    """Every handler raises ApiError before its first write, so a rejected op changes nothing."""
+    if context.store.belongs_to_other_team(op.entity, op.entity_id):
+        raise build_not_found_error(op.entity)
+    row = context.store.get_row(op.entity, op.entity_id)
+    if ENTITIES[op.entity].access == "append_only":
+        return append_evidence(context, op, row, values)
+    if op.op == "upsert":
+        return apply_upsert(context, op, row, values)
+    if row is None:
+        raise build_not_found_error(op.entity)
+    return apply_delete(context, op, row) if op.op == "delete" else apply_restore(context, row)
+
+
+def _reject_op(store: RowStore, op: SyncOp, error: ApiError) -> Outcome:
+    _republish_rows(store, op)
+    return {"rejection": {"status": error.status, "code": error.code}}
+
+
+def _report_conflicts(store: RowStore, op: SyncOp, conflicts: list[Conflict]) -> Outcome:
+    _republish_rows(store, op)
+    for conflict in conflicts:
+        store.republish_row(conflict.row)
+    return {"conflicts": [conflict.serialize() for conflict in conflicts]}
+
+
+def _republish_rows(store: RowStore, op: SyncOp) -> None:
+    """Send the device the server's version of every row that `op` changed locally."""
+    row = store.get_row(op.entity, op.entity_id)
+    if row is None:
+        return
+    rows = [row]
+    if op.op != "upsert":
+        rows += find_descendants(store, row)
+    elif op.entity == "report" and "status" in (op.payload or {}):
+        rows += store.find_rows("signature", "report_id", [row["id"]])
+    for affected_row in rows:
+        store.republish_row(affected_row)
+
+
+def _store_effects(context: PushContext, outcomes: dict[str, Outcome]) -> None:
+    store = context.store
+    connection = store.session.connection()
+    store.flush_rows()
+    connection.execute(
+        _INSERT_OUTCOMES, {"team_id": store.team_id, "outcomes": to_json(outcomes).decode()}
+    )
+    if context.edited_report_ids:
+        write = {"device_id": context.device_id, "team_id": store.team_id, "cursor": store.cursor}
+        connection.execute(
+            insert(ReportWrite).on_conflict_do_update(
+                index_elements=["report_id", "device_id"], set_={"cursor": store.cursor}
+            ),
+            [{"report_id": report_id, **write} for report_id in context.edited_report_ids],
+        )
+    for report_id in context.signed_report_ids:
+        report = store.session.get_one(Report, report_id)
+        if report.status == "signed":
+            send_signed_copy(store.session, report)
