@@ -94,7 +94,8 @@ def add_signature(context: PushContext, signature: Row) -> list[Conflict]:
     has_signed_rival = not was_standing and bool(signatures.get_standing_signatures(store, report))
     store.insert_row(signature)
     restore_row(store, report)
-    _restore_evidence(store, report, snapshot)
+    if report["status"] not in PAID_STATUSES:
+        _restore_evidence(store, report, snapshot)
     if has_signed_rival:
         return [Conflict(report, "snapshot_id", snapshot["id"], report["snapshot_id"])]
 

@@ -16,12 +16,13 @@ def build_change_model(entity: Entity) -> type[ApiModel]:
         column: (entity.model.model_fields[column].annotation, ...)
         for column in entity.replicated_columns
     }
+    entity_name_type: Any = Literal[entity.name]
     model_name = entity.model.__name__
     payload_model = create_model(f"{model_name}Payload", __base__=ApiModel, **payload_fields)
     return create_model(
         f"{model_name}Change",
         __base__=ApiModel,
-        entity=(Literal[entity.name], ...),
+        entity=(entity_name_type, ...),
         entity_id=(UUID, ...),
         version=(int, ...),
         deleted=(bool, ...),

@@ -37,8 +37,8 @@ def lock_team(session: Session, team_id: UUID) -> int:
 
 def save_synced_row(session: Session, row: SyncedRow) -> None:
     """Store a row that the server created or changed, so that devices pull it."""
-    if isinstance(row, Membership) and row.user_id:
-        publish_access_change(session, row.user_id)
+    if isinstance(row, Membership):
+        publish_access_change(session, row.team_id)
     with session.no_autoflush:
         row.cursor = lock_team(session, row.team_id)
     row.version += 1

@@ -21,7 +21,15 @@ from palier.sync.hierarchy import find_descendants
 from palier.sync.models import OpResult, ReportWrite
 from palier.sync.references import build_not_found_error, prefetch_rows
 from palier.sync.row_store import RowStore
-from palier.sync.schemas import MAX_OP_COUNT, MalformedOp, SyncOp, SyncRequest, SyncResponse
+from palier.sync.schemas import (
+    MAX_OP_COUNT,
+    FieldConflict,
+    MalformedOp,
+    RejectedOp,
+    SyncOp,
+    SyncRequest,
+    SyncResponse,
+)
 from palier.sync.upsert import apply_upsert
 from palier.sync.validation import parse_payload
 
@@ -49,7 +57,8 @@ def push_ops(session: Session, member: Member, request: SyncRequest) -> SyncResp
     context = PushContext(store, member, request.device_id or member.user_id)
     ops = {op.id: op for op in request.ops}
     parameters = {"team_id": member.team_id, "op_ids": list(ops)}
-    outcomes: dict[str, Outcome] = dict(session.exec(_SELECT_OUTCOMES, params=parameters).all())
+    stored_outcomes = session.exec(_SELECT_OUTCOMES, params=parameters)
+    outcomes = {op_id: dict(outcome) for op_id, outcome in stored_outcomes}
     new_outcomes = _apply_ops(context, [op for op in ops.values() if op.id not in outcomes])
     _store_effects(context, new_outcomes)
 
@@ -57,12 +66,12 @@ def push_ops(session: Session, member: Member, request: SyncRequest) -> SyncResp
     return SyncResponse(
         applied_ids=[op_id for op_id in ops if not outcomes[op_id]],
         conflicts=[
-            {"opId": op_id, **conflict}
+            FieldConflict(op_id=op_id, **conflict)
             for op_id in ops
             for conflict in outcomes[op_id].get("conflicts", [])
         ],
         rejected=[
-            {"opId": op_id, **outcomes[op_id]["rejection"]}
+            RejectedOp(op_id=op_id, **outcomes[op_id]["rejection"])
             for op_id in ops
             if "rejection" in outcomes[op_id]
         ],
@@ -133,14 +142,10 @@ def _report_conflicts(store: RowStore, op: SyncOp, conflicts: list[Conflict]) ->
 def _republish_rows(store: RowStore, op: SyncOp) -> None:
     """Send the device the server's version of every row that `op` changed locally."""
     row = store.get_row(op.entity, op.entity_id)
-    if row is None:
+    if row is None or row.entity.access != "editable":
         return
-    rows = [row]
-    if op.op != "upsert":
-        rows += find_descendants(store, row)
-    elif op.entity == "report" and "status" in (op.payload or {}):
-        rows += store.find_rows("signature", "report_id", [row["id"]])
-    for affected_row in rows:
+    descendants = [] if op.op == "upsert" else find_descendants(store, row)
+    for affected_row in (row, *descendants):
         store.republish_row(affected_row)
 
 
