@@ -1,0 +1,31 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { RouteParameterList } from '@/services/navigation';
+
+import { RecoveryBoundary } from './RecoveryBoundary';
+import { routes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RouteParameterList>();
+
+export function RootNavigator() {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation }}
+      screenLayout={({ children }) => <RecoveryBoundary>{children}</RecoveryBoundary>}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {routes.map(({ name, component, options }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component as ComponentType}
+          options={options}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,22 @@
+import '../global.css';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { BillingContext } from '@/features/issuing';
+import { api } from '@/services/api';
+import { enableOfflineStart } from '@/services/offlineShell';
+
+import type { Services } from './createServices';
+import { Root } from './Root';
+
+export function registerApp({ apiUrl, billing }: Services): void {
+  api.defaults.baseURL = apiUrl;
+  enableOfflineStart();
+  void preventAutoHideAsync();
+  registerRootComponent(() => (
+    <BillingContext value={billing}>
+      <Root />
+    </BillingContext>
+  ));
+}

@@ -1,0 +1,5 @@
+export * from './FormButton';
+export * from './FormCheckbox';
+export * from './FormChoiceField';
+export * from './FormTextField';
+export * from './useFieldOrder';

@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { playSelectionHaptic } from '@/services/haptics';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+type Props = {
+  label: string;
+  onPress: () => unknown;
+  role?: 'checkbox' | 'radio' | 'button';
+  isChecked?: boolean;
+  isDisabled?: boolean;
+  icon?: IconName;
+};
+
+/** The pill is 36 high inside a target of 44, so rows of chips need no vertical gap. */
+export function Chip({
+  label,
+  onPress,
+  role = 'checkbox',
+  isChecked = false,
+  isDisabled,
+  icon,
+}: Props) {
+  const color = isChecked ? 'accent' : 'content';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : isChecked}
+      disabled={isDisabled}
+      onPress={() => {
+        playSelectionHaptic();
+        onPress();
+      }}
+      className="min-h-11 min-w-11 max-w-full justify-center rounded-full py-1"
+    >
+      <View
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-[18px] border px-3.5 ${isChecked ? 'border-accent bg-tint' : 'border-border bg-background'}`}
+      >
+        {icon && <Icon name={icon} size={16} />}
+        <Typography variant="label" color={color} className="shrink">
+          {label}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,2 @@
+/** Lets a sheet follow the keyboard. */
+export { BottomSheetTextInput as SheetTextInput } from '@gorhom/bottom-sheet';

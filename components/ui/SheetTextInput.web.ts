@@ -1,0 +1,2 @@
+/** The browser scrolls a focused field into view by itself. */
+export { TextInput as SheetTextInput } from 'react-native';

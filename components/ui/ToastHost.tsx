@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { hideToast, useToastStore } from './toast';
+import { Typography } from './Typography';
+
+const DISPLAY_DURATION_MS = 6000;
+/** Clears the tab bar and the floating button. */
+const DEFAULT_BOTTOM_OFFSET = 132;
+
+export function ToastHost() {
+  const { toast, footerHeight } = useToastStore();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, tone = 'success', action } = toast;
+  const bottom = footerHeight > 0 ? footerHeight + 8 : insets.bottom + DEFAULT_BOTTOM_OFFSET;
+  return (
+    <View pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom }}>
+      <View
+        role="status"
+        pointerEvents="box-none"
+        className="min-h-[52px] w-full max-w-form flex-row items-center gap-2 rounded-card border border-border bg-sheet py-1 pl-3 pr-1 shadow-lg"
+      >
+        <Icon name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'} color={tone} />
+        <Typography className="flex-1 py-2">{message}</Typography>
+        {action && (
+          <Button
+            variant="text"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryRoot = path.dirname(__dirname);
+
+/** Serves both Expo project roots: the repository root and dev/. */
+exports.createMetroConfig = (projectRoot) => {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [repositoryRoot];
+  config.resolver.assetExts.push('wasm');
+  config.resolver.blockList = [
+    config.resolver.blockList,
+    /[\\/](\.venv|\.dev-data|test-results|screenshots)([\\/]|$)/,
+  ].flat();
+  return withNativeWind(config, {
+    input: path.join(repositoryRoot, 'global.css'),
+    configPath: path.join(repositoryRoot, 'tailwind.config.ts'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

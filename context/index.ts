@@ -1,0 +1,2 @@
+export { ThemeScope, useActiveColorScheme, usePalette } from './ThemeScope';
+export { useWorkspace, type Workspace, WorkspaceProvider } from './WorkspaceProvider';

@@ -1,0 +1,1 @@
+export { createPrepaidBilling as createFakeBilling } from '@/features/issuing';

@@ -1,0 +1,2 @@
+export { authRoutes } from './routes';
+export { Screen as SignInScreen } from '@/components/ui';

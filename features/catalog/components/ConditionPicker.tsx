@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+
+import { type Tone, toneStyles, Touchable, Typography } from '@/components/ui';
+import { useLanguage } from '@/hooks';
+import { type Condition, conditions } from '@/services/database';
+import { playSelectionHaptic } from '@/services/haptics';
+
+import { getConditionName, getConditionShortName } from '../domain/catalog';
+
+export const conditionTones: Record<Condition, Tone> = {
+  new: 'info',
+  good: 'success',
+  fair: 'warning',
+  poor: 'poor',
+  broken: 'danger',
+};
+
+type Props = {
+  /** Names the group for screen readers, usually after the item. */
+  label: string;
+  value: Condition | null;
+  onChange: (condition: Condition) => void;
+  isDisabled?: boolean;
+};
+
+export function ConditionPicker({ label, value, onChange, isDisabled }: Props) {
+  const language = useLanguage();
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
+      {conditions.map((condition) => {
+        const isChecked = condition === value;
+        const { fill, border } = toneStyles[conditionTones[condition]];
+        return (
+          <Touchable
+            key={condition}
+            role="radio"
+            aria-checked={isChecked}
+            aria-label={getConditionName(condition, language)}
+            disabled={isDisabled && !isChecked}
+            onPress={() => {
+              if (isChecked) return;
+              playSelectionHaptic();
+              onChange(condition);
+            }}
+            className={`min-h-11 min-w-11 grow items-center justify-center rounded-input border px-1 ${isChecked ? `${fill} ${border}` : 'border-border bg-background'}`}
+          >
+            <Typography
+              variant="badge"
+              color={isChecked ? 'onAccent' : 'secondary'}
+              className="min-w-[38px] text-center"
+            >
+              {getConditionShortName(condition, language)}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { ConditionPicker, conditionTones } from './components/ConditionPicker';
+export { getRoomIcon } from './components/roomIcons';
+export * from './domain/catalog';

@@ -1,0 +1,2 @@
+export { contactsRoutes } from './routes';
+export { Screen as ContactsScreen } from '@/components/ui';

@@ -1,0 +1,2 @@
+export { mediaRoutes } from './routes';
+export { Fragment as MediaProvider } from 'react';

@@ -1,0 +1,2 @@
+export { propertiesRoutes } from './routes';
+export { Screen as PropertiesScreen } from '@/components/ui';

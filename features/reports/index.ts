@@ -1,0 +1,1 @@
+export { Screen as HomeScreen } from '@/components/ui';

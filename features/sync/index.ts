@@ -1,0 +1,3 @@
+export { syncRoutes } from './routes';
+export { Fragment as SyncProvider } from 'react';
+export { WorkspaceLoader } from './WorkspaceLoader';

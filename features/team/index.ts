@@ -1,0 +1,2 @@
+export { teamRoutes } from './routes';
+export { Screen as TeamScreen } from '@/components/ui';

@@ -1,0 +1,2 @@
+export { templatesRoutes } from './routes';
+export { Screen as TemplatesScreen } from '@/components/ui';

@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import { apiPort, apiUrl, appPort, appUrl, deviceOptions, launchOptions } from './e2e/environment';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { ...deviceOptions, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  webServer: [
+    {
+      command: `node scripts/runPython.mjs -m dev --temporary --port ${apiPort} --app-url ${appUrl}`,
+      url: `${apiUrl}/ready`,
+      timeout: 120_000,
+      stderr: 'ignore',
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+      reuseExistingServer: !process.env.CI,
+    },
+    {
+      command: `npx sirv dev/dist --single --dev --quiet --port ${appPort}`,
+      port: appPort,
+      reuseExistingServer: !process.env.CI,
+    },
+  ],
+});

@@ -1,0 +1,11 @@
+import { integer, text } from 'drizzle-orm/sqlite-core';
+
+/** Columns that the server maintains on every replicated row. */
+export const metadataColumns = {
+  id: text().primaryKey(),
+  /** 0 until the server has the row. */
+  version: integer().notNull().default(0),
+  deleted: integer({ mode: 'boolean' }).notNull().default(false),
+  createdBy: text(),
+  updatedAt: text().notNull(),
+};
