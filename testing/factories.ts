@@ -9,24 +9,20 @@ export async function createWorkspace({ role = 'owner' } = {}) {
   const database = await openNodeDatabase(userId);
   const metadata = { version: 1, updatedAt: new Date().toISOString() };
   await database.write(async (transaction) => {
-    await transaction
-      .insert(teams)
-      .values({
-        ...metadata,
-        id: teamId,
-        name: 'Agence Exemple',
-        address: '2 rue Neuve, 69002 Lyon',
-      });
-    await transaction
-      .insert(memberships)
-      .values({
-        ...metadata,
-        id: randomUUID(),
-        userId,
-        email: 'agent@example.com',
-        role,
-        status: 'active',
-      });
+    await transaction.insert(teams).values({
+      ...metadata,
+      id: teamId,
+      name: 'Agence Exemple',
+      address: '2 rue Neuve, 69002 Lyon',
+    });
+    await transaction.insert(memberships).values({
+      ...metadata,
+      id: randomUUID(),
+      userId,
+      email: 'agent@example.com',
+      role,
+      status: 'active',
+    });
   });
   return { database, userId, teamId };
 }

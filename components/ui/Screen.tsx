@@ -32,7 +32,7 @@ export function Screen({
   const isWide = useIsWideLayout();
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInTab && !isWide ? 0 : insets.bottom;
-  const onFooterLayout = useToastClearance(Boolean(footer));
+  const onFooterLayout = useToastClearance(Boolean(footer) && !isInTab);
   const column = `w-full self-center ${widthClasses[width]}`;
 
   return (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useIsOverlayOpen } from './overlays';
 import { hideToast, useToastStore } from './toast';
 import { Typography } from './Typography';
 
@@ -14,6 +15,7 @@ const DEFAULT_BOTTOM_OFFSET = 132;
 export function ToastHost() {
   const { toast, footerHeight } = useToastStore();
   const insets = useSafeAreaInsets();
+  const isOverlayOpen = useIsOverlayOpen();
 
   useEffect(() => {
     if (!toast) return;
@@ -25,7 +27,11 @@ export function ToastHost() {
   const { message, tone = 'success', action } = toast;
   const bottom = footerHeight > 0 ? footerHeight + 8 : insets.bottom + DEFAULT_BOTTOM_OFFSET;
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom }}>
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-4 items-center"
+      style={isOverlayOpen ? { top: insets.top + 8 } : { bottom }}
+    >
       <View
         role="status"
         pointerEvents="box-none"

@@ -23,6 +23,10 @@ export function useOverlay(isOpen: boolean, onClose: () => void): void {
   }, [isOpen]);
 }
 
+export function useIsOverlayOpen(): boolean {
+  return useOverlayStack(({ closeHandlers }) => closeHandlers.length > 0);
+}
+
 /** Wraps the content that overlays cover. */
 export function OverlayBackground({ children }: { children: ReactNode }) {
   const closeTopmost = useOverlayStack(({ closeHandlers }) => closeHandlers.at(-1));
