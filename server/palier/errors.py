@@ -1,10 +1,21 @@
 """The `{code, message}` error body of every route."""
 
+import logging
+from collections.abc import Mapping
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy import exc as database_errors
+from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from palier.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
+
+MAX_REPORTED_FIELD_COUNT = 10
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "request_too_large"}
 
 
 class ErrorBody(ApiModel):
@@ -22,12 +33,39 @@ class ApiError(Exception):
         self.message = message
 
 
+def build_error_response(
+    status: int, code: str, message: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    # A message can quote input, and UTF-8 cannot encode a lone surrogate.
+    encodable_message = message.encode(errors="replace").decode()
+    return JSONResponse({"code": code, "message": encodable_message}, status, headers)
+
+
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
-        return JSONResponse({"code": error.code, "message": error.message}, error.status)
+    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        if error.status >= 500:
+            logger.error("Request failed with %s", error.code, exc_info=error)
+        headers = {"WWW-Authenticate": "Bearer"} if error.status == 401 else None
+        return build_error_response(error.status, error.code, error.message, headers)
 
     @app.exception_handler(RequestValidationError)
-    def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        message = "; ".join(f"{detail['loc']!a}: {detail['msg']}" for detail in error.errors())
-        return JSONResponse({"code": "invalid_request", "message": message}, 422)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        details = error.errors()[:MAX_REPORTED_FIELD_COUNT]
+        message = "; ".join(f"{detail['loc']!a}: {detail['msg']}" for detail in details)
+        return build_error_response(422, "invalid_request", message)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        code = HTTP_ERROR_CODES.get(error.status_code, "invalid_request")
+        return build_error_response(error.status_code, code, error.detail, error.headers)
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_: Request, __: ClientDisconnect) -> JSONResponse:
+        return build_error_response(400, "invalid_request", "The body ended early.")
+
+    @app.exception_handler(database_errors.OperationalError)
+    @app.exception_handler(database_errors.TimeoutError)
+    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
+        logger.error("PostgreSQL is unavailable", exc_info=error)
+        return build_error_response(503, "database_unavailable", "PostgreSQL is unavailable.")

@@ -1,23 +1,37 @@
 from collections.abc import Sequence
 
+from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import APIRouter, FastAPI
+from fastapi.middleware import Middleware
 from fastapi.middleware.cors import CORSMiddleware
 
 from palier.errors import add_error_handlers
+from palier.logs import configure_logging
+from palier.middleware import BodyLimitMiddleware, ResponseMiddleware
 from palier.routes import router
 from palier.settings import get_settings
 
 
 def create_app(extra_routers: Sequence[APIRouter] = ()) -> FastAPI:
-    app = FastAPI(title="Palier")
-    add_error_handlers(app)
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origins=get_settings().cors_origins,
-        allow_methods=["*"],
-        allow_headers=["*"],
-        expose_headers=["*"],
+    configure_logging()
+    app = FastAPI(
+        title="Palier",
+        # The interactive documentation page loads its scripts from a third party.
+        docs=None,
+        middleware=[
+            Middleware(CorrelationIdMiddleware),
+            Middleware(
+                CORSMiddleware,
+                allow_origins=get_settings().cors_origins,
+                allow_methods=["*"],
+                allow_headers=["*"],
+                expose_headers=["*"],
+            ),
+            Middleware(ResponseMiddleware),
+            Middleware(BodyLimitMiddleware),
+        ],
     )
+    add_error_handlers(app)
     for included_router in (router, *extra_routers):
         app.include_router(included_router)
     return app

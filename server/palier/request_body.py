@@ -1,3 +1,5 @@
+from typing import Any
+
 from fastapi import Request
 
 from palier.errors import ApiError
@@ -14,3 +16,9 @@ async def read_limited_body(request: Request, max_byte_count: int, error_code: s
         if len(body) > max_byte_count:
             raise too_large
     return bytes(body)
+
+
+def describe_raw_body(*mime_types: str) -> dict[str, Any]:
+    """Return the `openapi_extra` of a route that calls `read_limited_body`."""
+    content = {name: {"schema": {"type": "string", "format": "binary"}} for name in mime_types}
+    return {"requestBody": {"required": True, "content": content}}

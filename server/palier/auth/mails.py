@@ -1,3 +1,5 @@
+from typing import Literal
+
 from palier.auth.models import Account
 from palier.mail.schemas import Mail
 from palier.schemas import Language
@@ -16,6 +18,9 @@ TEXTS = {
         "password_footnote": (
             "Si ce n’était pas vous, choisissez « Mot de passe oublié » sur l’écran de connexion."
         ),
+        "deletion_subject": "Votre compte Palier a été supprimé",
+        "deletion_body": "Vos données ont été effacées. Une équipe partagée garde ses dossiers.",
+        "deletion_footnote": "Les PDF émis restent archivés dix ans, puis sont effacés.",
     },
     "en": {
         "code_subject": "{code} is your Palier code",
@@ -26,6 +31,9 @@ TEXTS = {
         "password_subject": "Your Palier password was changed",
         "password_body": "Your other devices have been signed out.",
         "password_footnote": "If this was not you, choose “Forgot password” on the sign-in screen.",
+        "deletion_subject": "Your Palier account was deleted",
+        "deletion_body": "Your data has been erased. A shared team keeps its records.",
+        "deletion_footnote": "Issued PDFs stay archived for ten years, and are then erased too.",
     },
 }
 
@@ -46,13 +54,13 @@ def build_code_mail(email: str, language: Language, code: str, inviting_team: st
     )
 
 
-def build_password_changed_mail(account: Account) -> Mail:
+def build_notice_mail(account: Account, notice: Literal["password", "deletion"]) -> Mail:
     texts = TEXTS[account.language]
     return Mail(
         recipient=account.email,
         language=account.language,
-        subject=texts["password_subject"],
-        heading=texts["password_subject"],
-        paragraphs=[texts["password_body"]],
-        footnotes=[texts["password_footnote"]],
+        subject=texts[f"{notice}_subject"],
+        heading=texts[f"{notice}_subject"],
+        paragraphs=[texts[f"{notice}_body"]],
+        footnotes=[texts[f"{notice}_footnote"]],
     )

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlmodel import Session
 
 from palier.auth.dependencies import SignedInDevice
-from palier.auth.mails import build_password_changed_mail
+from palier.auth.mails import build_notice_mail
 from palier.auth.models import Account
 from palier.auth.passwords import hash_password, verify_password
 from palier.auth.schemas import AccountProfile, PasswordUpdate, ProfileUpdate
@@ -41,7 +41,7 @@ def replace_password(
 ) -> None:
     account.password_hash = hash_password(password)
     revoke_other_sessions(session, account.id, kept_session_id)
-    queue_mail(session, build_password_changed_mail(account))
+    queue_mail(session, build_notice_mail(account, "password"))
 
 
 def change_password(session: Session, device: SignedInDevice, update: PasswordUpdate) -> None:

@@ -2,13 +2,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from palier.auth import profile, sessions, sign_in
+from palier.auth import deletion, profile, sessions, sign_in
 from palier.auth.dependencies import CurrentDevice
 from palier.auth.rate_limits import enforce_client_rate_limit
 from palier.auth.schemas import (
     AccountProfile,
     CodeRequest,
     CodeSignIn,
+    DeletionRequest,
     DeviceSessionSummary,
     PasswordSignIn,
     PasswordUpdate,
@@ -48,7 +49,7 @@ def renew_token(
 
 @router.post("/auth/sign-out", status_code=204)
 def sign_out(device: CurrentDevice, session: DatabaseSession) -> None:
-    session.delete(device.device_session)
+    sessions.revoke_session(session, device.account.id, device.device_session.id)
 
 
 @router.get("/account")
@@ -75,3 +76,8 @@ def list_sessions(device: CurrentDevice, session: DatabaseSession) -> list[Devic
 @router.delete("/account/sessions/{session_id}", status_code=204)
 def revoke_session(session_id: UUID, device: CurrentDevice, session: DatabaseSession) -> None:
     sessions.revoke_session(session, device.account.id, session_id)
+
+
+@router.post("/account/deletion", status_code=204)
+def delete_account(body: DeletionRequest, device: CurrentDevice, session: DatabaseSession) -> None:
+    deletion.delete_account(session, device.account, body.email)

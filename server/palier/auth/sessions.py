@@ -10,6 +10,7 @@ from palier.auth.schemas import DeviceSessionSummary, SessionGrant
 from palier.auth.tokens import create_token
 from palier.columns import get_current_time
 from palier.errors import ApiError
+from palier.sync.hints import publish_access_change
 from palier.teams.creation import create_team
 from palier.teams.queries import list_user_memberships
 
@@ -59,6 +60,7 @@ def revoke_session(session: Session, user_id: UUID, session_id: UUID) -> None:
     if device_session is None or device_session.user_id != user_id:
         raise ApiError(404, "not_found", "The user has no session with this id.")
     session.delete(device_session)
+    publish_access_change(session, user_id)
 
 
 def revoke_other_sessions(session: Session, user_id: UUID, kept_session_id: UUID | None) -> None:
@@ -67,3 +69,4 @@ def revoke_other_sessions(session: Session, user_id: UUID, kept_session_id: UUID
             col(DeviceSession.user_id) == user_id, col(DeviceSession.id) != kept_session_id
         )
     )
+    publish_access_change(session, user_id)

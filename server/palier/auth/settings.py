@@ -38,3 +38,10 @@ class AuthSettings(BaseSettings):
     def check_rate_limit_syntax(cls, value: str) -> str:
         parse_many(value)
         return value
+
+    @field_validator("cors_origins", check_fields=False)
+    @classmethod
+    def refuse_wildcard_origin(cls, origins: list[str]) -> list[str]:
+        if "*" in origins:
+            raise ValueError("must list each origin; `*` is refused")
+        return origins

@@ -1,5 +1,6 @@
 """Builds the MIME message of a mail, with a plain-text part and an HTML part."""
 
+from email.header import Header
 from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr
 from pathlib import Path
@@ -10,6 +11,7 @@ from palier.columns import get_current_time
 from palier.mail.schemas import Mail
 from palier.settings import get_settings
 
+MAX_HEADER_LINE_LENGTH = 76
 HTML_TEMPLATE = (Path(__file__).parent / "templates" / "mail.mustache").read_text("utf-8")
 TAGLINES = {
     "fr": "Palier · L’état des lieux, même sans réseau.",
@@ -18,7 +20,7 @@ TAGLINES = {
 
 
 def render_text(mail: Mail) -> str:
-    action_line = mail.action and f"{mail.action.label}\n{mail.action.url}"
+    action_line = f"{mail.action.label}\n{mail.action.url}" if mail.action else None
     blocks = [mail.heading, *mail.paragraphs, mail.code, action_line, *mail.footnotes]
     return "\n\n".join(filter(None, [*blocks, TAGLINES[mail.language]]))
 
@@ -33,8 +35,9 @@ def build_message(mail: Mail) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
     message["To"] = mail.recipient
-    # A subject can quote user text, and a header must be a single line.
-    message["Subject"] = " ".join(mail.subject.split())
+    # A subject can quote user text. Assigning it would decode any RFC 2047 word in that text.
+    subject = Header(" ".join(mail.subject.split()), "utf-8", header_name="Subject")
+    message.set_raw("Subject", subject.encode(maxlinelen=MAX_HEADER_LINE_LENGTH))
     message["Date"] = format_datetime(get_current_time())
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"

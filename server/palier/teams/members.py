@@ -8,6 +8,7 @@ from palier.auth.dependencies import Member
 from palier.columns import get_current_time
 from palier.errors import ApiError
 from palier.sync.cursor import lock_team, save_synced_row
+from palier.sync.hints import publish_access_change
 from palier.teams.models import Membership
 from palier.teams.queries import (
     get_membership,
@@ -21,6 +22,8 @@ def end_membership(session: Session, membership: Membership) -> None:
     """Replace a membership or an invitation with a tombstone that identifies nobody."""
     if membership.role == "owner":
         raise ApiError(409, "ownership_transfer_required", "The owner must transfer the team.")
+    if membership.user_id:
+        publish_access_change(session, membership.user_id)
     membership.deleted_at = get_current_time()
     membership.user_id = None
     membership.email = membership.full_name = ""

@@ -1,20 +1,39 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends, Request
 
 from palier.auth.dependencies import CurrentDevice, CurrentMember, CurrentOwner
 from palier.auth.schemas import SessionGrant
 from palier.auth.sessions import renew_session
 from palier.database import DatabaseSession
+from palier.request_body import describe_raw_body, read_limited_body
 from palier.teams import company, invitations, members
 from palier.teams.schemas import CompanyDetails, InvitationRequest, OwnershipTransfer
 
 router = APIRouter(tags=["teams"])
+LOGO_BODY = describe_raw_body("image/png", "image/jpeg")
 
 
 @router.put("/team", status_code=204)
 def update_company(body: CompanyDetails, owner: CurrentOwner, session: DatabaseSession) -> None:
     company.update_details(session, owner, body)
+
+
+async def read_logo(request: Request, _: CurrentOwner) -> bytes:
+    return await read_limited_body(request, company.MAX_LOGO_BYTE_COUNT, "logo_too_large")
+
+
+@router.put("/team/logo", status_code=204, openapi_extra=LOGO_BODY)
+def replace_logo(
+    content: Annotated[bytes, Depends(read_logo)], owner: CurrentOwner, session: DatabaseSession
+) -> None:
+    company.replace_logo(session, owner, content)
+
+
+@router.delete("/team/logo", status_code=204)
+def remove_logo(owner: CurrentOwner, session: DatabaseSession) -> None:
+    company.remove_logo(session, owner)
 
 
 @router.post("/team/invitations", status_code=204)

@@ -1,0 +1,112 @@
+from datetime import timedelta
+
+import pytest
+
+from palier.database import open_transaction
+from tests.accounts import create_address
+from tests.auth.steps import get_account, get_refusal, read_user, request_code, sign_in_by_code
+from tests.teams.steps import get_membership, invite
+
+
+@pytest.fixture
+def invitation(client, owner, other_team_owner):
+    invite(client, owner, other_team_owner.email).raise_for_status()
+    return get_membership(owner.team_id, other_team_owner.email)
+
+
+def accept(client, user, invitation):
+    return client.post(f"/account/invitations/{invitation.id}/accept", headers=user.headers)
+
+
+def expire(invitation):
+    with open_transaction() as session:
+        invitation.updated_at -= timedelta(days=15)
+        session.add(invitation)
+
+
+def test_invited_newcomer_joins_the_inviting_team_only(client, mail_sink, owner):
+    email = create_address()
+    invite(client, owner, f" {email.upper()}")
+
+    newcomer = sign_in_by_code(client, mail_sink, email)
+
+    teams = get_account(client, newcomer).json()["teams"]
+    assert [(team["id"], team["role"]) for team in teams] == [(str(owner.team_id), "member")]
+
+
+def test_newcomers_code_mail_names_the_team_that_they_will_join(client, mail_sink, owner):
+    email = create_address()
+    invite(client, owner, email)
+
+    request_code(client, mail_sink, email)
+
+    assert "Agence Exemple" in mail_sink.list_mails(email)[-1].text
+
+
+@pytest.mark.parametrize("name", ["a\r\nBcc: b@example.com", "=?utf-8?q?a=0Ab?=", "{team}{{x}}"])
+def test_any_company_name_can_be_mailed(client, mail_sink, owner, name):
+    email = create_address()
+    client.put("/team", json={"name": name, "address": ""}, headers=owner.headers)
+
+    invite(client, owner, email)
+
+    (mail,) = mail_sink.list_mails(email)
+    assert mail.subject == f"Rejoignez {' '.join(name.split())} sur Palier"
+
+
+def test_existing_user_is_asked_instead_of_added(client, other_team_owner, invitation):
+    account = get_account(client, other_team_owner).json()
+
+    assert len(account["teams"]) == 1
+    assert [row["id"] for row in account["invitations"]] == [str(invitation.id)]
+
+
+def test_user_in_two_teams_switches_between_them(client, owner, other_team_owner, invitation):
+    joined = read_user(accept(client, other_team_owner, invitation), other_team_owner.email)
+
+    body = {"teamId": str(other_team_owner.team_id)}
+    switched = client.post("/auth/token", json=body, headers=joined.headers).json()
+
+    assert joined.team_id == owner.team_id
+    assert switched["teamId"] == str(other_team_owner.team_id)
+
+
+def test_only_the_invited_address_can_accept(client, member, invitation):
+    assert get_refusal(accept(client, member, invitation)) == (404, "invitation_unavailable")
+
+
+def test_revoked_invitation_cannot_be_accepted(client, owner, other_team_owner, invitation):
+    client.delete(f"/team/invitations/{invitation.id}", headers=owner.headers)
+
+    assert accept(client, other_team_owner, invitation).status_code == 404
+
+
+def test_declined_invitation_disappears(client, other_team_owner, invitation):
+    client.delete(f"/account/invitations/{invitation.id}", headers=other_team_owner.headers)
+
+    assert get_account(client, other_team_owner).json()["invitations"] == []
+
+
+def test_expired_invitation_cannot_be_accepted(client, other_team_owner, invitation):
+    expire(invitation)
+
+    assert accept(client, other_team_owner, invitation).status_code == 404
+
+
+def test_resending_renews_the_invitation(client, mail_sink, owner, other_team_owner, invitation):
+    expire(invitation)
+
+    invite(client, owner, other_team_owner.email)
+
+    assert len(mail_sink.list_mails(other_team_owner.email)) == 2
+    assert accept(client, other_team_owner, invitation).status_code == 200
+
+
+def test_member_cannot_be_invited_again(client, owner, member):
+    assert get_refusal(invite(client, owner, member.email)) == (409, "already_member")
+
+
+def test_another_team_cannot_revoke_an_invitation(client, other_team_owner, invitation):
+    response = client.delete(f"/team/invitations/{invitation.id}", headers=other_team_owner.headers)
+
+    assert response.status_code == 404
