@@ -15,6 +15,7 @@ from palier.analysis.tasks import execute_analysis_job
 from palier.errors import ApiError
 from palier.redis_client import REDIS_TIMEOUT_SECONDS
 from palier.settings import get_settings
+from palier.worker import ANALYSIS_QUEUE
 
 ResultT = TypeVar("ResultT", bound=BaseModel)
 
@@ -35,6 +36,7 @@ async def wait_for_outcome(header: JobHeader, content: bytes, timeout_seconds: i
             await run_in_threadpool(
                 execute_analysis_job.apply_async,
                 (job_id,),
+                queue=ANALYSIS_QUEUE,
                 soft_time_limit=timeout_seconds,
                 time_limit=timeout_seconds + HARD_TIME_LIMIT_MARGIN_SECONDS,
             )

@@ -1,7 +1,7 @@
 from sqlmodel import Field
 
 from palier.reports.models import Condition
-from palier.schemas import ApiModel
+from palier.schemas import ApiModel, Language, UserText
 
 
 class ItemProposal(ApiModel):
@@ -16,3 +16,8 @@ class ItemProposal(ApiModel):
 
 class ItemProposals(ApiModel):
     items: list[ItemProposal]
+
+
+class DictationRequest(ApiModel):
+    transcript: UserText
+    language: Language

@@ -16,7 +16,7 @@ from palier.analysis.job_store import JobError, JobHeader, JobOutcome
 from palier.errors import ApiError
 from palier.redis_client import get_redis
 from palier.settings import get_settings
-from palier.worker import ANALYSIS_QUEUE, celery_app
+from palier.worker import celery_app
 
 logger = logging.getLogger(__name__)
 
@@ -68,7 +68,7 @@ def call_handler(header: JobHeader, content: bytes) -> JobOutcome:
         return JobOutcome(error=job_store.FAILURE_ERROR)
 
 
-@celery_app.task(bind=True, queue=ANALYSIS_QUEUE, Request=AnalysisRequest)
+@celery_app.task(bind=True, Request=AnalysisRequest)
 def execute_analysis_job(task: Any, job_id: str) -> None:
     ciphertext = get_redis().getdel(job_store.build_input_key(job_id))
     if not isinstance(ciphertext, bytes):

@@ -417,6 +417,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/ai/voice": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Analyze Dictation */
+        post: operations["analyze_dictation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/ai/photo": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Analyze Photo */
+        post: operations["analyze_photo"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/reports/{report_id}/snapshot": {
         parameters: {
             query?: never;
@@ -671,6 +705,16 @@ export interface components {
             /** Iscurrent */
             isCurrent: boolean;
         };
+        /** DictationRequest */
+        DictationRequest: {
+            /** Transcript */
+            transcript: string;
+            /**
+             * Language
+             * @enum {string}
+             */
+            language: "fr" | "en";
+        };
         /** ErrorBody */
         ErrorBody: {
             /** Code */
@@ -894,6 +938,29 @@ export interface components {
             moveIn: components["schemas"]["MoveInState"] | null;
             /** Ismissing */
             isMissing: boolean;
+        };
+        /** ItemProposal */
+        ItemProposal: {
+            /** Name */
+            name: string;
+            /** Quantity */
+            quantity: number;
+            /**
+             * Condition
+             * @enum {string}
+             */
+            condition: "new" | "good" | "fair" | "poor" | "broken";
+            /** Conditionassessed */
+            conditionAssessed: boolean;
+            /** Description */
+            description: string;
+            /** Confidence */
+            confidence: number;
+        };
+        /** ItemProposals */
+        ItemProposals: {
+            /** Items */
+            items: components["schemas"]["ItemProposal"][];
         };
         /** KeyEntryChange */
         KeyEntryChange: {
@@ -3298,6 +3365,75 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["UploadStatus"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    analyze_dictation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DictationRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ItemProposals"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    analyze_photo: {
+        parameters: {
+            query: {
+                language: "fr" | "en";
+                roomType?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "image/jpeg": string;
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ItemProposals"];
                 };
             };
             /** @description Client Error */

@@ -1,0 +1,4 @@
+"""A rule-based parser from a transcript to item proposals.
+
+The stages are `tagging`, `disambiguation`, `corrections`, `segmentation` and `proposals`.
+"""

@@ -1,0 +1,66 @@
+"""Which nouns can be a component or the material of the item that precedes them."""
+
+from palier.analysis.dictation.phrases import Kind, Phrase
+from palier.catalog.lookup import build_lookup_key
+
+SURFACE_KEYS = {"floor", "walls", "ceiling", "wall_tiles"}
+
+DOORS = {"door", "front_door", "garage_door", "gate", "french_window", "mailbox"}
+WINDOWS = {"window", "french_window", "skylight", "shutters", "blinds"}
+STORAGE = {
+    *("closet", "cabinets", "wardrobe", "dresser", "sideboard", "vanity_unit", "sink_cabinet"),
+    *("bathroom_cabinet", "tv_stand", "shoe_cabinet", "bedside_table", "desk"),
+}
+APPLIANCES = {
+    *("oven", "cooker", "refrigerator", "freezer", "dishwasher", "microwave", "hood"),
+    *("washing_machine", "tumble_dryer"),
+}
+BASINS = {"sink", "washbasin", "bathtub", "shower", "shower_tray", "bidet", "toilet_bowl"}
+LIGHTS = {"lighting", "lamp", "wall_light", "spotlight"}
+TILED = {"floor", "walls", "wall_tiles", "worktop", "splashback", "steps", "shower", "bathtub"}
+
+OWNERS_BY_COMPONENT = {
+    "door": STORAGE | APPLIANCES | {"shower", "mailbox", "electrical_panel"},
+    "handle": DOORS | WINDOWS | STORAGE | APPLIANCES | {"pan", "frying_pan", "kettle", "taps"},
+    "lock": DOORS | WINDOWS | STORAGE,
+    "peephole": DOORS,
+    "shelves": STORAGE | APPLIANCES,
+    "curtain_rail": STORAGE,
+    "seals": BASINS | APPLIANCES | WINDOWS | TILED | {"taps", "shower_screen"},
+    "drain": BASINS,
+    "taps": {"radiator"},
+    "thermostat": {"radiator", "oven", "towel_heater", "water_heater"},
+    "lighting": APPLIANCES | {"mirror"},
+    "light_bulb": LIGHTS | APPLIANCES | {"mirror"},
+    "switch": {"lamp", "hood", "shutters"},
+    "freezer": {"refrigerator"},
+    "cushion": {"sofa", "armchair", "chair"},
+    "remote_control": {"television", "air_conditioner", "shutters", "garage_door", "gate"},
+}
+
+SURFACE_PARTS = {"lame", "latte", "dalle", "carreau", "seuil", "board", "plank", "panel", "surface"}
+TILE_TERMS = {"carrelage", "faience", "tile", "tiling"}
+PAINT_TERMS = {"peinture", "paint", "paintwork"}
+LAMINATE_TERMS = {"stratifie", "laminate"}
+
+
+def can_cover(covering: Phrase, owner_key: str | None) -> bool:
+    term = build_lookup_key(covering.text)
+    if term in TILE_TERMS:
+        return owner_key in TILED
+    if term in PAINT_TERMS:
+        return owner_key != "floor"
+    if term in LAMINATE_TERMS:
+        return owner_key in {*STORAGE, "floor", "worktop", "splashback", "table", "shelves"}
+    return owner_key in (
+        {"floor", "steps"} if covering.item_key == "floor" else {"walls", "ceiling"}
+    )
+
+
+def can_belong_to(noun: Phrase, owner_key: str | None) -> bool:
+    """`owner_key` is None for an item outside the catalog."""
+    if noun.kind == Kind.COVERING:
+        return can_cover(noun, owner_key)
+    if noun.kind == Kind.PART:
+        return owner_key not in SURFACE_KEYS or build_lookup_key(noun.text) in SURFACE_PARTS
+    return owner_key in OWNERS_BY_COMPONENT.get(noun.item_key or "", ())

@@ -1,0 +1,104 @@
+"""Applies the speaker's self-corrections, as in "four sockets, sorry, five"."""
+
+from collections.abc import Sequence
+
+from palier.analysis.dictation.phrases import (
+    ARTICLES,
+    CONDITIONS,
+    DEFECTS,
+    NOUNS,
+    Kind,
+    Phrase,
+    find_next,
+    get_phrase,
+    skip_kinds,
+)
+
+MARKERS = {Kind.STRONG_CORRECTION, Kind.WEAK_CORRECTION, Kind.RETRACTION}
+FUNCTION_WORDS = {
+    *(Kind.DETERMINER, Kind.COPULA, Kind.INTRODUCTION, Kind.INTENSIFIER),
+    *(Kind.PAUSE, Kind.STOP, Kind.ON, Kind.OF),
+}
+MAX_CORRECTION_DISTANCE = 10
+
+
+def are_interchangeable(first: Phrase, second: Phrase) -> bool:
+    kinds = {first.kind, second.kind}
+    return len(kinds) == 1 or any(kinds <= group for group in (CONDITIONS, DEFECTS, NOUNS))
+
+
+def find_corrected_index(spoken: Sequence[Phrase], repair: Sequence[Phrase]) -> int | None:
+    """Return the index in `spoken` of the phrase that the first phrase of `repair` replaces."""
+    indexes = range(len(spoken) - 1, max(-1, len(spoken) - 1 - MAX_CORRECTION_DISTANCE), -1)
+    candidates = [index for index in indexes if are_interchangeable(spoken[index], repair[0])]
+    repeated_key = get_phrase(repair, 1).item_key if repair[0].kind == Kind.NUMBER else None
+    for index in candidates:
+        if repeated_key and find_next(spoken, index).item_key == repeated_key:
+            return index
+    return candidates[0] if candidates else None
+
+
+def is_weak_correction(corrected: Sequence[Phrase], repair: Sequence[Phrase]) -> bool:
+    """A weak marker that introduces another item, as in "et enfin deux chaises", corrects nothing."""
+    if corrected[-1].kind == Kind.CONJUNCTION:
+        return False
+    noun = get_phrase(repair, skip_kinds(repair, 0, ARTICLES))
+    if noun.kind not in NOUNS:
+        return True
+    is_described = any(phrase.kind in CONDITIONS for phrase in corrected)
+    return not is_described or any(phrase.item_key == noun.item_key for phrase in corrected)
+
+
+def replace_aligned_phrases(spoken: list[Phrase], start: int, repair: Sequence[Phrase]) -> int:
+    """Overwrite `spoken` from `start` while the kinds agree. Return the count of used phrases."""
+    used_count = 0
+    while True:
+        start = skip_kinds(spoken, start, FUNCTION_WORDS)
+        repair_index = skip_kinds(repair, used_count, FUNCTION_WORDS)
+        if start >= len(spoken) or repair_index >= len(repair):
+            return used_count
+        if not are_interchangeable(spoken[start], repair[repair_index]):
+            return used_count
+        spoken[start] = repair[repair_index]
+        start, used_count = start + 1, repair_index + 1
+
+
+def remove_last_item(spoken: list[Phrase]) -> None:
+    for index in reversed(range(len(spoken))):
+        if spoken[index].kind in NOUNS:
+            del spoken[skip_kinds(spoken, index - 1, ARTICLES, step=-1) + 1 :]
+            return
+    spoken.clear()
+
+
+def apply_correction(spoken: list[Phrase], marker: Kind, repair: Sequence[Phrase]) -> int:
+    """Edit `spoken`, and return the count of phrases of `repair` that moved into it."""
+    subject = get_phrase(repair, skip_kinds(repair, 0, ARTICLES))
+    if marker == Kind.RETRACTION and (not repair or subject.kind in NOUNS):
+        remove_last_item(spoken)
+        return 0
+    start = find_corrected_index(spoken, repair) if repair else None
+    if start is None:
+        return 0
+    if marker == Kind.WEAK_CORRECTION and not is_weak_correction(spoken[start:], repair):
+        return 0
+    if repair[0].kind in CONDITIONS and get_phrase(spoken, start - 1).kind == Kind.NEGATION:
+        start -= 1
+        del spoken[start]
+    return replace_aligned_phrases(spoken, start, repair)
+
+
+def apply_corrections(phrases: Sequence[Phrase]) -> list[Phrase]:
+    spoken: list[Phrase] = []
+    index = 0
+    while index < len(phrases):
+        phrase = phrases[index]
+        index += 1
+        if phrase.kind in MARKERS:
+            start = skip_kinds(phrases, index, FUNCTION_WORDS | MARKERS)
+            repair = phrases[start : start + MAX_CORRECTION_DISTANCE]
+            if used_count := apply_correction(spoken, phrase.kind, repair):
+                index = start + used_count
+        elif phrase.kind == Kind.WORD or not spoken or spoken[-1] != phrase:
+            spoken.append(phrase)  # An immediate repetition is a stutter.
+    return spoken

@@ -1,0 +1,165 @@
+"""Decides whether a noun names a new item, or belongs to the description of the current one."""
+
+from collections.abc import Sequence
+
+from palier.analysis.dictation.components import SURFACE_KEYS, can_belong_to
+from palier.analysis.dictation.mentions import Mention
+from palier.analysis.dictation.phrases import (
+    ARTICLES,
+    BREAKS,
+    CONDITIONS,
+    DEFECTS,
+    LOCATIONS,
+    NOUNS,
+    Kind,
+    Phrase,
+    find_next,
+    find_previous,
+    get_phrase,
+    skip_kinds,
+)
+from palier.catalog.lookup import normalize_text
+
+MODIFIERS = {Kind.ATTRIBUTE, Kind.PRENOMINAL, Kind.POSITION, Kind.INTENSIFIER}
+PREDICATE_LINKS = {*MODIFIERS, Kind.COPULA, Kind.NEGATION, Kind.PAUSE, Kind.OF, Kind.ON, Kind.ROOM}
+DECISIVE_CONDITIONS = {Kind.GRADE, Kind.SHORT_GRADE}
+
+
+def find_own_condition(phrases: Sequence[Phrase], index: int) -> Kind | None:
+    """Return the kind of the condition that is said of the noun at `index`, if any."""
+    links = {*PREDICATE_LINKS, *DEFECTS, Kind.WORD, Kind.DETERMINER}
+    end = skip_kinds(phrases, index + 1, links)
+    if get_phrase(phrases, end).kind == Kind.COVERING and can_belong_to(
+        phrases[end], phrases[index].item_key
+    ):
+        end = skip_kinds(phrases, end + 1, links)
+    if get_phrase(phrases, end).kind == Kind.CONJUNCTION:
+        end = skip_kinds(phrases, end + 1, {*links, *NOUNS, Kind.NUMBER})
+    is_said_of_next = find_next(phrases, end).kind == Kind.TOPIC
+    kind = get_phrase(phrases, end).kind
+    return kind if kind in CONDITIONS and not is_said_of_next else None
+
+
+def find_governor_index(phrases: Sequence[Phrase], index: int) -> int:
+    """Return the index of the phrase before the noun's article and modifiers."""
+    start = skip_kinds(phrases, index - 1, {Kind.PRENOMINAL, Kind.ATTRIBUTE, Kind.POSITION}, -1)
+    has_article = get_phrase(phrases, start).kind == Kind.DETERMINER
+    is_position = find_previous(phrases, index).kind == Kind.POSITION
+    if not has_article or is_position:
+        start = skip_kinds(phrases, index - 1, {Kind.PRENOMINAL}, -1)
+    if get_phrase(phrases, start).kind in ARTICLES:
+        start -= 1
+    is_compound_preposition = get_phrase(phrases, start).kind == Kind.OF and find_previous(
+        phrases, start
+    ).kind in {*LOCATIONS, Kind.NEGATION}
+    return start - 1 if is_compound_preposition else start
+
+
+def is_separately_graded(phrases: Sequence[Phrase], index: int, current: Mention) -> bool:
+    return bool(current.condition_count) and (
+        find_own_condition(phrases, index) in DECISIVE_CONDITIONS
+    )
+
+
+def is_location_head(
+    phrases: Sequence[Phrase], index: int, governor_index: int, current: Mention | None
+) -> bool:
+    """The object of a preposition is an item only when nothing else can be the subject."""
+    has_article = find_previous(phrases, index).kind in {*ARTICLES, Kind.OF}
+    if phrases[governor_index].kind == Kind.NEAR and has_article:
+        return False
+    subject = find_previous(phrases, governor_index, {*MODIFIERS, Kind.OF, Kind.WORD})
+    if current is None:
+        is_described = find_own_condition(phrases, index) or phrases[index].item_key in SURFACE_KEYS
+        return phrases[governor_index].kind == Kind.ON and bool(
+            subject.kind in DEFECTS or is_described
+        )
+    if is_separately_graded(phrases, index, current):
+        return find_previous(phrases, governor_index).kind != Kind.SUBSET
+    surfaces = {phrases[index].item_key, current.item_key}
+    is_other_surface = len(surfaces) == 2 and surfaces <= {"floor", "walls", "ceiling"}
+    return phrases[governor_index].kind == Kind.ON and subject.kind in DEFECTS and is_other_surface
+
+
+def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None) -> bool:
+    noun = phrases[index]
+    governor_index = find_governor_index(phrases, index)
+    governor = get_phrase(phrases, governor_index)
+    if governor.kind == Kind.NEGATION:
+        return False
+    if governor.kind in LOCATIONS:
+        return is_location_head(phrases, index, governor_index, current)
+    if current is None:
+        return True
+    is_complement = governor.kind == Kind.OF and find_previous(phrases, governor_index).kind in {
+        *(*NOUNS, *DEFECTS, Kind.WORD, Kind.POSITION, Kind.SUBSET, Kind.ATTRIBUTE, Kind.NUMBER)
+    }
+    is_material = noun.kind == Kind.COVERING and normalize_text(governor.text) == "en"
+    if is_complement or is_material:
+        return False
+    if noun.kind == Kind.ITEM and noun.item_key == current.item_key:
+        is_variant = noun.item_name != current.name and governor.kind != Kind.SUBSET
+        is_subset = governor.kind == Kind.SUBSET
+        return not is_subset and (
+            is_separately_graded(phrases, index, current) or (is_variant and bool(current.body))
+        )
+    if not can_belong_to(noun, current.item_key):
+        return True
+    if governor.kind == Kind.CONJUNCTION and len(current.body) <= 2 and noun.kind == Kind.ITEM:
+        return current.body[0].kind == Kind.CONJUNCTION
+    if governor.kind in {Kind.SUBSET, Kind.ACCOMPANIMENT}:
+        return False
+    return is_separately_graded(phrases, index, current)
+
+
+def find_unknown_name_end(phrases: Sequence[Phrase], index: int) -> int:
+    """Return the index after a name such as "cave à vin" or "wine cooler"."""
+    end = skip_kinds(phrases, index, {Kind.WORD, Kind.PART, Kind.UNIT})
+    link, complement = get_phrase(phrases, end), get_phrase(phrases, end + 1)
+    is_link = normalize_text(link.text) in {"de", "d", "a", "of"}
+    if is_link and complement.kind in {Kind.WORD, Kind.ROOM, Kind.ITEM, Kind.PART, Kind.CHATTER}:
+        return skip_kinds(phrases, end + 2, {Kind.WORD})
+    return end
+
+
+def is_unknown_head(phrases: Sequence[Phrase], index: int, current: Mention | None) -> bool:
+    """Words outside the lexicon name an item when they are counted, described or graded."""
+    start = skip_kinds(phrases, index - 1, {Kind.PRENOMINAL, Kind.ATTRIBUTE, Kind.STATE}, -1)
+    article = get_phrase(phrases, start)
+    has_article = article.kind in ARTICLES
+    governor = find_previous(phrases, start) if has_article else article
+    openers = {*BREAKS, *CONDITIONS, Kind.CONJUNCTION, Kind.INTRODUCTION, Kind.TOPIC, Kind.ROOM}
+    if has_article or (current and current.condition_count):
+        openers |= {*NOUNS, *DEFECTS, Kind.POSITION}
+    if has_article:
+        openers |= {Kind.ATTRIBUTE, Kind.WORD}
+    follows_state = find_previous(phrases, index, {Kind.ATTRIBUTE}).kind == Kind.STATE
+    end = find_unknown_name_end(phrases, index)
+    if (governor.kind not in openers and not follows_state) or end - index > 4:
+        return False
+    if get_phrase(phrases, end).kind == Kind.ITEM and not find_next(phrases, index).text.startswith(
+        " à"
+    ):
+        return False  # The words modify a catalog item, as in "shoe cupboard".
+
+    predicate = get_phrase(phrases, skip_kinds(phrases, end, {*PREDICATE_LINKS, Kind.COVERING}))
+    is_counted = article.kind == Kind.NUMBER
+    if current is None:
+        is_prefixed = any(
+            phrase.kind in CONDITIONS for phrase in phrases[max(0, index - 2) : index]
+        )
+        is_described = predicate.kind in {*CONDITIONS, *DEFECTS} - {Kind.SHORT_GRADE}
+        is_listed = is_counted and (governor.kind in {*BREAKS, Kind.INTRODUCTION, Kind.ROOM})
+        is_prefixed = is_prefixed and governor.kind != Kind.SHORT_GRADE
+        return is_described or ((is_listed or is_prefixed) and predicate.kind != Kind.CHATTER)
+    if not (current.condition_count or has_article or governor.kind == Kind.CONJUNCTION):
+        return False
+    if predicate.kind in {Kind.GRADE, Kind.OPERATION}:
+        return True
+    if predicate.kind == Kind.SHORT_GRADE:
+        return get_phrase(phrases, end).kind != Kind.COPULA
+    is_enumerated = is_counted and not current.condition_count and bool(current.prefix)
+    is_apart = is_counted or governor.kind == Kind.STOP or current.item_key in SURFACE_KEYS
+    return (predicate.kind == Kind.STATE and is_apart) or (
+        is_enumerated and governor.kind == Kind.CONJUNCTION
+    )

@@ -1,0 +1,1 @@
+"""Item proposals from a photo. Only workers import this package."""
