@@ -7,3 +7,4 @@ export * from './useLiveQuery';
 export * from './usePermissions';
 export * from './useRecord';
 export * from './useWrite';
+export * from './useSearchResults';

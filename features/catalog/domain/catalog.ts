@@ -85,5 +85,9 @@ export function addRequiredSurfaces(
   if (!getRoomType(roomType).isIndoor) return itemNames;
   const categories = new Set(itemNames.map((name) => classifyItemName(name).category));
   const missingSurfaces = surfaceCategories.filter((category) => !categories.has(category));
-  return [...missingSurfaces.map((key) => itemsByKey[key]!.name[language]), ...itemNames];
+  return [...listItemNames(missingSurfaces, language), ...itemNames];
+}
+
+export function listItemNames(itemKeys: string[], language: Language): string[] {
+  return itemKeys.map((key) => itemsByKey[key]!.name[language]);
 }

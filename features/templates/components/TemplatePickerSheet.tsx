@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, SearchField, Sheet, type SheetProps } from '@/components/ui';
+import { getRoomIcon, getRoomType, listItemNames } from '@/features/catalog';
+import type { RoomOutline } from '@/features/reports';
+import { useLanguage, useSearchResults } from '@/hooks';
+
+import { getTemplateName, useTemplates } from '../hooks/useTemplates';
+
+type Props = Pick<SheetProps, 'isOpen' | 'onClose'> & { onPick: (template: RoomOutline) => void };
+
+/** Offers the team's templates, and a room with any name that the user types. */
+export function TemplatePickerSheet({ isOpen, onClose, onPick }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Sheet isTall isOpen={isOpen} onClose={onClose} title={t('templates.picker.title')}>
+      <TemplateChoices
+        onPick={(template) => {
+          onClose();
+          onPick(template);
+        }}
+      />
+    </Sheet>
+  );
+}
+
+function TemplateChoices({ onPick }: Pick<Props, 'onPick'>) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [query, setQuery] = useState('');
+  const templates = useSearchResults(useTemplates(), query, getTemplateName);
+  const name = query.trim();
+  const defaultItems = listItemNames(getRoomType('other').defaultItems, language);
+  return (
+    <>
+      <SearchField label={t('templates.picker.search')} value={query} onChangeText={setQuery} />
+      {templates?.map((template) => (
+        <ListRow
+          key={template.id}
+          icon={getRoomIcon(template.roomType)}
+          title={template.name}
+          subtitle={t('reports.itemCount', { count: template.defaultItems.length })}
+          onPress={() => onPick(template)}
+        />
+      ))}
+      {name !== '' && (
+        <ListRow
+          icon="add"
+          title={t('templates.picker.create', { name })}
+          onPress={() => onPick({ name, roomType: 'other', defaultItems })}
+        />
+      )}
+    </>
+  );
+}
