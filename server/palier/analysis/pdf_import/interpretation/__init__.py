@@ -1,0 +1,1 @@
+"""Reads rooms, items, meters, keys and the date from the layout of extracted pages."""
