@@ -451,6 +451,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/ai/import": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Import Report
+         * @description Propose the rooms, items, date, meters and keys of an earlier report. Nothing is stored.
+         */
+        post: operations["import_report"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/reports/{report_id}/snapshot": {
         parameters: {
             query?: never;
@@ -742,6 +762,130 @@ export interface components {
             localValue: unknown;
             /** Remotevalue */
             remoteValue: unknown;
+        };
+        /** ImportedItem */
+        ImportedItem: {
+            /** Name */
+            name: string;
+            /** Quantity */
+            quantity: number;
+            /**
+             * Condition
+             * @enum {string}
+             */
+            condition: "new" | "good" | "fair" | "poor" | "broken";
+            /** Conditionassessed */
+            conditionAssessed: boolean;
+            /** Description */
+            description: string;
+            /** Confidence */
+            confidence: number;
+            /** Catalogkey */
+            catalogKey: string | null;
+            /**
+             * Category
+             * @default equipment
+             * @enum {string}
+             */
+            category: "floor" | "walls" | "ceiling" | "equipment" | "furniture";
+            /**
+             * Materials
+             * @default []
+             */
+            materials: string[];
+            /**
+             * Defects
+             * @default []
+             */
+            defects: string[];
+            /** Cleanliness */
+            cleanliness: ("clean" | "to_clean") | null;
+            /** Workingorder */
+            workingOrder: ("working" | "not_working" | "not_tested" | "not_testable") | null;
+            /**
+             * Isblank
+             * @default false
+             */
+            isBlank: boolean;
+        };
+        /** ImportedKey */
+        ImportedKey: {
+            /** Label */
+            label: string;
+            /**
+             * Purpose
+             * @default
+             */
+            purpose: string;
+            /** Count */
+            count: number;
+        };
+        /** ImportedMeter */
+        ImportedMeter: {
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "electricity" | "gas" | "water_cold" | "water_hot" | "heat";
+            /**
+             * Status
+             * @default read
+             * @enum {string}
+             */
+            status: "read" | "none" | "inaccessible";
+            /** Value */
+            value: number | null;
+            /** Offpeakvalue */
+            offPeakValue: number | null;
+            /**
+             * Unit
+             * @default
+             */
+            unit: string;
+            /**
+             * Meternumber
+             * @default
+             */
+            meterNumber: string;
+            /**
+             * Location
+             * @default
+             */
+            location: string;
+        };
+        /** ImportedReport */
+        ImportedReport: {
+            /**
+             * Rooms
+             * @default []
+             */
+            rooms: components["schemas"]["ImportedRoom"][];
+            /** Inspectiondate */
+            inspectionDate: string | null;
+            /**
+             * Meters
+             * @default []
+             */
+            meters: components["schemas"]["ImportedMeter"][];
+            /**
+             * Keys
+             * @default []
+             */
+            keys: components["schemas"]["ImportedKey"][];
+            /**
+             * Isexact
+             * @default false
+             */
+            isExact: boolean;
+        };
+        /** ImportedRoom */
+        ImportedRoom: {
+            /** Name */
+            name: string;
+            /** Roomtype */
+            roomType: string;
+            /** Items */
+            items: components["schemas"]["ImportedItem"][];
         };
         /** InvitationRequest */
         InvitationRequest: {
@@ -3434,6 +3578,41 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ItemProposals"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    import_report: {
+        parameters: {
+            query?: {
+                language?: "fr" | "en";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/pdf": string;
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportedReport"];
                 };
             };
             /** @description Client Error */

@@ -154,7 +154,9 @@ def _find_tall_cell_runs(page: Page) -> list[list[TextBox]]:
             continue
         cells = [
             TextBox("", left, top, right, bottom)
-            for left, right in pairwise(page.find_vertical_rules(0, top + 3, page.width, bottom - 3))
+            for left, right in pairwise(
+                page.find_vertical_rules(0, top + 3, page.width, bottom - 3)
+            )
             if 9 <= right - left <= min(50, (bottom - top) / 1.15)
         ]
         if len(cells) >= 3:
@@ -167,7 +169,9 @@ def _read_sideways(crops: list[Image.Image], pixels_per_unit: float) -> list[str
     row_height = max(crop.width for crop in crops) + 20
     words: list[RecognizedWord] = []
     for degrees in (270, 90):
-        sheet = Image.new("L", (max(crop.height for crop in crops) + 40, row_height * len(crops)), 255)
+        sheet = Image.new(
+            "L", (max(crop.height for crop in crops) + 40, row_height * len(crops)), 255
+        )
         for index, crop in enumerate(crops):
             sheet.paste(crop.rotate(degrees, expand=True), (20, index * row_height + 10))
         words = _run_tesseract(sheet, pixels_per_unit)

@@ -68,9 +68,7 @@ def _is_scanned(page: pdfium.PdfPage, words: list[TextBox]) -> bool:
     if not words:
         # Text converted to outlines needs recognition too. An empty page does not.
         return bool(pdfium_c.FPDFPage_CountObjects(page) > 0)
-    image_bounds = (
-        image.get_bounds() for image in page.get_objects([pdfium_c.FPDF_PAGEOBJ_IMAGE])
-    )
+    image_bounds = (image.get_bounds() for image in page.get_objects([pdfium_c.FPDF_PAGEOBJ_IMAGE]))
     image_area = sum((right - left) * (top - bottom) for left, bottom, right, top in image_bounds)
     return bool(image_area > 0.8 * page.get_width() * page.get_height())
 

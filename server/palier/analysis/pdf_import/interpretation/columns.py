@@ -1,0 +1,134 @@
+"""The columns of a table, and the role that each header label gives its column."""
+
+import re
+from dataclasses import dataclass, replace
+from functools import lru_cache
+from typing import Literal
+
+from rapidfuzz import fuzz, process
+
+from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, parse_rating
+from palier.analysis.pdf_import.interpretation.vocabulary import fold_text
+from palier.analysis.pdf_import.page import TextBox
+from palier.catalog.lookup import normalize_text
+
+ColumnRole = Literal[
+    "name",
+    "room",
+    "quantity",
+    "condition",
+    "tick",
+    "description",
+    "flag",  # Its label applies to the rows that have a tick or "oui": "Propre", "Fonctionne".
+    "ignored",
+    "mixed",  # Any cells of a table that has no header.
+    "room_cell",  # In a matrix with one column per room.
+    "item_cell",  # In a matrix with one column per item.
+]
+
+_PHASE = re.compile(
+    r"\b(?:(?:a l |a la |d |de |en |at )?(?:entree|sortie|arrivee|depart|(?:move|check) (?:in|out))"
+    r"|initial|final)\b"
+)
+_ROLE_PATTERNS: dict[ColumnRole, str] = {
+    "name": (
+        r"(?:elements?|designations?|equipements?|meubles?|mobiliers?|objets?|articles?|postes?"
+        r"|libelles?|intitules?|items?|composants?|rubriques?|ouvrages?|fixtures?|nom|biens"
+        r"|features?)(?: (?!de |du |en )\w+){0,2}|(?:designation|nature|description|nom)"
+        r" (?:de l|des?|du) \w+|pieces? (?:et )?elements?|points? (?:de )?controles?"
+    ),
+    "room": r"pieces?|rooms?|locaux|local|localisation|emplacement|parties? privatives?|zones?",
+    "quantity": r"quantites?|qtes?|qt|qty|quantity|nombr ?e?|nbre?|nb|q",
+    "condition": (
+        r"(?:etats?|conditions?)(?: (?:general|constate|actuel|d usure|de conservation|\d))?"
+        r"|note|notation|appreciation|evaluation|usure|statut|rating|cotation|code|e|s|in|out"
+    ),
+    "description": (
+        r"(?:autres )?(?:observations?|commentaires?|remarques?|descriptions?|descriptifs?"
+        r"|details?|precisions?|natures?|revetements?|materiaux?|matieres?|couleurs?|types?"
+        r"|marques?|defauts?|degradations?|anomalies?|constats?|constatations?|comments?|notes"
+        r"|remarks?|obs|materials?|reserves?|caracteristiques?|finitions?"
+        r"|etat (?:et )?(?:obs|comm|desc|rem)\w+)(?: \w+){0,4}"
+    ),
+    "flag": (
+        r"proprete?|sale|a nettoyer|fonctionnement|fonctionne|fonct|non teste|teste|clean"
+        r"|cleanliness|working|absent|manquant|oui|non"
+    ),
+    "ignored": (
+        r"photos?(?: \w+)?|n|no|ref\w*|numero|(?:valeur|prix|montant|total|cout|date)(?: \w+)*"
+        r"|n a|na|sans objet|so|evolution|ecart"
+    ),
+}
+_COMMON_LABELS = ["element", "designation", "observations", "commentaires", "description"]
+_COMMON_LABELS += ["quantite", "etat"]
+
+
+@dataclass
+class Column:
+    role: ColumnRole
+    label: TextBox
+    rating: Rating | None = None
+    """What a tick in the column means."""
+    phase: int = 0
+    """0 for move-in and 1 for move-out, where a table has both."""
+    left_rule: float | None = None
+    right_rule: float | None = None
+
+    def shift(self, offset: float) -> "Column":
+        return replace(
+            self,
+            label=replace(
+                self.label, left=self.label.left + offset, right=self.label.right + offset
+            ),
+            left_rule=self.left_rule and self.left_rule + offset,
+            right_rule=self.right_rule and self.right_rule + offset,
+        )
+
+
+@lru_cache(maxsize=4096)
+def _find_role(text: str) -> ColumnRole | None:
+    if re.search(r":\s*\S", text):
+        return None
+    key = normalize_text(re.sub(r"\(.*?(?:\)|$)", " ", text))
+    label = " ".join(_PHASE.sub(" ", key).split())
+    if not label:
+        return "condition" if key else None
+    closest = process.extractOne(label, _COMMON_LABELS, scorer=fuzz.ratio, score_cutoff=82)
+    for candidate in (label, closest[0] if closest else ""):
+        for role, pattern in _ROLE_PATTERNS.items():
+            if re.fullmatch(pattern, candidate):
+                return role
+    return None
+
+
+def parse_column(label: TextBox, legend: Legend) -> Column | None:
+    key = normalize_text(label.text)
+    is_move_out = re.search(r"sortie|depart|final|\bout\b|^s$", key)
+    without_phase = _PHASE.sub("", fold_text(label.text)).strip()
+    rating = (
+        parse_rating(without_phase, legend) if without_phase and "°" not in label.text else None
+    )
+    if rating or without_phase == "m":
+        return Column("tick", label, rating, int(bool(is_move_out)))
+    role = _find_role(label.text)
+    return Column(role, label, phase=int(bool(is_move_out))) if role else None
+
+
+def find_column(phrase: TextBox, columns: list[Column]) -> Column:
+    """The column between whose rules `phrase` is, or else the one that it aligns with best."""
+    x = min(phrase.centre_x, phrase.left + 6)
+    for column in columns:
+        if column.left_rule and column.right_rule and column.left_rule < x < column.right_rule:
+            return column
+
+    def measure_distance(column: Column) -> float:
+        label = column.label
+        alignment = min(
+            abs(phrase.left - label.left),
+            abs(phrase.centre_x - label.centre_x),
+            abs(phrase.right - label.right) + 2,
+        )
+        overlap = phrase.measure_overlap(label.left, label.right)
+        return alignment / 4 if overlap > 0 else alignment + 15
+
+    return min(columns, key=measure_distance)

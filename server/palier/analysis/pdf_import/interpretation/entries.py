@@ -1,0 +1,75 @@
+"""An item as one of the layout readers found it."""
+
+import re
+from dataclasses import dataclass, field
+
+from text_to_num import text2num
+
+from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, extract_rating
+from palier.analysis.pdf_import.interpretation.vocabulary import SEPARATORS, fold_text
+from palier.analysis.pdf_import.page import CHECKED_BOX, EMPTY_BOX
+
+ATTRIBUTE_LABEL = re.compile(
+    r"\W*(?:(?P<condition>etat(?: general| (?:d'|a l'|de |a la )?(?:entree|sortie))?|condition"
+    r"|entree|sortie)|(?P<quantity>quantite|qte|nombre|quantity|qty)|(?P<kept>proprete"
+    r"|fonctionnement)|observations?|commentaires?|remarques?|descriptions?|descriptif|nature"
+    r"|revetement|materiaux?|couleur|type|details?|defauts?|comments?|notes?|marque)\s*:\s*"
+)
+_QUANTITY_IN_NAME = re.compile(
+    r"^(\d{1,3})\s*[x×]?\s+(?=[^\W\d])|\s*(?:\(\s*[x×]?\s*(\d{1,3})\s*\)|\s[x×]\s?(\d{1,3}))$"
+)
+_QUANTITY_IN_TEXT = re.compile(r"(?i)\(?\b(?:quantit[ée]|qt[ée]|nombre|qty)\s*:?\s*(\d{1,3})\b\)?")
+
+
+@dataclass
+class Entry:
+    name: str
+    rating: Rating | None = None
+    quantity: int | None = None
+    details: list[str] = field(default_factory=list)
+    room_name: str | None = None
+    """Set when the entry's row or sentence names a room, instead of a heading."""
+    is_structured: bool = True
+    """True for a table row or a labelled line, and False for a sentence."""
+
+    @property
+    def is_filled(self) -> bool:
+        return bool(self.rating or self.quantity is not None or self.details)
+
+    def add_detail(self, text: str) -> None:
+        text = re.sub(f"[{CHECKED_BOX}{EMPTY_BOX}]", "", text).strip(SEPARATORS)
+        if any(character.isalnum() for character in text):
+            self.details.append(text)
+
+    def add_text(self, text: str, legend: Legend) -> None:
+        """Add running text, from which a missing rating and quantity are taken."""
+        if self.quantity is None and (match := _QUANTITY_IN_TEXT.search(text)):
+            self.quantity = int(match[1])
+            text = text.replace(match[0], "")
+        if self.rating is None:
+            self.rating, text = extract_rating(text, legend)
+        self.add_detail(text)
+
+
+def create_entry(label: str) -> Entry:
+    """Create an entry from a name that may include its quantity, as in "Chaises (x4)"."""
+    name = re.sub(rf"^\s*\d+(?:\.\d+)*[.)]\s|^\d+\.\d+\s|[{CHECKED_BOX}{EMPTY_BOX}]", "", label)
+    name = name.strip(SEPARATORS)
+    if match := _QUANTITY_IN_NAME.search(name):
+        quantity = int(next(group for group in match.groups() if group))
+        return Entry(name.replace(match[0], "", 1).strip(SEPARATORS), quantity=quantity)
+    return Entry(name)
+
+
+def parse_count(text: str) -> int | None:
+    """Parse "3", "x3" or "trois"."""
+    if match := re.fullmatch(r"[x×]?\s*([0-9]{1,3})\s*[x×]?", text.strip()):
+        return int(match[1])
+    try:
+        return int(text2num("un" if fold_text(text) == "une" else text.lower(), "fr"))
+    except ValueError:
+        return None
+
+
+def join_wrapped_text(texts: list[str]) -> str:
+    return re.sub(r"(?<=\w-)\n", "", "\n".join(texts)).replace("\n", " ")

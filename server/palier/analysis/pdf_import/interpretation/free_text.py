@@ -1,0 +1,148 @@
+"""Reads entries from lists, labelled cards and prose."""
+
+import re
+
+from palier.analysis.pdf_import.interpretation.conditions import Legend, extract_rating
+from palier.analysis.pdf_import.interpretation.entries import (
+    ATTRIBUTE_LABEL,
+    Entry,
+    create_entry,
+    join_wrapped_text,
+    parse_count,
+)
+from palier.analysis.pdf_import.interpretation.lines import Line
+from palier.analysis.pdf_import.interpretation.prose import read_prose
+from palier.analysis.pdf_import.interpretation.ticks import read_options
+from palier.analysis.pdf_import.interpretation.vocabulary import (
+    find_leading_item,
+    fold_text,
+    parse_room_name,
+)
+from palier.analysis.pdf_import.page import Page
+from palier.catalog.lookup import find_item
+
+_BULLET = re.compile(r"\s*(?:[•*·●■>–—-]|\d{1,2}[.)]\s|o\s)\s*")
+_LABELLED = re.compile(r"(?P<label>[^:;,.]{2,45}?)(?:\s*:\s*|\s[–—-]\s|\s*→\s*)(?P<value>.*)")
+_NEXT_LABEL = re.compile(r"[;.,|]\s+(?=([^:;,.]{2,30}):)")
+_MAX_LABEL_WORD_COUNT = 6
+
+
+def read_free_text(
+    lines: list[Line], page: Page, legend: Legend, previous: Entry | None
+) -> list[Entry]:
+    """`previous` receives the attributes that open `lines`, after a page break."""
+    paragraphs = _group_paragraphs(lines)
+    texts = [join_wrapped_text([line.text for line in paragraph]) for paragraph in paragraphs]
+    entries: list[Entry] = []
+    for paragraph, text, next_text in zip(paragraphs, texts, [*texts[1:], ""], strict=False):
+        last = entries[-1] if entries else previous
+        phrases = [phrase for line in paragraph for phrase in line.phrases]
+        if options := read_options(phrases, page, legend):
+            rating, words = options
+            first_option_left = min(
+                (word.left for word in paragraph[0].box.words if word not in words), default=0
+            )
+            label = " ".join(
+                w.text
+                for w in words
+                if w.right <= first_option_left and w in paragraph[0].box.words
+            )
+            is_attribute = not label or ATTRIBUTE_LABEL.match(fold_text(label.rstrip(" :") + ":"))
+            entry = last if is_attribute else create_entry(label)
+            if entry:
+                entry.rating = rating or entry.rating
+                entry.add_detail(" ".join(word.text for word in words).removeprefix(label))
+                entries += [] if is_attribute else [entry]
+        elif ATTRIBUTE_LABEL.match(fold_text(text)) and not _is_entrance_paragraph(text):
+            if last:
+                _add_attributes(last, text, legend)
+        elif _is_card_title(text, next_text):
+            entries.append(create_entry(text))
+        else:
+            entries += _read_paragraph(text, legend, last)
+    return entries
+
+
+def _is_entrance_paragraph(text: str) -> bool:
+    label, _, value = text.partition(":")
+    return bool(parse_room_name(label) and read_prose(value, {}, None))
+
+
+def _group_paragraphs(lines: list[Line]) -> list[list[Line]]:
+    right_edge = max(line.box.right for line in lines)
+    paragraphs = [[lines[0]]]
+    for line in lines[1:]:
+        above = paragraphs[-1][-1].box
+        first_word = line.box.words[0]
+        has_wrapped = above.right + (first_word.right - first_word.left) + 8 > right_edge
+        labelled = _LABELLED.match(line.text)
+        starts_entry = _BULLET.match(line.text) or (
+            labelled and line.text[0].isupper() and len(labelled["label"].split()) <= 4
+        )
+        is_close = line.box.top - above.bottom < 0.8 * line.box.height
+        is_sentence_end = above.text.endswith(".")
+        is_continuation = (line.text[0].islower() and not labelled) or (
+            has_wrapped
+            and len(above.text) > 45
+            and (is_sentence_end or not find_leading_item(line.text) or line.text[0].islower())
+        )
+        if is_close and is_continuation and not starts_entry:
+            paragraphs[-1].append(line)
+        else:
+            paragraphs.append([line])
+    return paragraphs
+
+
+def _is_card_title(text: str, next_text: str) -> bool:
+    """Whether `text` is only the name of an item, which the following lines describe."""
+    if len(text.split()) > _MAX_LABEL_WORD_COUNT or re.search(r"[:,]\s*\S|\.$", text):
+        return False
+    if extract_rating(text, {})[0]:
+        return False
+    return bool(ATTRIBUTE_LABEL.match(fold_text(next_text)) or find_item(text))
+
+
+def _add_attributes(entry: Entry, text: str, legend: Legend) -> None:
+    labels = list(re.finditer(rf"(?<!\w)(?=\w){ATTRIBUTE_LABEL.pattern}", fold_text(text)))
+    for label, end in zip(labels, [*(label.start() for label in labels[1:]), None], strict=False):
+        value = text[label.end() : end]
+        if label["condition"]:
+            rating, value = extract_rating(value, legend)
+            entry.rating = rating or entry.rating
+            entry.add_detail(value)
+        elif label["quantity"]:
+            entry.quantity = parse_count(value.strip(" -–|,;."))
+        else:
+            entry.add_detail(text[label.start() : end] if label["kept"] else value)
+
+
+def _read_paragraph(text: str, legend: Legend, previous: Entry | None) -> list[Entry]:
+    bullet = _BULLET.match(text)
+    text = text[bullet.end() :] if bullet else text
+    labelled = _LABELLED.match(text)
+    if not labelled or len(labelled["label"].split()) > _MAX_LABEL_WORD_COUNT:
+        return read_prose(text, legend, None if bullet else previous, is_list_item=bool(bullet))
+
+    if room_name := parse_room_name(labelled["label"]):
+        entries = _read_paragraph(labelled["value"], legend, None)
+        if len(entries) > (1 if find_leading_item(room_name) else 0):
+            entries[0].room_name = room_name
+            return entries
+
+    next_label = next(
+        (match for match in _NEXT_LABEL.finditer(labelled["value"]) if find_leading_item(match[1])),
+        None,
+    )
+    value = labelled["value"][: next_label.start()] if next_label else labelled["value"]
+    entry = create_entry(labelled["label"])
+    if ATTRIBUTE_LABEL.match(fold_text(value)):
+        _add_attributes(entry, value, legend)
+    else:
+        count, _, rest = value.partition(",")
+        if count.strip().isdigit():
+            entry.quantity, value = parse_count(count), rest
+        entry.add_text(value, legend)
+    entries = [entry] if entry.rating or find_leading_item(entry.name) or bullet else []
+    if next_label:
+        entries += _read_paragraph(labelled["value"][next_label.end() :], legend, None)
+    return entries

@@ -1,0 +1,243 @@
+"""Reads the entries of a table."""
+
+import re
+from itertools import pairwise
+
+from palier.analysis.pdf_import.interpretation.columns import Column
+from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, parse_rating
+from palier.analysis.pdf_import.interpretation.entries import (
+    ATTRIBUTE_LABEL,
+    Entry,
+    create_entry,
+    join_wrapped_text,
+    parse_count,
+)
+from palier.analysis.pdf_import.interpretation.lines import Line
+from palier.analysis.pdf_import.interpretation.rows import Row, group_rows
+from palier.analysis.pdf_import.interpretation.ticks import (
+    find_inked_region,
+    is_tick,
+    read_options,
+)
+from palier.analysis.pdf_import.interpretation.vocabulary import (
+    clean_room_name,
+    find_leading_item,
+    fold_text,
+    is_category,
+    parse_room_name,
+)
+from palier.analysis.pdf_import.page import Page, TextBox, merge_boxes
+
+_MAX_NAME_WORD_COUNT = 10
+_REMARKS_LABEL = re.compile(
+    r"(?:autres? )?(?:commentaires?|observations?|remarques?|comments?|photos?|total|legende)\b"
+)
+_UNCHANGED = re.compile(r"idem|identique|inchange|conforme|same|=|\"")
+
+
+def infer_columns(lines: list[Line], legend: Legend) -> list[Column] | None:
+    """The columns of a table that has no header: names on the left, and all other cells."""
+    rows = [
+        line.phrases
+        for line in lines
+        if any(parse_rating(phrase.text, legend) for phrase in line.phrases[1:])
+        and not ATTRIBUTE_LABEL.match(fold_text(line.phrases[0].text + " :"))
+    ]
+    if len(rows) < max(1, 0.2 * len(lines)):
+        return None
+    left = min(row[0].left for row in rows)
+    rows = [row for row in rows if row[0].left < left + 60]
+    boundary = min(row[1].left for row in rows) - 3
+    name_label = TextBox("", left, 0, boundary, 0)
+    cell_label = TextBox("", boundary, 0, max(row[-1].right for row in rows), 0)
+    return [
+        Column("name", name_label, left_rule=0.1, right_rule=boundary),
+        Column("mixed", cell_label, left_rule=boundary, right_rule=float("inf")),
+    ]
+
+
+def read_table(
+    lines: list[Line], columns: list[Column], page: Page, legend: Legend, previous: Entry | None
+) -> list[Entry]:
+    """`previous` receives the end of its row, when a page break has split it."""
+    rows = group_rows(lines, columns, page, legend)
+    roles = {column.role for column in columns}
+    if roles & {"room_cell", "item_cell"}:
+        return [entry for row in rows if row.names for entry in _read_matrix(row, columns, legend)]
+
+    room_cells = _find_room_cells(rows, page) if "name" in roles else []
+    entries: list[Entry] = []
+    for row in rows:
+        name = join_wrapped_text([box.text for box in row.names])
+        attribute = ATTRIBUTE_LABEL.match(fold_text(name))
+        if not name or attribute:
+            if target := entries[-1] if entries else previous:
+                texts = [phrase.text for column, phrase in row.cells if column.role != "room"]
+                target.add_detail(" ".join([name[attribute.end() :] if attribute else "", *texts]))
+            continue
+        if _REMARKS_LABEL.match(fold_text(name)):
+            continue
+        entry = _read_row(row, columns, page, legend)
+        if "name" not in roles:
+            entry.room_name = clean_room_name(entry.name)
+        elif room_cells:
+            above = [text for top, text in room_cells if top <= row.names[0].centre_y]
+            entry.room_name = clean_room_name(above[-1]) if above else None
+        if _is_item(entry, row):
+            entries.append(entry)
+    return entries
+
+
+def _is_item(entry: Entry, row: Row) -> bool:
+    if sum(character.isalpha() for character in entry.name) < 2:
+        return False
+    if len(entry.name.split()) > _MAX_NAME_WORD_COUNT:
+        return False
+    if entry.is_filled:
+        return True
+    if is_category(entry.name) and (row.names[0].is_bold or entry.name.isupper()):
+        return False
+    return bool(find_leading_item(entry.name) or (row.top_rule and row.bottom_rule))
+
+
+def _find_room_cells(rows: list[Row], page: Page) -> list[tuple[float, str]]:
+    """The top and the text of each cell of the room column, which may span many rows."""
+    phrases = [phrase for row in rows for column, phrase in row.cells if column.role == "room"]
+    cells: list[TextBox] = []
+    for phrase in phrases:
+        is_wrapped = cells and phrase.top - cells[-1].bottom < 0.4 * phrase.height
+        if is_wrapped and not parse_room_name(phrase.text):
+            cells[-1] = merge_boxes([cells[-1], phrase])
+        else:
+            cells.append(phrase)
+    result = []
+    for above, cell in pairwise([None, *cells]):
+        assert cell is not None
+        limit = above.bottom if above else 0
+        rules = page.find_horizontal_rules(cell.left, limit, cell.left + 30, cell.top + 1)
+        result.append((rules[-1] if rules else cell.top - 2, cell.text))
+    return result
+
+
+def _read_row(row: Row, columns: list[Column], page: Page, legend: Legend) -> Entry:
+    # Regular lines under a bold name describe the item.
+    name_lines = [box.text for box in row.names if box.is_bold or not row.names[0].is_bold]
+    entry = create_entry(join_wrapped_text(name_lines))
+    entry.add_detail(join_wrapped_text([box.text for box in row.names[len(name_lines) :]]))
+    ratings = _read_ticks(row, columns, page)
+    remarks: list[tuple[int, str]] = []
+    for column in columns:
+        phrases = row.get_phrases(column)
+        if column.role in ("condition", "mixed") and (
+            options := read_options(phrases, page, legend)
+        ):
+            chosen, phrases = options[0], [merge_boxes(options[1])] if options[1] else []
+            ratings += [(column.phase, chosen)] if chosen else []
+        text = join_wrapped_text([phrase.text for phrase in phrases])
+        if not text or column.role in ("ignored", "room"):
+            continue
+        if column.role == "quantity" and parse_count(text) is not None:
+            entry.quantity = parse_count(text)
+        elif column.role == "flag":
+            is_set = is_tick(text) or fold_text(text) in ("oui", "yes", "ok")
+            entry.add_detail(column.label.text if is_set else _label_value(column, text))
+        elif column.role == "tick":
+            remarks += [(0, text)] if len(text) > 3 else []
+        elif column.role == "condition":
+            cell = Entry("")
+            cell.add_text(text, legend)
+            ratings += [(column.phase, cell.rating)] if cell.rating else []
+            if not _UNCHANGED.fullmatch(fold_text(text)):
+                remarks += [(column.phase, detail) for detail in cell.details]
+        elif column.role == "mixed":
+            ratings += [(0, rating) for rating in _read_mixed_cells(entry, phrases, legend)]
+        else:
+            remarks.append((column.phase, text))
+
+    entry.rating = max(reversed(ratings), key=lambda pair: pair[0])[1] if ratings else None
+    has_rating_column = any(column.role in ("condition", "tick") for column in columns)
+    for _, text in sorted(remarks, key=lambda pair: 0 if has_rating_column else -pair[0]):
+        if has_rating_column and (entry.rating or not parse_rating(text, legend)):
+            entry.add_detail(text)
+        else:
+            entry.add_text(text, legend)
+    return entry
+
+
+def _label_value(column: Column, text: str) -> str:
+    return f"{column.label.text} : {text}" if fold_text(text) in ("non", "no") else text
+
+
+def _read_mixed_cells(entry: Entry, phrases: list[TextBox], legend: Legend) -> list[Rating]:
+    """Store the quantity and the description in `entry`, and return the ratings."""
+    if wrapped_rating := parse_rating(" ".join(phrase.text for phrase in phrases), legend):
+        return [wrapped_rating]
+    ratings, texts = [], []
+    for phrase in sorted(phrases, key=lambda phrase: round(phrase.left / 15)):
+        if rating := parse_rating(phrase.text, legend):
+            ratings.append(rating)
+        elif phrase.text.isdigit() and entry.quantity is None:
+            entry.quantity = parse_count(phrase.text)
+        else:
+            texts.append(phrase.text)
+    if ratings:
+        entry.add_detail(join_wrapped_text(texts))
+        return ratings
+    entry.add_text(join_wrapped_text(texts), legend)
+    return [entry.rating] if entry.rating else []
+
+
+def _read_ticks(row: Row, columns: list[Column], page: Page) -> list[tuple[int, Rating]]:
+    ticks = [column for column in columns if column.role == "tick"]
+    ratings = []
+    for phase in sorted({column.phase for column in ticks}):
+        group = [column for column in ticks if column.phase == phase]
+        texts = [" ".join(phrase.text for phrase in row.get_phrases(column)) for column in group]
+        ticked = [index for index, text in enumerate(texts) if is_tick(text) or text.isdigit()]
+        if len(ticked) == 1 and not page.is_scanned:
+            index: int | None = ticked[0]
+        elif any(len(text) > 4 for text in texts) and not page.is_scanned:
+            index = None
+        else:
+            index = find_inked_region(page, _get_tick_regions(row, group))
+        if index is not None and (rating := group[index].rating):
+            ratings.append((phase, rating))
+    return ratings
+
+
+def _get_tick_regions(row: Row, group: list[Column]) -> list[TextBox]:
+    name = merge_boxes(row.names)
+    top = max(row.top_rule + 1.5, name.top - 25) if row.top_rule else name.top - 2
+    bottom = min(row.bottom_rule - 1.5, name.bottom + 25) if row.bottom_rule else name.bottom + 2
+    pitch = min((b.label.centre_x - a.label.centre_x for a, b in pairwise(group)), default=20)
+    return [
+        TextBox("", column.left_rule + 2, top, column.right_rule - 2, bottom)
+        if column.left_rule
+        and column.right_rule
+        and column.right_rule - column.left_rule < 3 * pitch
+        else TextBox(
+            "",
+            min(column.label.left - 1, column.label.centre_x - pitch / 2 + 1),
+            top,
+            column.label.centre_x + pitch / 2 - 1,
+            bottom,
+        )
+        for column in group
+    ]
+
+
+def _read_matrix(row: Row, columns: list[Column], legend: Legend) -> list[Entry]:
+    row_label = join_wrapped_text([box.text for box in row.names])
+    entries = []
+    for column in columns:
+        if column.role not in ("room_cell", "item_cell"):
+            continue
+        labels = row_label, column.label.text
+        item_name, room_name = labels if column.role == "room_cell" else labels[::-1]
+        entry = create_entry(item_name)
+        entry.room_name = clean_room_name(room_name)
+        ratings = _read_mixed_cells(entry, row.get_phrases(column), legend)
+        entry.rating = ratings[-1] if ratings else None
+        if entry.is_filled:
+            entries.append(entry)
+    return entries

@@ -1,0 +1,144 @@
+"""Recognizes the names of items, rooms and sections as reports print them."""
+
+import re
+import unicodedata
+from functools import cache, lru_cache
+from typing import Literal
+
+from palier.catalog.lookup import (
+    build_lookup_key,
+    find_item,
+    find_room_type,
+    get_item_index,
+    get_room_type_index,
+    normalize_text,
+)
+from palier.catalog.models import CatalogItem
+
+SectionKind = Literal["keys", "meters", "other"]
+
+SEPARATORS = " \t:;,.-–—•·*/|>→"
+
+_MAX_NAME_WORD_COUNT = 5
+_MAX_HEADING_WORD_COUNT = 7
+_NUMBERING = re.compile(
+    r"^\W*(?:(?:\d{1,2}(?:\.\d+)*|[IVX]{1,4}|[A-Z])\s?[.)/°–—-]+\s*|\d{1,2}\s+)"
+)
+_ROOM_LABEL = re.compile(
+    r"^(?:(?:piece|room|local|zone)\s*(?:n\W?\s*)?\d*\s*[:–—-]|(?:dans )?l(?:a |e |es |'))\s*"
+)
+_ROOM_SUFFIX = re.compile(
+    r"[\s(:,–—-]*(?:\(?\b(?:suite|continued|cont\.)\)?|(?:surface\W*)?\d+(?:[.,]\d+)?\s*m[²2]\)?"
+    r"|\(si [^)]*\)|\(?\d+ (?:elements?|photos?)\)?)\s*$"
+)
+_OTHER_ROOM = re.compile(
+    r"(?:piece (?:n )?\d|autre piece|mezzanine|veranda|atelier|debarras|remise$|lingerie|chaufferie"
+    r"|local (?:a )?(?:velo|technique|poubelle)|salle de \w+|suite parentale|arriere cuisine"
+    r"|dependance|annexe$|annexes$|abri|patio|sas$|lounge|hallway|landing|(?:master|main|guest) "
+    r"(?:bed|bath)room|en ?suite$|utility|reception room)"
+)
+_NOT_A_ROOM = re.compile(r"\b(?:sortie|le \d|du locataire|dans les lieux|est|sont|en bon|etat)\b")
+_SECTIONS: dict[SectionKind, re.Pattern[str]] = {
+    "keys": re.compile(
+        r"(?:(?:remise|restitution|liste|inventaire|detail|jeux?|trousseaux?) des? |les )?"
+        r"(?:clef?s|keys|moyens d acces)\b(?! \d)"
+    ),
+    "meters": re.compile(
+        r"(?:(?:releves?|index) (?:des? |du )?|les )?(?:compteurs|meters|meter readings)\b|releves$"
+    ),
+    "other": re.compile(
+        r"(?:signatures?|paraphes|fait a|(?:le |les )?(?:s )?(?:bailleurs?|locataires?|preneurs?)"
+        r"|les parties|parties$|mentions legales|informations? (?:legales?|generales?)|conclusions?"
+        r"|(?:observations?|remarques?|commentaires?) (?:general|complementaire|divers|et reserve"
+        r"|bailleur|locataire|du |des )|autres commentaires gen|general (?:remarks|comments)"
+        r"|annexe photo|photographies|recapitulatif|synthese|sommaire|landlord|tenant)"
+    ),
+}
+_CATEGORY = re.compile(
+    r"(?:(?:revetements?|menuiseries?|equipements?|electricite|plomberie|sanitaires?|chauffage"
+    r"|mobilier|meubles|electromenager|ouvertures?|ouvrants|surfaces|divers|autres?|elements?"
+    r"|amenagements?|rangements|vaisselle|linge|literie|electriques?|structure|et) ?)+"
+)
+_REPORT_TITLE = re.compile(
+    r"etats? des lieux|inventaire|constat|condition report|inventory|check (?:in|out)"
+    r"|move (?:in|out)|schedule of condition"
+)
+
+
+@cache
+def _fold_character(character: str) -> str:
+    return "'" if character in "’‘`" else unicodedata.normalize("NFD", character.lower())[0]
+
+
+def fold_text(text: str) -> str:
+    """Lower-case and unaccent `text` without changing its length, so that match spans apply."""
+    return "".join(map(_fold_character, text))
+
+
+def remove_numbering(text: str) -> str:
+    return _NUMBERING.sub("", text).strip(SEPARATORS)
+
+
+@lru_cache(maxsize=4096)
+def find_leading_item(text: str) -> CatalogItem | None:
+    """The catalog item that `text` starts with: "Fenêtres (vitres et volets)" is a window."""
+    words = build_lookup_key(re.sub(r"\([sx]\)", "", text)).split()[:_MAX_NAME_WORD_COUNT]
+    for word_count in range(len(words), 0, -1):
+        if item := get_item_index().get(" ".join(words[:word_count])):
+            return item
+    return find_item(text) if 0 < len(words) <= 3 and len(text) >= 5 else None
+
+
+@lru_cache(maxsize=4096)
+def find_leading_room_type(text: str) -> str | None:
+    words = build_lookup_key(re.sub(r"(?<=[^\W\d])(?=\d)", " ", text)).split()
+    for word_count in range(min(len(words), _MAX_NAME_WORD_COUNT), 0, -1):
+        if room_type := get_room_type_index().get(" ".join(words[:word_count])):
+            return room_type.key
+    if _OTHER_ROOM.match(normalize_text(text)):
+        return "other"
+    room_type = find_room_type(text) if len(words) <= 4 and len(text) >= 5 else None
+    return room_type.key if room_type else None
+
+
+def clean_room_name(text: str) -> str:
+    """Remove numbering, a label such as "Pièce :", the floor area and "(suite)"."""
+    if re.fullmatch(r"(?:\w ){3,}\w", text):
+        text = text.replace(" ", "")
+    name = remove_numbering(text)
+    if label := _ROOM_LABEL.match(fold_text(name)):
+        name = name[label.end() :]
+    if suffix := _ROOM_SUFFIX.search(fold_text(name)):
+        name = name[: suffix.start()]
+    return name.strip(SEPARATORS)
+
+
+@lru_cache(maxsize=4096)
+def parse_room_name(text: str) -> str | None:
+    """The room that the whole of `text` names, or None."""
+    if len(text) > 70:
+        return None
+    name = clean_room_name(text)
+    key = normalize_text(name)
+    if not key or len(key.split()) > _MAX_HEADING_WORD_COUNT or _NOT_A_ROOM.search(key):
+        return None
+    is_labelled = re.match(r"(?:piece|room)\b[^:]{0,6}:", fold_text(remove_numbering(text)))
+    return name if is_labelled or (":" not in name and find_leading_room_type(name)) else None
+
+
+def find_section_kind(text: str) -> SectionKind | None:
+    key = normalize_text(remove_numbering(text))
+    if len(key.split()) > _MAX_HEADING_WORD_COUNT + 1:
+        return None
+    return next((kind for kind, pattern in _SECTIONS.items() if pattern.match(key)), None)
+
+
+def is_category(text: str) -> bool:
+    """Whether `text` names a group of items inside a room, such as "Menuiseries"."""
+    return bool(_CATEGORY.fullmatch(normalize_text(remove_numbering(text))))
+
+
+def is_report_title(text: str) -> bool:
+    key = normalize_text(text)
+    match = _REPORT_TITLE.search(key)
+    return match is not None and len(key[: match.start()].split()) <= 3 and len(key.split()) <= 12
