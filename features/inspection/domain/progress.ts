@@ -1,0 +1,75 @@
+import { getRoomType, surfaceCategories } from '@/features/catalog';
+import type { Item, KeyEntry, MeterReading, Report, Room } from '@/services/database';
+
+import { countMeters } from './meters';
+
+export type RoomProgress = Pick<Room, 'id' | 'name' | 'roomType'> & {
+  itemCount: number;
+  answeredCount: number;
+  defectCount: number;
+  /** How many of floor, walls and ceiling the room has. */
+  surfaceCount: number;
+};
+
+export type ReportProgress = {
+  rooms: RoomProgress[];
+  meters: MeterReading[];
+  keys: KeyEntry[];
+};
+
+export type VisitStep =
+  | { type: 'room'; roomId: string }
+  | { type: 'meters' | 'keys' | 'remarks' | 'changes' };
+
+export type Step = VisitStep | { type: 'review' };
+
+export function findAbsentSurfaces(roomType: string, roomItems: Pick<Item, 'category'>[]) {
+  if (!getRoomType(roomType).isIndoor) return [];
+  return surfaceCategories.filter(
+    (category) => !roomItems.some((item) => item.category === category),
+  );
+}
+
+export function countRemainingItems(room: RoomProgress): number {
+  const requiredSurfaceCount = getRoomType(room.roomType).isIndoor ? surfaceCategories.length : 0;
+  const absentSurfaceCount = Math.max(0, requiredSurfaceCount - room.surfaceCount);
+  return room.itemCount - room.answeredCount + absentSurfaceCount;
+}
+
+export function getStepKey(step: Step): string {
+  return step.type === 'room' ? step.roomId : step.type;
+}
+
+/** A `blocking` step prevents finalising; an `advised` one may be left as it is. */
+type StepState = 'blocking' | 'advised' | 'finished';
+
+function getKeysState(report: Report, keys: KeyEntry[]): StepState {
+  if (keys.some((key) => key.purpose.trim() === '')) return 'blocking';
+  // Move-out counts are pre-filled, so they stay advised until the following step is answered.
+  const isUnchecked = report.type === 'move_out' && report.smokeDetectorStatus === null;
+  return keys.length === 0 || isUnchecked ? 'advised' : 'finished';
+}
+
+function listSteps(report: Report, progress: ReportProgress): [VisitStep, StepState][] {
+  const { completeCount, total } = countMeters(progress.meters);
+  return [
+    ...progress.rooms.map((room): [VisitStep, StepState] => [
+      { type: 'room', roomId: room.id },
+      countRemainingItems(room) > 0 ? 'blocking' : 'finished',
+    ]),
+    [{ type: 'meters' }, completeCount < total ? 'blocking' : 'finished'],
+    [{ type: 'keys' }, getKeysState(report, progress.keys)],
+    [{ type: 'remarks' }, report.smokeDetectorStatus === null ? 'advised' : 'finished'],
+  ];
+}
+
+/** The first unfinished step after `currentStep`, then a blocking one before it, then Review. */
+export function findNextStep(report: Report, progress: ReportProgress, currentStep?: Step): Step {
+  const steps = listSteps(report, progress);
+  const currentKey = currentStep && getStepKey(currentStep);
+  const currentIndex = steps.findIndex(([step]) => getStepKey(step) === currentKey);
+  const nextEntry =
+    steps.find(([, state], index) => index > currentIndex && state !== 'finished') ??
+    steps.find(([, state], index) => index < currentIndex && state === 'blocking');
+  return nextEntry?.[0] ?? { type: 'review' };
+}
