@@ -1,2 +1,10 @@
+export { EmailField, PasswordField } from './components/credentialFields';
+export { RequestError, RequestForm } from './components/RequestForm';
+export { SessionExpiredBanner } from './components/SessionExpiredBanner';
+export { describeError } from './data/describeError';
+export { requestGrant, signOut } from './data/sessionRequests';
+export { emailRule, newPasswordRule, normalizeEmail, passwordRule } from './domain/validation';
+export * from './hooks/useAccount';
+export { useTokenRenewal } from './hooks/useTokenRenewal';
 export { authRoutes } from './routes';
-export { Screen as SignInScreen } from '@/components/ui';
+export { SignInScreen } from './screens/SignInScreen';

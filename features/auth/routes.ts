@@ -1,9 +1,13 @@
 import type { RouteDefinition } from '@/services/navigation';
 
+import { RenewSessionScreen } from './screens/RenewSessionScreen';
+
 declare module '@/services/navigation' {
   interface RouteParameters {
     RenewSession: undefined;
   }
 }
 
-export const authRoutes: RouteDefinition[] = [];
+export const authRoutes: RouteDefinition[] = [
+  { name: 'RenewSession', component: RenewSessionScreen, path: 'session' },
+];
