@@ -67,13 +67,21 @@ def upgrade() -> None:
         sa.Column("retain_until", sa.Date(), nullable=False),
         sa.Column("page_count", sa.Integer(), nullable=False),
         sa.Column("photo_count", sa.Integer(), nullable=False),
-        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=False),
         sa.Column("recipient_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("report_id"),
     )
     op.create_index(
         "ix_issued_document_team_id_cursor", "issued_document", ["team_id", "cursor"], unique=False
+    )
+    op.create_table(
+        "issuing_job",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("report_id"),
     )
     op.create_table(
         "item",
@@ -135,6 +143,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_key_entry_report_id"), "key_entry", ["report_id"], unique=False)
     op.create_index("ix_key_entry_team_id_cursor", "key_entry", ["team_id", "cursor"], unique=False)
+    op.create_table(
+        "ledger_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_ledger_entry_team_id"), "ledger_entry", ["team_id"], unique=False)
     op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -439,6 +459,13 @@ def upgrade() -> None:
     op.create_index(op.f("ix_signature_report_id"), "signature", ["report_id"], unique=False)
     op.create_index("ix_signature_team_id_cursor", "signature", ["team_id", "cursor"], unique=False)
     op.create_table(
+        "signed_copy",
+        sa.Column("snapshot_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("is_sent", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("snapshot_id"),
+    )
+    op.create_table(
         "snapshot",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
@@ -493,6 +520,26 @@ def upgrade() -> None:
     )
     op.create_index("ix_team_team_id_cursor", "team", ["team_id", "cursor"], unique=False)
     op.create_table(
+        "archived_video",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("retain_until", sa.Date(), nullable=False),
+        sa.Column(
+            "digests", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["issued_document.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_archived_video_document_id"), "archived_video", ["document_id"], unique=False
+    )
+    op.create_index(op.f("ix_archived_video_file_id"), "archived_video", ["file_id"], unique=False)
+    op.create_table(
         "device_session",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -503,3 +550,42 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_device_session_user_id"), "device_session", ["user_id"], unique=False)
+    op.create_table(
+        "document_version",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("retain_until", sa.Date(), nullable=False),
+        sa.Column("sha256", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("timestamp_token", sa.LargeBinary(), nullable=False),
+        sa.Column("timestamp_level", sa.Text(), nullable=False),
+        sa.Column("timestamped_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("certificate_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["issued_document.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("document_id", "number"),
+    )
+    op.create_index(
+        op.f("ix_document_version_document_id"), "document_version", ["document_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_document_version_file_id"), "document_version", ["file_id"], unique=False
+    )
+    op.create_table(
+        "download_link",
+        sa.Column("token_sha256", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["issued_document.id"],
+        ),
+        sa.PrimaryKeyConstraint("token_sha256"),
+    )
+    op.create_index(
+        op.f("ix_download_link_document_id"), "download_link", ["document_id"], unique=False
+    )

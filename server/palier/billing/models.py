@@ -1,13 +1,15 @@
+from datetime import datetime
 from typing import Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import Field
 
-from palier.columns import text_field
+from palier.columns import get_current_time, text_field, timestamp_field
 from palier.schemas import ApiModel
 from palier.sync.rows import SyncedRow
 
 PaymentStatus = Literal["created", "approved", "captured", "failed"]
+LedgerEntryKind = Literal["opening", "credit", "charge", "refund"]
 
 
 class PaymentFields(ApiModel):
@@ -21,3 +23,21 @@ class PaymentFields(ApiModel):
 
 class Payment(PaymentFields, SyncedRow, table=True):
     pass
+
+
+class LedgerEntryFields(ApiModel):
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    kind: LedgerEntryKind = text_field()
+    amount_cents: int
+    """Negative for a charge."""
+    report_id: UUID | None = None
+    note: str = ""
+    created_at: datetime = timestamp_field(default_factory=get_current_time)
+
+
+class LedgerEntry(LedgerEntryFields, table=True):
+    """A team's balance is the sum of its entries. Entries are appended and never changed."""
+
+    __tablename__ = "ledger_entry"
+
+    team_id: UUID = Field(index=True)

@@ -4,19 +4,24 @@ from fastapi import APIRouter
 
 from palier.auth.dependencies import CurrentMember
 from palier.database import DatabaseSession
-from palier.documents.snapshot import ReportSnapshot, parse_snapshot
-from palier.errors import ApiError
-from palier.reports.models import Report, Snapshot
+from palier.documents import issuing, public_router
+from palier.documents.schemas import IssuingStatus
+from palier.documents.signed_report import get_report, load_signed_report
+from palier.documents.snapshot import ReportSnapshot
 
 router = APIRouter(tags=["documents"])
+router.include_router(public_router.router)
 
 
 @router.get("/reports/{report_id}/snapshot")
 def get_snapshot(
     report_id: UUID, member: CurrentMember, session: DatabaseSession
 ) -> ReportSnapshot:
-    report = session.get(Report, report_id)
-    snapshot = session.get(Snapshot, report.snapshot_id) if report and report.snapshot_id else None
-    if snapshot is None or snapshot.team_id != member.team_id:
-        raise ApiError(404, "not_found", "The report has no snapshot.")
-    return parse_snapshot(snapshot.content)
+    """Return the content of a signed report."""
+    return load_signed_report(session, get_report(session, member.team_id, report_id)).snapshot
+
+
+@router.post("/reports/{report_id}/issue")
+def issue_report(report_id: UUID, member: CurrentMember, session: DatabaseSession) -> IssuingStatus:
+    """Capture the approved payment once and start building the PDF. Repeat it to poll."""
+    return issuing.request_issuing(session, member.team_id, report_id)

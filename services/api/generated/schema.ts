@@ -471,6 +471,43 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/billing/balance": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Balance */
+        get: operations["get_balance"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/{report_id}/payment": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Approve Payment
+         * @description Approve the order against the team's balance. Issuing captures it.
+         */
+        post: operations["approve_payment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/reports/{report_id}/snapshot": {
         parameters: {
             query?: never;
@@ -478,10 +515,33 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Get Snapshot */
+        /**
+         * Get Snapshot
+         * @description Return the content of a signed report.
+         */
         get: operations["get_snapshot"];
         put?: never;
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/{report_id}/issue": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Issue Report
+         * @description Capture the approved payment once and start building the PDF. Repeat it to poll.
+         */
+        post: operations["issue_report"];
         delete?: never;
         options?: never;
         head?: never;
@@ -573,6 +633,25 @@ export interface components {
             x: number;
             /** Y */
             y: number;
+        };
+        /** Balance */
+        Balance: {
+            /** Balancecents */
+            balanceCents: number;
+            /** Pricecents */
+            priceCents: number;
+            /**
+             * Currency
+             * @default EUR
+             * @constant
+             */
+            currency: "EUR";
+            /** Paymentinstructions */
+            paymentInstructions: string;
+            /** Paymentreference */
+            paymentReference: string;
+            /** Entries */
+            entries: components["schemas"]["LedgerEntryFields"][];
         };
         /** ChangePage */
         ChangePage: {
@@ -927,6 +1006,43 @@ export interface components {
             deletionBaseCursor: number | null;
             payload: components["schemas"]["IssuedDocumentPayload"];
         };
+        /** IssuedDocumentFields */
+        IssuedDocumentFields: {
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /** Pdfkey */
+            pdfKey: string;
+            /** Sha256 */
+            sha256: string;
+            /** Timestamptoken */
+            timestampToken: string;
+            /**
+             * Timestamplevel
+             * @enum {string}
+             */
+            timestampLevel: "qualified" | "standard" | "test";
+            /**
+             * Issuedat
+             * Format: date-time
+             */
+            issuedAt: string;
+            /**
+             * Retainuntil
+             * Format: date
+             */
+            retainUntil: string;
+            /** Pagecount */
+            pageCount: number;
+            /** Photocount */
+            photoCount: number;
+            /** Bytecount */
+            byteCount: number;
+            /** Recipientcount */
+            recipientCount: number;
+        };
         /** IssuedDocumentPayload */
         IssuedDocumentPayload: {
             /**
@@ -989,6 +1105,15 @@ export interface components {
             byteCount: number;
             /** Recipientcount */
             recipientCount: number;
+        };
+        /** IssuingStatus */
+        IssuingStatus: {
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "paid" | "issued";
+            document: components["schemas"]["IssuedDocumentFields"] | null;
         };
         /** ItemChange */
         ItemChange: {
@@ -1169,6 +1294,33 @@ export interface components {
             count: number;
             /** Previouscount */
             previousCount: number | null;
+        };
+        /** LedgerEntryFields */
+        LedgerEntryFields: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "opening" | "credit" | "charge" | "refund";
+            /** Amountcents */
+            amountCents: number;
+            /** Reportid */
+            reportId: string | null;
+            /**
+             * Note
+             * @default
+             */
+            note: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
         };
         /**
          * MalformedOp
@@ -1504,6 +1656,37 @@ export interface components {
             /** Deletionbasecursor */
             deletionBaseCursor: number | null;
             payload: components["schemas"]["PaymentPayload"];
+        };
+        /** PaymentFields */
+        PaymentFields: {
+            /**
+             * Reportid
+             * Format: uuid
+             */
+            reportId: string;
+            /** Snapshotsha256 */
+            snapshotSha256: string;
+            /** Providerorderid */
+            providerOrderId: string;
+            /** Amountcents */
+            amountCents: number;
+            /**
+             * Currency
+             * @default EUR
+             * @constant
+             */
+            currency: "EUR";
+            /**
+             * Status
+             * @default created
+             * @enum {string}
+             */
+            status: "created" | "approved" | "captured" | "failed";
+        };
+        /** PaymentOrder */
+        PaymentOrder: {
+            /** Snapshotsha256 */
+            snapshotSha256: string;
         };
         /** PaymentPayload */
         PaymentPayload: {
@@ -3626,6 +3809,70 @@ export interface operations {
             };
         };
     };
+    get_balance: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Balance"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    approve_payment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                report_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PaymentOrder"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaymentFields"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     get_snapshot: {
         parameters: {
             query?: never;
@@ -3644,6 +3891,37 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ReportSnapshot"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    issue_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                report_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IssuingStatus"];
                 };
             };
             /** @description Client Error */

@@ -2,7 +2,7 @@
   size: A4;
   margin: 20mm 16mm 18mm;
   color: #5b6472;
-  font: 7pt "Palier Sans", system-ui, sans-serif;
+  font: 7pt "Palier Sans", "Palier Fallback", system-ui, sans-serif;
   @top-left { content: string(title); color: #14284b; font-weight: 600; white-space: nowrap; }
   @top-right { content: string(street); width: 120mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
   @bottom-left { content: string(team-name) " · " string(reference); width: 145mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }

@@ -1,0 +1,48 @@
+"""An issued document is kept for ten years, even if its team is deleted, and no longer."""
+
+from datetime import UTC, date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import delete
+from sqlmodel import Session, col, select
+
+from palier.columns import get_current_time
+from palier.documents.models import ArchivedVideo, DocumentVersion, DownloadLink, IssuedDocument
+from palier.media import files
+from palier.sync.cursor import save_synced_row
+from palier.teams.models import Team
+
+RETENTION_YEAR_COUNT = 10
+
+
+def compute_retention_date(issued_at: datetime) -> date:
+    """29 February gives 1 March, so that the period is never short."""
+    issued_on = issued_at.astimezone(UTC).date()
+    month_start = date(issued_on.year + RETENTION_YEAR_COUNT, issued_on.month, 1)
+    return month_start + timedelta(days=issued_on.day - 1)
+
+
+def list_expired_document_ids(session: Session) -> list[UUID]:
+    is_expired = IssuedDocument.retain_until <= get_current_time().date()
+    return list(
+        session.exec(
+            select(IssuedDocument.id).where(is_expired, col(IssuedDocument.deleted_at).is_(None))
+        )
+    )
+
+
+def purge_document(session: Session, document_id: UUID) -> None:
+    """Delete an expired document. A team that still exists keeps its videos, which are media."""
+    document = session.get_one(IssuedDocument, document_id)
+    has_team = session.get(Team, document.team_id) is not None
+    session.exec(delete(DownloadLink).where(col(DownloadLink.document_id) == document_id))
+    for table in (DocumentVersion, ArchivedVideo):
+        deletion = delete(table).where(col(table.document_id) == document_id)
+        for file_id in session.exec(deletion.returning(col(table.file_id))).scalars().all():
+            if table is DocumentVersion or not has_team:
+                files.delete_file(session, document.team_id, file_id)
+    if has_team:
+        document.deleted_at = get_current_time()
+        save_synced_row(session, document)
+    else:
+        session.delete(document)
