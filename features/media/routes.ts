@@ -1,9 +1,28 @@
 import type { RouteDefinition } from '@/services/navigation';
 
+import type { CaptureTarget } from './domain/captures';
+import { CameraScreen } from './screens/CameraScreen';
+import { GalleryScreen } from './screens/GalleryScreen';
+import { MediaViewerScreen } from './screens/MediaViewerScreen';
+
 declare module '@/services/navigation' {
   interface RouteParameters {
-    Camera: { reportId: string; roomId?: string; itemId?: string; meterId?: string };
+    Camera: CaptureTarget & {
+      /** Move-in photos to show through the viewfinder. */
+      overlayMediaIds?: string[];
+      /** Closes after one photo. A meter always does. */
+      isSingleShot?: boolean;
+      /** Set by `useCapturePhoto`. */
+      requestId?: string;
+    };
+    Gallery: Omit<CaptureTarget, 'meterId'>;
+    MediaViewer: { mediaIds: string[]; initialMediaId?: string };
+    Annotator: { mediaId: string };
   }
 }
 
-export const mediaRoutes: RouteDefinition[] = [];
+export const mediaRoutes: RouteDefinition[] = [
+  { name: 'Camera', component: CameraScreen, path: 'reports/:reportId/camera' },
+  { name: 'Gallery', component: GalleryScreen, path: 'reports/:reportId/gallery' },
+  { name: 'MediaViewer', component: MediaViewerScreen, path: 'media' },
+];

@@ -115,6 +115,39 @@ CREATE TABLE `snapshot` (
 );
 --> statement-breakpoint
 CREATE INDEX `snapshot_report` ON `snapshot` (`reportId`);--> statement-breakpoint
+CREATE TABLE `local_file` (
+	`id` text PRIMARY KEY NOT NULL,
+	`mimeType` text NOT NULL,
+	`wrappedKey` text NOT NULL,
+	`segmentCount` integer NOT NULL,
+	`byteCount` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`reportId` text,
+	`mediaId` text,
+	`uploadState` text,
+	`uploadedSegmentCount` integer DEFAULT 0 NOT NULL,
+	`failureCount` integer DEFAULT 0 NOT NULL,
+	`errorCode` text,
+	`nextAttemptAt` integer DEFAULT 0 NOT NULL,
+	`syncEpoch` text
+);
+--> statement-breakpoint
+CREATE INDEX `local_file_upload_state` ON `local_file` (`uploadState`);--> statement-breakpoint
+CREATE TABLE `pending_capture` (
+	`id` text PRIMARY KEY NOT NULL,
+	`reportId` text NOT NULL,
+	`roomId` text,
+	`itemId` text,
+	`meterId` text,
+	`origin` text NOT NULL,
+	`kind` text NOT NULL,
+	`mimeType` text NOT NULL,
+	`capturedAt` text NOT NULL,
+	`durationSeconds` real,
+	`attemptCount` integer DEFAULT 0 NOT NULL,
+	`errorCode` text
+);
+--> statement-breakpoint
 CREATE TABLE `media` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,

@@ -1,0 +1,103 @@
+import { Mutex } from 'async-mutex';
+import { isAxiosError } from 'axios';
+import { and, eq, inArray } from 'drizzle-orm';
+
+import { getErrorCode } from '@/services/api';
+import type { LocalDatabase } from '@/services/database';
+import { type LocalFile, localFiles } from '@/services/database/schema/files';
+
+import { applyUploadFailure } from '../domain/uploads';
+import { type EncryptedFiles, readHeader } from './EncryptedFiles';
+import { type MediaApi, UnexpectedResponseError } from './MediaApi';
+import { selectUnsentFiles } from './queries';
+
+const OFFLINE_POLL_INTERVAL_MS = 10_000;
+/** An expired session and a rate limit say nothing about the file. */
+const WAITING_STATUSES = [401, 429];
+
+type Options = { signal?: AbortSignal; getTime?: () => number };
+
+function isServerUnavailable(error: unknown): boolean {
+  if (!isAxiosError(error)) return error instanceof UnexpectedResponseError;
+  return !error.response || WAITING_STATUSES.includes(error.response.status);
+}
+
+/** Sends the device's files to the server, one segment at a time. */
+export class UploadQueue {
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly encryptedFiles: EncryptedFiles,
+    private readonly server: MediaApi,
+  ) {}
+
+  /** Uploads every file that is due. Returns the delay until the next run, or null if none waits. */
+  drain({ signal, getTime = Date.now }: Options = {}): Promise<number | null> {
+    return this.mutex.runExclusive(async () => {
+      while (!signal?.aborted) {
+        const unsentFiles = await this.database.read((queries) => selectUnsentFiles(queries));
+        const files = unsentFiles.filter((file) => file.uploadState !== 'failed');
+        if (files.length === 0) return null;
+        const dueFile = files.find((file) => file.nextAttemptAt <= getTime());
+        if (!dueFile) return Math.min(...files.map((file) => file.nextAttemptAt)) - getTime();
+        const isOnline = await this.attempt(dueFile, getTime, signal);
+        if (!isOnline) return OFFLINE_POLL_INTERVAL_MS;
+      }
+      return null;
+    });
+  }
+
+  async retry(fileIds: string[]): Promise<void> {
+    await this.database.write((transaction) =>
+      transaction
+        .update(localFiles)
+        .set({ uploadState: 'local', failureCount: 0, errorCode: null, nextAttemptAt: 0 })
+        .where(and(inArray(localFiles.id, fileIds), eq(localFiles.uploadState, 'failed'))),
+    );
+  }
+
+  private async attempt(file: LocalFile, getTime: () => number, signal?: AbortSignal) {
+    let { failureCount } = file;
+    let hasStarted = false;
+    try {
+      const header = await readHeader(file);
+      let status = await this.server.fetchUploadStatus(file.id);
+      while (status.remoteKey === null) {
+        if (signal?.aborted) return true;
+        const index = status.receivedSegmentCount;
+        await this.update(file, { uploadState: 'uploading', uploadedSegmentCount: index });
+        hasStarted = true;
+        const segment = await this.encryptedFiles.readSegment(file.id, index);
+        status = await this.server.uploadSegment(header, index, segment);
+        // A long video may be interrupted many times, so progress renews its retries.
+        failureCount = 0;
+      }
+      await this.update(file, { uploadState: 'uploaded', failureCount: 0, errorCode: null });
+      return true;
+    } catch (error) {
+      const isOffline =
+        isServerUnavailable(error) && !(hasStarted && (await this.isReachable(file)));
+      if (!isOffline) {
+        await this.update(file, applyUploadFailure(failureCount, getErrorCode(error), getTime()));
+      } else if (hasStarted) {
+        await this.update(file, { uploadState: 'local', failureCount });
+      }
+      return !isOffline;
+    }
+  }
+
+  /** Tells a lost connection from a segment that alone cannot get through. */
+  private isReachable(file: LocalFile): Promise<boolean> {
+    return this.server.fetchUploadStatus(file.id).then(
+      () => true,
+      (error) => !isServerUnavailable(error),
+    );
+  }
+
+  private async update(file: LocalFile, values: Partial<LocalFile>): Promise<void> {
+    await this.database.write((transaction) =>
+      transaction.update(localFiles).set(values).where(eq(localFiles.id, file.id)),
+    );
+  }
+}

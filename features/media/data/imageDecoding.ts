@@ -1,0 +1,11 @@
+import { Mutex } from 'async-mutex';
+
+import { renderJpegs } from '../device/renderJpegs';
+import type { Jpeg } from '../domain/images';
+
+// A decoded 50-megapixel photo takes 200 MB, so the whole app decodes one at a time.
+const decoder = new Mutex();
+
+export function renderJpegsInTurn(uri: string, maxEdges: number[]): Promise<Jpeg[]> {
+  return decoder.runExclusive(() => renderJpegs(uri, maxEdges));
+}

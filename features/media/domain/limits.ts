@@ -1,0 +1,15 @@
+export const MAX_PHOTO_EDGE = 2048;
+export const MAX_THUMBNAIL_EDGE = 480;
+export const MAX_PHOTO_PIXEL_COUNT = 50_000_000;
+export const MAX_VIDEO_BYTE_COUNT = 1024 ** 3;
+export const VIDEO_LOAD_TIMEOUT_MS = 20_000;
+/** A recorder overshoots its limit by the data that it has buffered. */
+export const MAX_RECORDING_BYTE_COUNT = 1000 ** 3;
+/** Capture stops early enough for the database to keep saving text and signatures. */
+export const RESERVED_BYTE_COUNT = 50 * 1024 ** 2;
+
+/** A recording needs twice its size, because it is deleted only once its encrypted copy exists. */
+export function getMaxRecordingByteCount(freeByteCount: number): number {
+  const usableByteCount = Math.floor((freeByteCount - RESERVED_BYTE_COUNT / 2) / 2);
+  return Math.min(MAX_RECORDING_BYTE_COUNT, usableByteCount);
+}
