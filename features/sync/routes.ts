@@ -3,6 +3,7 @@ import type { RouteDefinition } from '@/services/navigation';
 declare module '@/services/navigation' {
   interface RouteParameters {
     SyncDetail: undefined;
+    ConflictResolver: undefined;
   }
 }
 

@@ -34,6 +34,7 @@ export const serverOwnedFields: ServerOwnedField[] = [
   'id',
   'version',
   'deleted',
+  'deletionId',
   'createdBy',
   'updatedAt',
   'remoteKey',
@@ -46,3 +47,7 @@ export type EntityFields<Name extends WritableEntity> = Omit<
   (typeof entityTables)[Name]['$inferInsert'],
   ServerOwnedField
 >;
+
+export function isWritableEntity(name: string): name is WritableEntity {
+  return name in writableTables;
+}

@@ -1,8 +1,10 @@
 // Free of Expo and React imports, so that simulations can load it in Node.
 export type { SqliteConnection } from './connection';
 export * from './entities';
+export * from './hierarchy';
 export * from './LocalDatabase';
 export { migrateDatabase } from './migrate';
+export * from './opQueue';
 export * from './records';
 export * from './schema/directory';
 export * from './schema/documents';

@@ -1,5 +1,5 @@
 /** Every edit of replicated data goes through these functions, which queue its SyncOp. */
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { chunk, isEqual, omit, pick, pickBy } from 'es-toolkit';
 
 import {
@@ -10,22 +10,18 @@ import {
   serverOwnedFields,
   type WritableEntity,
 } from './entities';
+import { buildSubtreeConditions, getParentReference } from './hierarchy';
 import type { Queries, Transaction } from './LocalDatabase';
-import { type FieldValues, type SyncOp, syncOps } from './schema/sync';
+import {
+  type OpContent,
+  queueOps,
+  queueUpdate,
+  readPulledCursor,
+  ROWS_PER_STATEMENT,
+} from './opQueue';
+import type { FieldValues } from './schema/sync';
 
-/** Keeps a statement under SQLite's limit of 32,766 parameters. */
-const ROWS_PER_STATEMENT = 500;
-
-type OpContent = Omit<SyncOp, 'sequence' | 'id' | 'createdAt'>;
 type NewRecord<Name extends WritableEntity> = EntityFields<Name> & { id?: string };
-
-async function queueOps(transaction: Transaction, contents: OpContent[]): Promise<void> {
-  const createdAt = new Date().toISOString();
-  for (const batch of chunk(contents, ROWS_PER_STATEMENT)) {
-    const ops = batch.map((content) => ({ ...content, id: transaction.createId(), createdAt }));
-    await transaction.insert(syncOps).values(ops);
-  }
-}
 
 /** Returns a record, deleted or not. */
 export async function findRecord<Name extends Entity>(
@@ -109,7 +105,7 @@ export async function updateRecords<Name extends WritableEntity>(
         ops.map((op) => op.entityId),
       ),
     );
-  await queueOps(transaction, ops);
+  await (ops.length === 1 ? queueUpdate(transaction, ops[0]!) : queueOps(transaction, ops));
 }
 
 export function updateRecord<Name extends WritableEntity>(
@@ -121,35 +117,47 @@ export function updateRecord<Name extends WritableEntity>(
   return updateRecords(transaction, entity, [id], values);
 }
 
-async function setTombstone(
+/** Deletes a record and its descendants, with one op. */
+export async function deleteRecord(
   transaction: Transaction,
   entity: WritableEntity,
   id: string,
-  op: 'delete' | 'restore',
 ): Promise<void> {
-  const deleted = op === 'delete';
   const row = await findRecord(transaction, entity, id);
-  if (!row || row.deleted === deleted) return;
-  const table = entityTables[entity];
-  await transaction.update(table).set({ deleted }).where(eq(table.id, id));
+  if (!row || row.deleted) return;
+  const tombstone = { deleted: true, deletionId: transaction.createId() };
+  for (const [name, isInSubtree] of buildSubtreeConditions(transaction, { entity, id })) {
+    const table = entityTables[name];
+    await transaction
+      .update(table)
+      .set(tombstone)
+      .where(and(isInSubtree, eq(table.deleted, false)));
+  }
+  const base = {
+    basePayload: { cursor: await readPulledCursor(transaction) },
+    baseVersion: row.version,
+  };
+  await queueOps(transaction, [{ entity, entityId: id, op: 'delete', payload: {}, ...base }]);
+}
+
+/** Reverses the deletes of a record and of its ancestors, with their cascades. */
+export async function restoreRecord(
+  transaction: Transaction,
+  entity: WritableEntity,
+  id: string,
+): Promise<void> {
+  const parent = getParentReference(entity, (await findRecord(transaction, entity, id)) ?? {});
+  if (parent) await restoreRecord(transaction, parent.entity, parent.id);
+  const row = await findRecord(transaction, entity, id);
+  if (!row?.deleted) return;
+  for (const [name, isInSubtree] of buildSubtreeConditions(transaction, { entity, id })) {
+    const table = entityTables[name];
+    await transaction
+      .update(table)
+      .set({ deleted: false, deletionId: null })
+      .where(and(isInSubtree, sql`${table.deletionId} IS ${row.deletionId}`));
+  }
   await queueOps(transaction, [
-    { entity, entityId: id, op, payload: {}, basePayload: {}, baseVersion: row.version },
+    { entity, entityId: id, op: 'restore', payload: {}, basePayload: {}, baseVersion: row.version },
   ]);
-}
-
-/** Marks only this record. Queries hide its children by filtering on their ancestors. */
-export function deleteRecord(
-  transaction: Transaction,
-  entity: WritableEntity,
-  id: string,
-): Promise<void> {
-  return setTombstone(transaction, entity, id, 'delete');
-}
-
-export function restoreRecord(
-  transaction: Transaction,
-  entity: WritableEntity,
-  id: string,
-): Promise<void> {
-  return setTombstone(transaction, entity, id, 'restore');
 }

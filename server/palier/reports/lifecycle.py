@@ -74,6 +74,7 @@ def parse_transition(
 
 
 def apply_transition(context: PushContext, report: Row, transition: Transition) -> list[Conflict]:
+    context.store.republish_row(report)
     if transition.snapshot is None:
         return _reopen_report(context.store, report, transition.observed)
     return _finalise_report(context, report, transition.snapshot, transition.observed)
@@ -93,6 +94,7 @@ def add_signature(context: PushContext, signature: Row) -> list[Conflict]:
     was_standing = report["snapshot_id"] == snapshot["id"]
     has_signed_rival = not was_standing and bool(signatures.get_standing_signatures(store, report))
     store.insert_row(signature)
+    store.republish_row(report)
     restore_row(store, report)
     if report["status"] not in PAID_STATUSES:
         _restore_evidence(store, report, snapshot)

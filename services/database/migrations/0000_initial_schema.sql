@@ -2,6 +2,7 @@ CREATE TABLE `contact` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`fullName` text NOT NULL,
@@ -16,6 +17,7 @@ CREATE TABLE `property` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`addressLine1` text NOT NULL,
@@ -39,6 +41,7 @@ CREATE TABLE `room_template` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`name` text NOT NULL,
@@ -50,6 +53,7 @@ CREATE TABLE `issued_document` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`reportId` text NOT NULL,
@@ -70,6 +74,7 @@ CREATE TABLE `payment` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`reportId` text NOT NULL,
@@ -84,6 +89,7 @@ CREATE TABLE `signature` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`reportId` text NOT NULL,
@@ -107,6 +113,7 @@ CREATE TABLE `snapshot` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`reportId` text NOT NULL,
@@ -152,6 +159,7 @@ CREATE TABLE `media` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`reportId` text NOT NULL,
@@ -177,6 +185,7 @@ CREATE TABLE `item` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`roomId` text NOT NULL,
@@ -204,6 +213,7 @@ CREATE TABLE `key_entry` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`reportId` text NOT NULL,
@@ -219,6 +229,7 @@ CREATE TABLE `meter_reading` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`reportId` text NOT NULL,
@@ -241,6 +252,7 @@ CREATE TABLE `report_party` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`reportId` text NOT NULL,
@@ -257,6 +269,7 @@ CREATE TABLE `report` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`propertyId` text NOT NULL,
@@ -278,6 +291,7 @@ CREATE TABLE `room` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`reportId` text NOT NULL,
@@ -289,6 +303,33 @@ CREATE TABLE `room` (
 );
 --> statement-breakpoint
 CREATE INDEX `room_report` ON `room` (`reportId`);--> statement-breakpoint
+CREATE TABLE `confirmed_edit` (
+	`entityId` text PRIMARY KEY NOT NULL,
+	`cursor` integer NOT NULL,
+	`editedAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `rejected_op` (
+	`id` text PRIMARY KEY NOT NULL,
+	`entity` text NOT NULL,
+	`entityId` text NOT NULL,
+	`op` text NOT NULL,
+	`payload` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`code` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_conflict` (
+	`entity` text NOT NULL,
+	`entityId` text NOT NULL,
+	`field` text NOT NULL,
+	`localValue` text,
+	`remoteValue` text,
+	`localEditedAt` text NOT NULL,
+	`remoteEditedAt` text,
+	PRIMARY KEY(`entityId`, `field`)
+);
+--> statement-breakpoint
 CREATE TABLE `sync_op` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -296,17 +337,26 @@ CREATE TABLE `sync_op` (
 	`entityId` text NOT NULL,
 	`op` text NOT NULL,
 	`payload` text NOT NULL,
+	`createdAt` text NOT NULL,
 	`basePayload` text NOT NULL,
 	`baseVersion` integer NOT NULL,
-	`createdAt` text NOT NULL
+	`isSent` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `sync_op_id_unique` ON `sync_op` (`id`);--> statement-breakpoint
 CREATE INDEX `sync_op_entity` ON `sync_op` (`entityId`);--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`deviceId` text PRIMARY KEY NOT NULL,
+	`cursor` integer DEFAULT 0 NOT NULL,
+	`syncEpoch` text,
+	`firstSyncedAt` text
+);
+--> statement-breakpoint
 CREATE TABLE `membership` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`userId` text,
@@ -320,6 +370,7 @@ CREATE TABLE `team` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deletionId` text,
 	`createdBy` text,
 	`updatedAt` text NOT NULL,
 	`name` text NOT NULL,

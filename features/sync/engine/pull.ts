@@ -1,0 +1,47 @@
+import { type LocalDatabase, type SyncState, syncStates } from '@/services/database';
+
+import { type ChangePage, SyncError, type SyncTransport } from '../domain/protocol';
+import { storeChanges } from './storeChanges';
+
+export type PullProgress = { pulledCount: number; totalCount: number };
+export type ProgressListener = (progress: PullProgress) => void;
+
+/** Yields each page after `since`, and downloads the next one while the caller stores it. */
+export async function* iteratePages(
+  transport: SyncTransport,
+  since: number,
+  onProgress?: ProgressListener,
+): AsyncGenerator<ChangePage> {
+  let pulledCount = 0;
+  let nextPage: Promise<ChangePage> | undefined = transport.pullChanges(since);
+  while (nextPage) {
+    const page: ChangePage = await nextPage;
+    nextPage = page.hasMore ? transport.pullChanges(page.cursor) : undefined;
+    // The caller may stop first. Otherwise the `await` above reports the failure.
+    nextPage?.catch(() => undefined);
+    yield page;
+    pulledCount += page.changes.length;
+    if (page.hasMore) onProgress?.({ pulledCount, totalCount: pulledCount + page.remainingCount });
+  }
+}
+
+/** Commits each page with its cursor, so that an interrupted pull resumes where it stopped. */
+export async function pullChanges(
+  database: LocalDatabase,
+  transport: SyncTransport,
+  state: SyncState,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  let knownEpoch = state.syncEpoch;
+  for await (const page of iteratePages(transport, state.cursor, onProgress)) {
+    const { changes, cursor, hasMore, syncEpoch } = page;
+    knownEpoch ??= syncEpoch;
+    if (syncEpoch !== knownEpoch) throw new SyncError('epochChanged');
+    if (state.firstSyncedAt && cursor === state.cursor) return;
+    const firstSyncedAt = state.firstSyncedAt ?? (hasMore ? null : new Date().toISOString());
+    await database.write(async (transaction) => {
+      await storeChanges(transaction, changes);
+      await transaction.update(syncStates).set({ cursor, syncEpoch, firstSyncedAt });
+    });
+  }
+}
