@@ -3,8 +3,8 @@
   margin: 20mm 16mm 18mm;
   color: #5b6472;
   font: 7pt "Palier Sans", "Palier Fallback", system-ui, sans-serif;
-  @top-left { content: string(title); color: #14284b; font-weight: 600; white-space: nowrap; }
-  @top-right { content: string(street); width: 120mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
+  @top-left { content: string(title) " · " string(section, start); width: 100mm; color: #14284b; font-weight: 600; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
+  @top-right { content: string(street); width: 74mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
   @bottom-left { content: string(team-name) " · " string(reference); width: 145mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
 }
 @page :first {
@@ -18,14 +18,15 @@
   img { image-rendering: crisp-edges; }
   h1 { string-set: title content(); bookmark-level: 1; }
   h2, h3 { bookmark-level: 1; break-after: avoid; }
+  h2 { string-set: section content(); }
   .street { string-set: street content(); }
   .team-name { string-set: team-name content(); }
   .reference { string-set: reference content(); }
-  tr, .signature, .seal, .notices { break-inside: avoid; }
+  tr, .room, .signature, .signatures, .seal, .notices { break-inside: avoid; }
   tbody tr:nth-child(-n + 2) { break-after: avoid; }
   .cover { margin-top: 0; break-after: page; }
   .cover + section { margin-top: 0; }
-  .hero { margin: 10mm -16mm 5mm; padding: 22mm 16mm 20mm; }
+  .hero { margin: 9mm -16mm 0; padding: 15mm 16mm 13mm; }
+  .cover-photo { height: 66mm; margin: 0 -16mm; overflow: hidden; }
   .frame { height: 42.6mm; }
-  .signatures { break-inside: avoid; }
 }

@@ -6,17 +6,21 @@ strong, b { font-weight: 600; }
 a { color: #204079; text-decoration: none; }
 section { margin-top: 2.6em; }
 h2 { margin-bottom: 0.6em; color: #14284b; font-size: 1.6em; font-weight: 700; line-height: 1.2; letter-spacing: -0.01em; }
+.room h2 { margin-bottom: 0; padding: 0.45em 0.48em; border-radius: 0.35em 0.35em 0 0; color: #fff; background: #14284b; font-size: 1.3em; }
 .text { white-space: pre-line; }
 .unbroken { white-space: nowrap; }
 .muted, .count { color: #5b6472; }
 .label { display: block; color: #5b6472; font-size: 0.85em; font-weight: 400; }
 .hash { font-size: 0.9em; word-break: break-all; }
 
-.letterhead { overflow: hidden; }
-.logo { float: left; width: 45%; height: 7em; object-fit: contain; object-position: left center; }
-.company { float: right; width: 50%; padding-top: 1.7em; color: #5b6472; text-align: right; }
+.letterhead { display: table; width: 100%; table-layout: fixed; }
+.logo, .company { display: table-cell; height: 6em; vertical-align: middle; }
+.logo img { display: block; width: 70%; height: 6em; object-fit: contain; object-position: left center; }
+.company { color: #5b6472; }
+.logo + .company { text-align: right; }
 .team-name { display: block; color: #14284b; font-size: 1.3em; }
 .hero { color: #fff; background: #14284b; }
+.cover-photo img { display: block; width: 100%; height: 100%; object-fit: cover; }
 .eyebrow { color: #b9cbea; font-size: 1.05em; }
 h1 { margin: 0.25em 0 0.9em; font-size: 3.7em; font-weight: 700; line-height: 1.08; letter-spacing: -0.025em; }
 .street { font-size: 2em; font-weight: 600; line-height: 1.2; }
@@ -25,7 +29,7 @@ h1 { margin: 0.25em 0 0.9em; font-size: 3.7em; font-weight: 700; line-height: 1.
 
 .facts p, .totals p, .card, figure { display: inline-block; box-sizing: border-box; vertical-align: top; }
 .facts p { width: 33.3%; padding: 0 1em 0.7em 0; font-weight: 600; }
-.cover-facts { padding: 1.4em 0 0.6em; border-bottom: 0.5pt solid #d7dde7; }
+.cover-facts { padding: 2.4em 0 0.8em; border-bottom: 0.5pt solid #d7dde7; }
 .cover-facts p { width: 50%; font-size: 1.25em; }
 .cover-facts .label { font-size: 0.75em; }
 .totals { margin: 2em 0 1.6em; }
@@ -45,13 +49,14 @@ h1 { margin: 0.25em 0 0.9em; font-size: 3.7em; font-weight: 700; line-height: 1.
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
 th { padding: 0.5em 0.7em; color: #204079; background: #eaf0f9; font-size: 0.88em; font-weight: 600; text-align: left; }
 td { padding: 0.5em 0.62em; border-bottom: 0.5pt solid #d7dde7; vertical-align: top; }
-th.wide { width: 38%; }
+th.wide { width: 36%; }
 th.name { width: 24%; }
 th.quantity { width: 4%; }
 th.condition { width: 14%; }
 .number, .quantity { text-align: right; }
-.comparison th.name { width: 15%; }
-.comparison th.state { width: 15%; }
+td.number { padding-left: 0; }
+.comparison th.name { width: 16%; }
+.comparison th.state { width: 14%; }
 .comparison .state { padding-right: 0; }
 .comparison .observations { font-size: 0.92em; }
 .side { border-left: 0.5pt solid #d7dde7; }
@@ -59,7 +64,7 @@ th.condition { width: 14%; }
 .change-mark { display: block; color: #92400e; font-size: 0.82em; font-weight: 600; }
 .defects { font-weight: 600; }
 .count { font-size: 0.88em; }
-.media-numbers { color: #204079; font-size: 0.9em; font-weight: 600; }
+.media-numbers { margin-left: 0.3em; color: #204079; font-size: 0.9em; font-weight: 600; }
 
 .badge { padding: 0.15em 0.6em; border-radius: 0.8em; color: #374151; background: #e5e7eb; font-size: 0.88em; font-weight: 600; white-space: nowrap; }
 .new { color: #0e7490; }
@@ -73,7 +78,7 @@ th.condition { width: 14%; }
 .badge.poor { color: #9a3412; background: #ffdfc8; }
 .badge.broken { color: #fff; background: #b91c1c; }
 
-.gallery { margin-right: -2%; }
+.gallery { margin-right: -2%; orphans: 1; widows: 1; }
 figure { width: 31.3%; margin: 1.2em 2% 0 0; }
 .frame { position: relative; background: #f2f6fc; }
 .frame img { display: block; width: 100%; height: 100%; object-fit: contain; }

@@ -3,6 +3,7 @@
   body { max-width: 880px; margin: 0 auto; padding: 16px 16px 32px; }
   .cover { margin-top: 0; }
   .hero { margin-top: 16px; padding: 2em; border-radius: 16px; }
+  .cover-photo { margin-top: 12px; aspect-ratio: 5 / 2; overflow: hidden; border-radius: 16px; }
   .frame { aspect-ratio: 4 / 3; overflow: hidden; border-radius: 8px; }
   .frame img { position: absolute; }
 }
@@ -10,8 +11,11 @@
   section { margin-top: 2em; }
   h1 { margin-bottom: 0.6em; font-size: 1.75em; }
   h2 { font-size: 1.3em; }
-  .logo { height: 4em; }
-  .company { padding-top: 0.3em; font-size: 0.87em; }
+  .logo, .company, .logo img { height: 4em; }
+  .logo img { width: 90%; }
+  .room h2 { padding: 10px 12px; border-radius: 10px; font-size: 1.13em; }
+  .room tr:first-child { border-top: 0; }
+  .company { font-size: 0.87em; }
   .hero { padding: 20px; }
   .eyebrow, .property-summary { font-size: 0.87em; }
   .street { font-size: 1.25em; }
