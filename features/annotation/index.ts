@@ -1,2 +1,4 @@
-export { buildAnnotationDrawing, type AnnotationDrawing } from './domain/geometry';
+export { AnnotationLayer } from './components/AnnotationLayer';
+export { Annotator } from './components/Annotator';
+export { type AnnotationDrawing, buildAnnotationDrawing } from './domain/geometry';
 export type { Annotation } from './domain/types';
