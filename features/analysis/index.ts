@@ -1,1 +1,6 @@
-export { Fragment as AnalysisProvider } from 'react';
+export { AnalysisBanner } from './components/AnalysisBanner';
+export { AnalysisButtons } from './components/AnalysisButtons';
+export { AnalysisProvider } from './components/AnalysisProvider';
+export { DictateTextButton } from './components/DictateTextButton';
+export { PendingAnalysisList } from './components/PendingAnalysisList';
+export { type PendingAnalysis, usePendingAnalyses } from './hooks/usePendingAnalyses';

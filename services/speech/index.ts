@@ -1,0 +1,2 @@
+export { speechRecognizer } from './recognizer';
+export type { ListeningSession, SpeechProblem } from './types';
