@@ -1,12 +1,14 @@
-const listeners = new Set();
+type Listener = (event: unknown) => void;
+
+const listeners = new Set<{ eventName: string; listener: Listener }>();
 
 export const ExpoSpeechRecognitionModule = {
-  addListener(eventName, listener) {
+  addListener(eventName: string, listener: Listener) {
     const entry = { eventName, listener };
     listeners.add(entry);
     return { remove: () => listeners.delete(entry) };
   },
-  emit(eventName, event) {
+  emit(eventName: string, event: unknown) {
     for (const entry of [...listeners]) if (entry.eventName === eventName) entry.listener(event);
   },
   start: jest.fn(),

@@ -6,9 +6,9 @@ import { type AnalysisRequest, analysisRequests } from '@/services/database/sche
 import { isReviewed } from '../domain/proposals';
 
 /** Returns requests with their room and report, oldest first. Only drafts have any. */
-export function selectRequests(queries: Queries, condition: SQL) {
+export function selectRequests(queries: Queries, condition: SQL | undefined) {
   return queries
-    .select({ request: analysisRequests, room: rooms, report: reports })
+    .select({ id: analysisRequests.id, request: analysisRequests, room: rooms, report: reports })
     .from(analysisRequests)
     .innerJoin(rooms, eq(rooms.id, analysisRequests.roomId))
     .innerJoin(reports, eq(reports.id, rooms.reportId))

@@ -15,6 +15,7 @@ from palier.catalog.models import CatalogRoomType
 from palier.schemas import Language
 
 WORKING_SIZE = (640, 640)
+UNSPECIFIC_ROOM_KEYS = {"other", "inventory"}
 WASHROOM_KEYS = {"bathroom", "shower_room", "toilet"}
 WASHROOM_ITEM_KEYS = {"toilet_bowl", "bathtub", "shower"}
 # Their pixels show what is behind, in front or around them.
@@ -77,5 +78,5 @@ class LiteRtAnalyzer:
                 *networks.classify_crops(self._classifier, image),
             ]
         )
-        room_key = room_type.key if room_type and room_type.key != "other" else None
+        room_key = room_type.key if room_type and room_type.key not in UNSPECIFIC_ROOM_KEYS else None
         return [build_proposal(item, language) for item in filter_by_room(sightings, room_key)]
