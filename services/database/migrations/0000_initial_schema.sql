@@ -1,3 +1,14 @@
+CREATE TABLE `analysis_request` (
+	`id` text PRIMARY KEY NOT NULL,
+	`roomId` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`mediaId` text,
+	`transcript` text DEFAULT '' NOT NULL,
+	`status` text DEFAULT 'queued' NOT NULL,
+	`proposals` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `analysis_request_room` ON `analysis_request` (`roomId`);--> statement-breakpoint
 CREATE TABLE `contact` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
