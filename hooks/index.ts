@@ -8,3 +8,4 @@ export * from './usePermissions';
 export * from './useRecord';
 export * from './useWrite';
 export * from './useSearchResults';
+export * from './useSaveForm';

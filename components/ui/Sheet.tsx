@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type ComponentProps, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +22,7 @@ export const IsInSheetContext = createContext(false);
 const MAX_WIDTH = 560;
 const TOP_MARGIN = 32;
 
-function Backdrop(props: BottomSheetBackdropProps) {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>) {
   return (
     <BottomSheetBackdrop
       {...props}
@@ -34,6 +34,10 @@ function Backdrop(props: BottomSheetBackdropProps) {
       disappearsOnIndex={-1}
     />
   );
+}
+
+function LockedBackdrop(props: BottomSheetBackdropProps) {
+  return <Backdrop {...props} pressBehavior="none" />;
 }
 
 function Background({ style, pointerEvents }: BottomSheetBackgroundProps) {
@@ -63,6 +67,8 @@ export type SheetProps = {
   trailing?: ReactNode;
   /** Fills the screen, for content whose height changes while the user types. */
   isTall?: boolean;
+  /** Dragging and the backdrop no longer close it, so `onClose` may refuse. */
+  isLocked?: boolean;
   children: ReactNode;
 };
 
@@ -80,6 +86,7 @@ function PresentedSheet({
   leading,
   trailing,
   isTall = false,
+  isLocked = false,
   children,
 }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
@@ -110,7 +117,8 @@ function PresentedSheet({
       keyboardBlurBehavior="restore"
       animationConfigs={{ duration: animationDurations.medium }}
       style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!isLocked}
+      backdropComponent={isLocked ? LockedBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       onDismiss={() => isMounted.current && onClose()}

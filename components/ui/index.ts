@@ -35,3 +35,5 @@ export { hideToast, showToast, showUndoToast } from './toast';
 export * from './tones';
 export * from './Touchable';
 export * from './Typography';
+export * from './DetailCard';
+export * from './NoResults';

@@ -1,2 +1,4 @@
+export { ContactPickerSheet } from './components/ContactPickerSheet';
+export { describeContact } from './components/describeContact';
 export { contactsRoutes } from './routes';
-export { Screen as ContactsScreen } from '@/components/ui';
+export { ContactsScreen } from './screens/ContactsScreen';

@@ -1,5 +1,8 @@
 import type { RouteDefinition } from '@/services/navigation';
 
+import { ContactDetailScreen } from './screens/ContactDetailScreen';
+import { ContactEditScreen } from './screens/ContactEditScreen';
+
 declare module '@/services/navigation' {
   interface RouteParameters {
     ContactDetail: { contactId: string };
@@ -7,4 +10,7 @@ declare module '@/services/navigation' {
   }
 }
 
-export const contactsRoutes: RouteDefinition[] = [];
+export const contactsRoutes: RouteDefinition[] = [
+  { name: 'ContactEdit', component: ContactEditScreen, path: 'contacts/edit' },
+  { name: 'ContactDetail', component: ContactDetailScreen, path: 'contacts/:contactId' },
+];

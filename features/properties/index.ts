@@ -1,2 +1,4 @@
+export { describeProperty } from './components/describeProperty';
+export { PropertyPickerSheet } from './components/PropertyPickerSheet';
 export { propertiesRoutes } from './routes';
-export { Screen as PropertiesScreen } from '@/components/ui';
+export { PropertiesScreen } from './screens/PropertiesScreen';

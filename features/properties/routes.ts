@@ -1,5 +1,8 @@
 import type { RouteDefinition } from '@/services/navigation';
 
+import { PropertyDetailScreen } from './screens/PropertyDetailScreen';
+import { PropertyEditScreen } from './screens/PropertyEditScreen';
+
 declare module '@/services/navigation' {
   interface RouteParameters {
     PropertyDetail: { propertyId: string };
@@ -7,4 +10,7 @@ declare module '@/services/navigation' {
   }
 }
 
-export const propertiesRoutes: RouteDefinition[] = [];
+export const propertiesRoutes: RouteDefinition[] = [
+  { name: 'PropertyEdit', component: PropertyEditScreen, path: 'properties/edit' },
+  { name: 'PropertyDetail', component: PropertyDetailScreen, path: 'properties/:propertyId' },
+];

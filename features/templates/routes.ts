@@ -1,9 +1,17 @@
 import type { RouteDefinition } from '@/services/navigation';
 
+import { TemplateDetailScreen } from './screens/TemplateDetailScreen';
+import { TemplateEditScreen } from './screens/TemplateEditScreen';
+
 declare module '@/services/navigation' {
   interface RouteParameters {
-    TemplateEdit: { templateId?: string } | undefined;
+    TemplateDetail: { templateId: string };
+    /** `sourceId` starts a new template as a copy. */
+    TemplateEdit: { templateId?: string; sourceId?: string } | undefined;
   }
 }
 
-export const templatesRoutes: RouteDefinition[] = [];
+export const templatesRoutes: RouteDefinition[] = [
+  { name: 'TemplateEdit', component: TemplateEditScreen, path: 'templates/edit' },
+  { name: 'TemplateDetail', component: TemplateDetailScreen, path: 'templates/:templateId' },
+];

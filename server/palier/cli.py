@@ -2,7 +2,6 @@
 
 import typer
 
-from palier.auth.commands import commands as auth_commands
 from palier.billing.commands import commands as billing_commands
 from palier.documents.commands import commands as document_commands
 from palier.media.commands import commands as media_commands
@@ -11,7 +10,6 @@ from palier.settings import get_settings
 from palier.sync.commands import commands as sync_commands
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
-app.add_typer(auth_commands)
 app.add_typer(billing_commands)
 app.add_typer(document_commands)
 app.add_typer(media_commands)

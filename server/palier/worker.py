@@ -4,6 +4,7 @@ from typing import Any
 
 from celery import Celery
 
+from palier.logs import connect_celery_logging
 from palier.settings import get_settings
 
 DEFAULT_QUEUE = "default"
@@ -23,6 +24,8 @@ def build_celery_configuration() -> dict[str, Any]:
         "worker_prefetch_multiplier": 1,
     }
 
+
+connect_celery_logging()
 
 celery_app = Celery("palier")
 celery_app.add_defaults(build_celery_configuration)

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, SearchField, Sheet, type SheetProps } from '@/components/ui';
-import { getRoomIcon, getRoomType, listItemNames } from '@/features/catalog';
+import { getRoomType, listItemNames } from '@/features/catalog';
 import type { RoomOutline } from '@/features/reports';
 import { useLanguage, useSearchResults } from '@/hooks';
 
 import { getTemplateName, useTemplates } from '../hooks/useTemplates';
+import { describeTemplate } from './describeTemplate';
 
 type Props = Pick<SheetProps, 'isOpen' | 'onClose'> & { onPick: (template: RoomOutline) => void };
 
@@ -38,9 +39,7 @@ function TemplateChoices({ onPick }: Pick<Props, 'onPick'>) {
       {templates?.map((template) => (
         <ListRow
           key={template.id}
-          icon={getRoomIcon(template.roomType)}
-          title={template.name}
-          subtitle={t('reports.itemCount', { count: template.defaultItems.length })}
+          {...describeTemplate(template)}
           onPress={() => onPick(template)}
         />
       ))}

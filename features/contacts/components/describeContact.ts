@@ -1,0 +1,12 @@
+import type { RowDescription } from '@/components/DirectoryScreen';
+import { i18n } from '@/config/i18n';
+import type { Contact } from '@/services/database';
+import { joinDetails } from '@/utils/format';
+
+export function describeContact(contact: Contact): RowDescription {
+  return {
+    icon: contact.isCompany ? 'business-outline' : 'person-outline',
+    title: contact.fullName,
+    subtitle: joinDetails(i18n.t(`contacts.role.${contact.role}`), contact.phone ?? contact.email),
+  };
+}

@@ -1,0 +1,82 @@
+import { and, count, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+
+import { contacts, items, media, properties, type Queries, type Report, reportParties, reports, rooms } from '@/services/database';
+
+export const statusFilters = {
+  all: ['draft', 'ready', 'signed', 'paid', 'issued'],
+  draft: ['draft', 'ready'],
+  signed: ['signed', 'paid'],
+  issued: ['issued'],
+} satisfies Record<string, Report['status'][]>;
+
+export type StatusFilter = keyof typeof statusFilters;
+
+function selectSummaries(queries: Queries, condition?: SQL) {
+  const tenantNames = queries
+    .select({ names: sql`group_concat(${contacts.fullName}, ', ')` })
+    .from(reportParties)
+    .innerJoin(contacts, eq(contacts.id, reportParties.contactId))
+    .where(and(eq(reportParties.reportId, reports.id), eq(reportParties.role, 'tenant'), eq(reportParties.deleted, false)));
+  return queries
+    .select({
+      id: reports.id,
+      type: reports.type,
+      status: reports.status,
+      inspectedAt: reports.inspectedAt,
+      createdBy: reports.createdBy,
+      address: properties.addressLine1,
+      postcode: properties.postcode,
+      city: properties.city,
+      tenantNames: sql<string | null>`${tenantNames}`,
+    })
+    .from(reports)
+    .innerJoin(properties, eq(properties.id, reports.propertyId))
+    .where(and(eq(reports.deleted, false), condition))
+    .orderBy(desc(reports.inspectedAt));
+}
+
+export type ReportSummary = Awaited<ReturnType<typeof selectSummaries>>[number];
+
+/** Newest first. Without `limit`, returns every report. */
+export function listReportSummaries(queries: Queries, filter: StatusFilter, limit?: number) {
+  const query = selectSummaries(queries, inArray(reports.status, statusFilters[filter]));
+  return limit === undefined ? query : query.limit(limit);
+}
+
+export function listPropertyReports(queries: Queries, propertyId: string) {
+  return selectSummaries(queries, eq(reports.propertyId, propertyId));
+}
+
+export function listContactReports(queries: Queries, contactId: string) {
+  const reportIds = queries
+    .select({ id: reportParties.reportId })
+    .from(reportParties)
+    .where(and(eq(reportParties.contactId, contactId), eq(reportParties.deleted, false)));
+  return selectSummaries(queries, inArray(reports.id, reportIds));
+}
+
+/** The user's latest unsigned report, with its progress and first photo. */
+export async function findReportToResume(queries: Queries, userId: string) {
+  const isUnsigned = inArray(reports.status, statusFilters.draft);
+  const [report] = await selectSummaries(queries, and(isUnsigned, eq(reports.createdBy, userId))).limit(1);
+  if (!report) return null;
+
+  const isUnassessed = and(isNull(items.condition), eq(items.isMissing, false), eq(items.deleted, false));
+  const roomRows = await queries
+    .select({ unassessedCount: count(items.id) })
+    .from(rooms)
+    .leftJoin(items, and(eq(items.roomId, rooms.id), isUnassessed))
+    .where(and(eq(rooms.reportId, report.id), eq(rooms.deleted, false)))
+    .groupBy(rooms.id);
+  const [photo] = await queries
+    .select()
+    .from(media)
+    .where(and(eq(media.reportId, report.id), eq(media.kind, 'photo'), eq(media.deleted, false)))
+    .orderBy(media.capturedAt)
+    .limit(1);
+
+  const completeRoomCount = roomRows.filter((room) => room.unassessedCount === 0).length;
+  return { ...report, photo, roomCount: roomRows.length, completeRoomCount };
+}
+
+export type ReportToResume = NonNullable<Awaited<ReturnType<typeof findReportToResume>>>;

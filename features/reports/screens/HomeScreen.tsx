@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  CardList, ChoiceChips, EmptyState, FLOATING_BUTTON_CLEARANCE, FloatingButton, IconButton, LoadingState, NoResults, Screen, ScreenHeader, SearchField,
+} from '@/components/ui';
+import { useWorkspace } from '@/context';
+import { useLiveQuery } from '@/hooks';
+import { useRootNavigation } from '@/services/navigation';
+
+import { ReportRow } from '../components/ReportRow';
+import { ResumeCard } from '../components/ResumeCard';
+import { findReportToResume, listReportSummaries, type StatusFilter, statusFilters } from '../data/reportSummaries';
+import { useReportList } from '../hooks/useReportList';
+
+/** `notices` holds the banners of other features, such as a low balance. */
+export function HomeScreen({ notices }: { notices?: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { userId } = useWorkspace();
+  const { reports, query, setQuery, filter, setFilter, loadNextPage } = useReportList();
+  const overview = useLiveQuery(['homeOverview'], async (queries) => ({
+    hasReports: (await listReportSummaries(queries, 'all', 1)).length > 0,
+    reportToResume: await findReportToResume(queries, userId),
+  }));
+  const newReportAction = { label: t('reports.newReport'), onPress: () => navigation.navigate('NewReport') };
+
+  const header = (
+    <>
+      <ScreenHeader
+        variant="tab"
+        title={t('reports.home.title')}
+        trailing={<IconButton icon="settings-outline" label={t('reports.home.settings')} onPress={() => navigation.navigate('Settings')} />}
+      />
+    </>
+  );
+
+  if (!overview || !reports) return <Screen header={header}><LoadingState /></Screen>;
+  if (!overview.hasReports) {
+    return (
+      <Screen header={header}>
+        {notices}
+        <EmptyState icon="clipboard-outline" title={t('reports.home.emptyTitle')} message={t('reports.home.emptyMessage')} action={{ ...newReportAction, icon: 'add' }} />
+      </Screen>
+    );
+  }
+
+  const filterOptions = (Object.keys(statusFilters) as StatusFilter[]).map((value) => ({
+    value,
+    label: t(`reports.home.filters.${value}`),
+  }));
+  return (
+    <Screen header={header} isScrollable={false}>
+      <CardList
+        data={reports}
+        renderItem={({ item }) => <ReportRow report={item} />}
+        onEndReached={loadNextPage}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        ListHeaderComponent={
+          <View className="gap-3 pb-2">
+            {notices}
+            {overview.reportToResume && <ResumeCard report={overview.reportToResume} />}
+            <View className="gap-2">
+              <SearchField label={t('reports.home.search')} value={query} onChangeText={setQuery} />
+              <ChoiceChips isLabelHidden label={t('reports.home.filterLabel')} options={filterOptions} value={filter} onChange={setFilter} />
+            </View>
+          </View>
+        }
+        ListEmptyComponent={<NoResults message={query === '' ? t('reports.home.emptyFilterMessage') : undefined} />}
+      />
+      <FloatingButton {...newReportAction} />
+    </Screen>
+  );
+}
