@@ -13,6 +13,7 @@ type Props = {
   isChecked?: boolean;
   isDisabled?: boolean;
   icon?: IconName;
+  accessibilityLabel?: string;
 };
 
 /** The pill is 36 high inside a target of 44, so rows of chips need no vertical gap. */
@@ -23,12 +24,13 @@ export function Chip({
   isChecked = false,
   isDisabled,
   icon,
+  accessibilityLabel = label,
 }: Props) {
   const color = isChecked ? 'accent' : 'content';
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isChecked}
       disabled={isDisabled}
       onPress={() => {

@@ -1,5 +1,8 @@
 import type { RouteDefinition } from '@/services/navigation';
 
+import { NewReportScreen } from './screens/NewReportScreen';
+import { ReportDetailsScreen } from './screens/ReportDetailsScreen';
+
 declare module '@/services/navigation' {
   interface RouteParameters {
     NewReport: { propertyId?: string } | undefined;
@@ -7,4 +10,7 @@ declare module '@/services/navigation' {
   }
 }
 
-export const preparationRoutes: RouteDefinition[] = [];
+export const preparationRoutes: RouteDefinition[] = [
+  { name: 'NewReport', component: NewReportScreen, path: 'new-report' },
+  { name: 'ReportDetails', component: ReportDetailsScreen, path: 'reports/:reportId/details' },
+];

@@ -7,3 +7,4 @@ export { useReportHeading } from './hooks/useReportHeading';
 export { ReportRow, reportTypeIcons } from './components/ReportRow';
 export { listContactReports, listPropertyReports } from './data/reportSummaries';
 export { HomeScreen } from './screens/HomeScreen';
+export { VisitNoticesContext } from './components/VisitNoticesContext';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,11 +11,12 @@ import { useRootNavigation } from '@/services/navigation';
 
 import { ReportRow } from '../components/ReportRow';
 import { ResumeCard } from '../components/ResumeCard';
+import { VisitNoticesContext } from '../components/VisitNoticesContext';
 import { findReportToResume, listReportSummaries, type StatusFilter, statusFilters } from '../data/reportSummaries';
 import { useReportList } from '../hooks/useReportList';
 
-/** `notices` holds the banners of other features, such as a low balance. */
-export function HomeScreen({ notices }: { notices?: ReactNode }) {
+export function HomeScreen() {
+  const notices = use(VisitNoticesContext);
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { userId } = useWorkspace();

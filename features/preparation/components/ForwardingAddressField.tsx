@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { LiveTextField } from '@/components/LiveTextField';
+import { Checkbox } from '@/components/ui';
+import { useRecord, useWrite } from '@/hooks';
+import { type EntityFields, type ReportParty, updateRecord } from '@/services/database';
+
+export function ForwardingAddressField({ party }: { party: ReportParty }) {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const name = useRecord('contact', party.contactId)?.fullName ?? '';
+  const updateParty = (values: Partial<EntityFields<'report_party'>>) =>
+    write((transaction) => updateRecord(transaction, 'report_party', party.id, values));
+  return (
+    <>
+      {!party.isForwardingAddressWithheld && (
+        <LiveTextField
+          multiline
+          label={t('preparation.details.forwardingAddress', { name })}
+          autoComplete="street-address"
+          value={party.forwardingAddress ?? ''}
+          onSave={(forwardingAddress) => updateParty({ forwardingAddress })}
+        />
+      )}
+      <Checkbox
+        label={t('preparation.details.addressWithheld', { name })}
+        isChecked={party.isForwardingAddressWithheld}
+        onChange={(isForwardingAddressWithheld) => updateParty({ isForwardingAddressWithheld })}
+      />
+    </>
+  );
+}
