@@ -2,11 +2,27 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import {
-  CardList, EmptyState, FLOATING_BUTTON_CLEARANCE, FloatingButton, type IconName, ListRow, LoadingState, NoResults, Screen, ScreenHeader, SearchField, SplitView,
+  CardList,
+  EmptyState,
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+  type IconName,
+  ListRow,
+  LoadingState,
+  NoResults,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  SplitView,
 } from '@/components/ui';
 import { useIsWideLayout, useSearchResults } from '@/hooks';
 
-export type RowDescription = { icon: IconName; title: string; subtitle: string; actions?: ReactElement };
+export type RowDescription = {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  actions?: ReactElement;
+};
 
 type Props<Row> = {
   title: string;
@@ -24,7 +40,15 @@ type Props<Row> = {
 
 /** A tab with a searchable list: properties, contacts or templates. */
 export function DirectoryScreen<Row extends { id: string }>({
-  title, searchLabel, emptyState, addAction, rows, getSearchText, describeRow, onOpenRow, renderDetail,
+  title,
+  searchLabel,
+  emptyState,
+  addAction,
+  rows,
+  getSearchText,
+  describeRow,
+  onOpenRow,
+  renderDetail,
 }: Props<Row>) {
   const isWide = useIsWideLayout();
   const [query, setQuery] = useState('');
@@ -32,7 +56,12 @@ export function DirectoryScreen<Row extends { id: string }>({
   const results = useSearchResults(rows, query, getSearchText);
   const header = <ScreenHeader variant="tab" title={title} />;
 
-  if (!rows) return <Screen header={header}><LoadingState /></Screen>;
+  if (!rows)
+    return (
+      <Screen header={header}>
+        <LoadingState />
+      </Screen>
+    );
   const selectedRow = rows.find((row) => row.id === selectedId) ?? rows[0];
   if (!selectedRow) {
     return (
@@ -57,11 +86,24 @@ export function DirectoryScreen<Row extends { id: string }>({
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         ListEmptyComponent={<NoResults />}
         renderItem={({ item: row }) => (
-          <ListRow {...describeRow(row)} isSelected={isWide && row === selectedRow} onPress={() => (isWide ? setSelectedId(row.id) : onOpenRow(row))} />
+          <ListRow
+            {...describeRow(row)}
+            isSelected={isWide && row === selectedRow}
+            onPress={() => (isWide ? setSelectedId(row.id) : onOpenRow(row))}
+          />
         )}
       />
       {addAction && <FloatingButton {...addAction} />}
     </Screen>
   );
-  return <SplitView list={list} detail={<View key={selectedRow.id} className="flex-1">{renderDetail(selectedRow)}</View>} />;
+  return (
+    <SplitView
+      list={list}
+      detail={
+        <View key={selectedRow.id} className="flex-1">
+          {renderDetail(selectedRow)}
+        </View>
+      }
+    />
+  );
 }

@@ -21,7 +21,13 @@ type Props<Row> = {
 
 /** The content of a sheet that picks a record or starts a new one. */
 export function SearchChoices<Row extends { id: string }>({
-  searchLabel, createLabel, rows, getSearchText, describeRow, onPick, onCreate,
+  searchLabel,
+  createLabel,
+  rows,
+  getSearchText,
+  describeRow,
+  onPick,
+  onCreate,
 }: Props<Row>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -30,12 +36,20 @@ export function SearchChoices<Row extends { id: string }>({
   return (
     <>
       <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
-      <Button isCompact variant="outline" icon="add" label={createLabel} onPress={() => onCreate(query.trim())} />
+      <Button
+        isCompact
+        variant="outline"
+        icon="add"
+        label={createLabel}
+        onPress={() => onCreate(query.trim())}
+      />
       {results.slice(0, MAX_VISIBLE_COUNT).map((row) => (
         <ListRow key={row.id} {...describeRow(row)} onPress={() => onPick(row)} />
       ))}
       {hiddenCount > 0 && (
-        <Typography variant="metadata" className="text-center">{t('common.moreResults', { count: hiddenCount })}</Typography>
+        <Typography variant="metadata" className="text-center">
+          {t('common.moreResults', { count: hiddenCount })}
+        </Typography>
       )}
     </>
   );

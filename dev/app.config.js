@@ -1,7 +1,1 @@
-module.exports = {
-  name: 'Palier',
-  slug: 'palier',
-  scheme: 'palier',
-  userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single' },
-};
+module.exports = require('../app.config');

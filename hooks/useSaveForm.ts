@@ -1,4 +1,9 @@
-import { createRecord, type EntityFields, updateRecord, type WritableEntity } from '@/services/database';
+import {
+  createRecord,
+  type EntityFields,
+  updateRecord,
+  type WritableEntity,
+} from '@/services/database';
 import { pickChangedFields } from '@/utils/pickChangedFields';
 
 import { useWrite } from './useWrite';

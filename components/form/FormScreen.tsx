@@ -24,7 +24,11 @@ export function FormScreen({ title, children }: { title: string; children: React
   }, [isSaved, navigation]);
 
   return (
-    <Screen width="form" header={<ScreenHeader title={title} />} footer={<FormButton reportsErrors label={t('common.save')} />}>
+    <Screen
+      width="form"
+      header={<ScreenHeader title={title} />}
+      footer={<FormButton reportsErrors label={t('common.save')} />}
+    >
       {children}
     </Screen>
   );

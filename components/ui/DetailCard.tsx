@@ -10,15 +10,17 @@ export type Detail = { icon: IconName; label: string; text: string | null | unde
 export function DetailCard({ details }: { details: Detail[] }) {
   return (
     <Card className="gap-3">
-      {details.filter(({ text }) => text).map(({ icon, label, text }) => (
-        <View key={label} className="flex-row items-center gap-3">
-          <Icon name={icon} />
-          <View className="flex-1">
-            <Typography variant="metadata">{label}</Typography>
-            <Typography selectable>{text}</Typography>
+      {details
+        .filter(({ text }) => text)
+        .map(({ icon, label, text }) => (
+          <View key={label} className="flex-row items-center gap-3">
+            <Icon name={icon} />
+            <View className="flex-1">
+              <Typography variant="metadata">{label}</Typography>
+              <Typography selectable>{text}</Typography>
+            </View>
           </View>
-        </View>
-      ))}
+        ))}
     </Card>
   );
 }

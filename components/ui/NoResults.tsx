@@ -10,7 +10,9 @@ export function NoResults({ message }: { message?: string }) {
     <View role="status" className="items-center gap-2 px-4 py-8">
       <IconTile icon="search" />
       <Typography variant="cardTitle">{t('common.noResults.title')}</Typography>
-      <Typography color="secondary" className="text-center">{message ?? t('common.noResults.message')}</Typography>
+      <Typography color="secondary" className="text-center">
+        {message ?? t('common.noResults.message')}
+      </Typography>
     </View>
   );
 }

@@ -1,8 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
-export const sampleProperty = { Address: '14 rue des Lilas', Postcode: '69003', City: 'Lyon', 'Main rooms': '2', 'Surface area': '45,5' };
+export const sampleProperty = {
+  Address: '14 rue des Lilas',
+  Postcode: '69003',
+  City: 'Lyon',
+  'Main rooms': '2',
+  'Surface area': '45,5',
+};
 export const sampleTenant = { 'Full name': 'Camille Exemple', 'E-mail': 'camille@example.com' };
-export const sampleLandlord = { 'Full name': 'Dominique Martin', 'Postal address': '2 place Bellecour, 69002 Lyon' };
+export const sampleLandlord = {
+  'Full name': 'Dominique Martin',
+  'Postal address': '2 place Bellecour, 69002 Lyon',
+};
 
 /** Fills the visible form by field label, and saves it. */
 export async function submitForm(page: Page, valuesByLabel: Record<string, string>) {

@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, DetailCard, IconButton, ListRow, Screen, ScreenHeader, SectionHeader, Typography } from '@/components/ui';
+import {
+  Button,
+  DetailCard,
+  IconButton,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Typography,
+} from '@/components/ui';
 import { listContactReports, ReportRow } from '@/features/reports';
 import { useDeleteWithUndo, useLiveQuery, usePermissions } from '@/hooks';
 import type { Contact } from '@/services/database';
@@ -17,7 +26,9 @@ export function ContactDetail({ contact, variant }: Props) {
   const deleteWithUndo = useDeleteWithUndo();
   const { canDelete } = usePermissions();
   const contactId = contact.id;
-  const reports = useLiveQuery(['contactReports', contactId], (queries) => listContactReports(queries, contactId));
+  const reports = useLiveQuery(['contactReports', contactId], (queries) =>
+    listContactReports(queries, contactId),
+  );
   const isInDraft = reports?.some((report) => report.status === 'draft');
 
   async function deleteContact() {
@@ -31,7 +42,13 @@ export function ContactDetail({ contact, variant }: Props) {
         <ScreenHeader
           variant={variant}
           title={contact.fullName}
-          trailing={<IconButton icon="create-outline" label={t('contacts.edit')} onPress={() => navigation.navigate('ContactEdit', { contactId })} />}
+          trailing={
+            <IconButton
+              icon="create-outline"
+              label={t('contacts.edit')}
+              onPress={() => navigation.navigate('ContactEdit', { contactId })}
+            />
+          }
         />
       }
     >
@@ -43,17 +60,39 @@ export function ContactDetail({ contact, variant }: Props) {
       />
       <DetailCard
         details={[
-          { icon: 'call-outline', label: t('contacts.fields.phone'), text: contact.phone ?? t('contacts.notProvided') },
-          { icon: 'mail-outline', label: t('contacts.fields.email'), text: contact.email ?? t('contacts.notProvided') },
+          {
+            icon: 'call-outline',
+            label: t('contacts.fields.phone'),
+            text: contact.phone ?? t('contacts.notProvided'),
+          },
+          {
+            icon: 'mail-outline',
+            label: t('contacts.fields.email'),
+            text: contact.email ?? t('contacts.notProvided'),
+          },
           { icon: 'location-outline', label: t('contacts.fields.address'), text: contact.address },
         ]}
       />
       {reports && reports.length > 0 && <SectionHeader title={t('reports.home.title')} />}
-      {reports?.map((report) => <ReportRow key={report.id} report={report} />)}
+      {reports?.map((report) => (
+        <ReportRow key={report.id} report={report} />
+      ))}
       {reports && canDelete(contact) && (
         <>
-          <Button isCompact variant="danger" icon="trash-outline" className="mt-3" label={t('contacts.delete')} isDisabled={isInDraft} onPress={deleteContact} />
-          {isInDraft && <Typography variant="metadata" className="text-center">{t('contacts.deleteBlocked')}</Typography>}
+          <Button
+            isCompact
+            variant="danger"
+            icon="trash-outline"
+            className="mt-3"
+            label={t('contacts.delete')}
+            isDisabled={isInDraft}
+            onPress={deleteContact}
+          />
+          {isInDraft && (
+            <Typography variant="metadata" className="text-center">
+              {t('contacts.deleteBlocked')}
+            </Typography>
+          )}
         </>
       )}
     </Screen>

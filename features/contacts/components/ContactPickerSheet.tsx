@@ -29,11 +29,17 @@ export function ContactPickerSheet(props: Props) {
   const contacts = useContacts();
   const [newName, setNewName] = useState<string | null>(null);
   const choices = useMemo(
-    () => contacts && sortBy(contacts.filter(({ id }) => !excludedIds.includes(id)), [(contact) => contact.role !== role]),
+    () =>
+      contacts &&
+      sortBy(
+        contacts.filter(({ id }) => !excludedIds.includes(id)),
+        [(contact) => contact.role !== role],
+      ),
     [contacts, excludedIds, role],
   );
   if (!choices) return null;
-  if (newName !== null || choices.length === 0) return <NewContactSheet {...props} fullName={newName ?? ''} />;
+  if (newName !== null || choices.length === 0)
+    return <NewContactSheet {...props} fullName={newName ?? ''} />;
   return (
     <Sheet isOpen isTall title={title} onClose={onClose}>
       <SearchChoices

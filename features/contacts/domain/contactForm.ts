@@ -24,7 +24,11 @@ export const contactSchema = object({
     .trim()
     .email('common.validation.email')
     .matches(/@.+\..+/, { message: 'common.validation.email', excludeEmptyString: true }),
-  phone: string().test('phone', 'contacts.validation.phone', (text = '') => text.trim() === '' || normalizePhoneNumber(text) !== null),
+  phone: string().test(
+    'phone',
+    'contacts.validation.phone',
+    (text = '') => text.trim() === '' || normalizePhoneNumber(text) !== null,
+  ),
 });
 
 export function convertToContactFields(values: ContactFormValues): EntityFields<'contact'> {

@@ -3,7 +3,10 @@ import parsePhoneNumber from 'libphonenumber-js/min';
 const DEFAULT_COUNTRY = 'FR';
 
 function parsePossibleNumber(text: string) {
-  const number = parsePhoneNumber(text.replace(/\s/g, ' ').trim(), { defaultCountry: DEFAULT_COUNTRY, extract: false });
+  const number = parsePhoneNumber(text.replace(/\s/g, ' ').trim(), {
+    defaultCountry: DEFAULT_COUNTRY,
+    extract: false,
+  });
   return number?.isPossible() ? number : undefined;
 }
 
@@ -11,7 +14,9 @@ function parsePossibleNumber(text: string) {
 export function normalizePhoneNumber(text: string): string | null {
   const number = parsePossibleNumber(text);
   if (!number) return null;
-  return number.country === DEFAULT_COUNTRY ? number.formatNational() : number.formatInternational();
+  return number.country === DEFAULT_COUNTRY
+    ? number.formatNational()
+    : number.formatInternational();
 }
 
 export function getPhoneUri(text: string): string | undefined {

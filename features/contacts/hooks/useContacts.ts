@@ -10,6 +10,9 @@ export function getContactSearchText({ fullName, email, phone }: Contact): strin
 
 export function useContacts(): Contact[] | undefined {
   return useLiveQuery(['contacts'], async (queries) =>
-    sortByText(await queries.select().from(contacts).where(eq(contacts.deleted, false)), (contact) => contact.fullName),
+    sortByText(
+      await queries.select().from(contacts).where(eq(contacts.deleted, false)),
+      (contact) => contact.fullName,
+    ),
   );
 }

@@ -15,11 +15,18 @@ export function ContactsScreen() {
     <DirectoryScreen
       title={t('common.tabs.contacts')}
       searchLabel={t('contacts.search')}
-      emptyState={{ icon: 'people-outline', title: t('contacts.emptyTitle'), message: t('contacts.emptyMessage') }}
+      emptyState={{
+        icon: 'people-outline',
+        title: t('contacts.emptyTitle'),
+        message: t('contacts.emptyMessage'),
+      }}
       addAction={{ label: t('contacts.new'), onPress: () => navigation.navigate('ContactEdit') }}
       rows={useContacts()}
       getSearchText={getContactSearchText}
-      describeRow={(contact) => ({ ...describeContact(contact), actions: <ContactActions contact={contact} /> })}
+      describeRow={(contact) => ({
+        ...describeContact(contact),
+        actions: <ContactActions contact={contact} />,
+      })}
       onOpenRow={({ id }) => navigation.navigate('ContactDetail', { contactId: id })}
       renderDetail={(contact) => <ContactDetail variant="pane" contact={contact} />}
     />

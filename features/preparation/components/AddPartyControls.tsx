@@ -7,7 +7,11 @@ import { ContactPickerSheet } from '@/features/contacts';
 import { useLiveQuery } from '@/hooks';
 import { contacts } from '@/services/database';
 
-import { contactRolesByPartyRole, listUnrepresentedParties, type PartyDraft } from '../domain/parties';
+import {
+  contactRolesByPartyRole,
+  listUnrepresentedParties,
+  type PartyDraft,
+} from '../domain/parties';
 
 export type NewParty = Omit<PartyDraft, 'id'>;
 
@@ -30,30 +34,52 @@ export function AddPartyControls({ parties, onAdd }: Props) {
     icon: role === 'tenant' ? 'person-outline' : 'home-outline',
     onPress: () => setPendingParty({ role, representedPartyId: null }),
   }));
-  const representativeActions = listUnrepresentedParties(parties).map(({ id, contactId }): MenuAction => ({
-    label: t('preparation.addRepresentativeOf', { name: partyContacts?.find((contact) => contact.id === contactId)?.fullName }),
-    icon: 'briefcase-outline',
-    onPress: () => setPendingParty({ role: 'representative', representedPartyId: id }),
-  }));
-  const missingRoleActions = roleActions.filter((_, index) => !parties.some(({ role }) => role === requiredRoles[index]));
+  const representativeActions = listUnrepresentedParties(parties).map(
+    ({ id, contactId }): MenuAction => ({
+      label: t('preparation.addRepresentativeOf', {
+        name: partyContacts?.find((contact) => contact.id === contactId)?.fullName,
+      }),
+      icon: 'briefcase-outline',
+      onPress: () => setPendingParty({ role: 'representative', representedPartyId: id }),
+    }),
+  );
+  const missingRoleActions = roleActions.filter(
+    (_, index) => !parties.some(({ role }) => role === requiredRoles[index]),
+  );
   const menuAction = { label: t('preparation.add.party'), onPress: () => setIsMenuOpen(true) };
 
   return (
     <>
-      {(missingRoleActions.length > 0 ? missingRoleActions : [menuAction]).map(({ label, onPress }) => (
-        <Touchable key={label} aria-label={label} onPress={onPress} className="min-h-11 flex-row items-center gap-3">
-          <Icon name="add-circle-outline" />
-          <Typography variant="cardTitle" color="accent" className="flex-1">{label}</Typography>
-        </Touchable>
-      ))}
-      <MenuSheet isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} title={menuAction.label} actions={[...roleActions, ...representativeActions]} />
+      {(missingRoleActions.length > 0 ? missingRoleActions : [menuAction]).map(
+        ({ label, onPress }) => (
+          <Touchable
+            key={label}
+            aria-label={label}
+            onPress={onPress}
+            className="min-h-11 flex-row items-center gap-3"
+          >
+            <Icon name="add-circle-outline" />
+            <Typography variant="cardTitle" color="accent" className="flex-1">
+              {label}
+            </Typography>
+          </Touchable>
+        ),
+      )}
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={menuAction.label}
+        actions={[...roleActions, ...representativeActions]}
+      />
       {pendingParty && (
         <ContactPickerSheet
           title={t(`preparation.add.${pendingParty.role}`)}
           role={contactRolesByPartyRole[pendingParty.role]}
           excludedIds={
             pendingParty.role === 'representative'
-              ? parties.filter(({ id }) => id === pendingParty.representedPartyId).map((party) => party.contactId)
+              ? parties
+                  .filter(({ id }) => id === pendingParty.representedPartyId)
+                  .map((party) => party.contactId)
               : contactIds
           }
           onClose={() => setPendingParty(null)}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LiveTextField } from '@/components/LiveTextField';
-import { Checkbox } from '@/components/ui';
+import { Checkbox, TextField } from '@/components/ui';
 import { useRecord, useWrite } from '@/hooks';
 import { type EntityFields, type ReportParty, updateRecord } from '@/services/database';
 
@@ -14,12 +13,12 @@ export function ForwardingAddressField({ party }: { party: ReportParty }) {
   return (
     <>
       {!party.isForwardingAddressWithheld && (
-        <LiveTextField
+        <TextField
           multiline
           label={t('preparation.details.forwardingAddress', { name })}
           autoComplete="street-address"
-          value={party.forwardingAddress ?? ''}
-          onSave={(forwardingAddress) => updateParty({ forwardingAddress })}
+          defaultValue={party.forwardingAddress ?? ''}
+          onChangeText={(forwardingAddress) => updateParty({ forwardingAddress })}
         />
       )}
       <Checkbox

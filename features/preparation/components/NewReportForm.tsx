@@ -2,7 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Checkbox, Screen, ScreenHeader, SectionHeader, SegmentedControl, TextField } from '@/components/ui';
+import {
+  Button,
+  Checkbox,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  SegmentedControl,
+  TextField,
+} from '@/components/ui';
 import { reportTypeIcons } from '@/features/reports';
 import { useDiscardConfirmation, useWrite } from '@/hooks';
 import { reports } from '@/services/database';
@@ -19,7 +27,8 @@ export function NewReportForm({ children, ...inputs }: PlanInputs & { children: 
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const write = useWrite();
-  const { choices, previous, canRepresent, needsInspectorName, hasChanges, choose, buildPlan } = useReportPlan(inputs);
+  const { choices, previous, canRepresent, needsInspectorName, hasChanges, choose, buildPlan } =
+    useReportPlan(inputs);
   const { parties, source } = choices;
   const [isCreating, setIsCreating] = useState(false);
   const [reportId, setReportId] = useState<string>();
@@ -61,17 +70,36 @@ export function NewReportForm({ children, ...inputs }: PlanInputs & { children: 
       {children}
       <SegmentedControl
         label={t('preparation.type')}
-        options={reports.type.enumValues.map((value) => ({ value, label: t(`reports.type.${value}`), icon: reportTypeIcons[value] }))}
+        options={reports.type.enumValues.map((value) => ({
+          value,
+          label: t(`reports.type.${value}`),
+          icon: reportTypeIcons[value],
+        }))}
         value={choices.type}
         onChange={(type) => choose({ type })}
       />
       <SectionHeader title={t('preparation.parties')} />
-      <PartyList parties={parties} onAdd={(party) => choose({ parties: [...parties, { ...party, id: randomUUID() }] })} onRemove={removeParty} />
+      <PartyList
+        parties={parties}
+        onAdd={(party) => choose({ parties: [...parties, { ...party, id: randomUUID() }] })}
+        onRemove={removeParty}
+      />
       {canRepresent && (
-        <Checkbox label={t('preparation.representLandlord')} isChecked={choices.isInspectorRepresentative} onChange={(isInspectorRepresentative) => choose({ isInspectorRepresentative })} />
+        <Checkbox
+          label={t('preparation.representLandlord')}
+          isChecked={choices.isInspectorRepresentative}
+          onChange={(isInspectorRepresentative) => choose({ isInspectorRepresentative })}
+        />
       )}
       {needsInspectorName && (
-        <TextField label={t('preparation.inspectorName')} hint={t('preparation.inspectorNameHint')} autoComplete="name" autoCapitalize="words" value={choices.inspectorName} onChangeText={(inspectorName) => choose({ inspectorName })} />
+        <TextField
+          label={t('preparation.inspectorName')}
+          hint={t('preparation.inspectorNameHint')}
+          autoComplete="name"
+          autoCapitalize="words"
+          value={choices.inspectorName}
+          onChangeText={(inspectorName) => choose({ inspectorName })}
+        />
       )}
       <SectionHeader title={t('preparation.source.title')} />
       <SourceChoices source={source} rooms={choices.rooms} previous={previous} onChange={choose} />

@@ -22,7 +22,9 @@ export function PartyList({ parties, onAdd, onRemove }: Props) {
         <PartyRow
           key={party.id}
           party={party}
-          representedContactId={parties.find(({ id }) => id === party.representedPartyId)?.contactId}
+          representedContactId={
+            parties.find(({ id }) => id === party.representedPartyId)?.contactId
+          }
           onRemove={() => onRemove(party.id)}
         />
       ))}
@@ -31,7 +33,11 @@ export function PartyList({ parties, onAdd, onRemove }: Props) {
   );
 }
 
-type RowProps = { party: PartyDraft; representedContactId: string | undefined; onRemove: () => void };
+type RowProps = {
+  party: PartyDraft;
+  representedContactId: string | undefined;
+  onRemove: () => void;
+};
 
 function PartyRow({ party: { contactId, role }, representedContactId, onRemove }: RowProps) {
   const { t } = useTranslation();
@@ -42,19 +48,32 @@ function PartyRow({ party: { contactId, role }, representedContactId, onRemove }
   const name = contact?.fullName ?? t('preparation.deletedContact');
   return (
     <View className="flex-row items-center border-b border-border">
-      <Touchable disabled={!contact} onPress={() => navigation.navigate('ContactEdit', { contactId })} className="min-h-[52px] flex-1 flex-row items-center gap-3 py-1.5">
+      <Touchable
+        disabled={!contact}
+        onPress={() => navigation.navigate('ContactEdit', { contactId })}
+        className="min-h-[52px] flex-1 flex-row items-center gap-3 py-1.5"
+      >
         <Icon name={contact ? describeContact(contact).icon : 'help-outline'} />
         <View className="flex-1">
           <Typography variant="cardTitle">{name}</Typography>
           <Typography variant="metadata">
-            {representedContact ? t('preparation.representativeOf', { name: representedContact.fullName }) : t(`reports.role.${role}`)}
+            {representedContact
+              ? t('preparation.representativeOf', { name: representedContact.fullName })
+              : t(`reports.role.${role}`)}
           </Typography>
           {contact && role === 'landlord' && !contact.address && (
-            <Typography variant="label" color="warning">{t('preparation.addressMissing')}</Typography>
+            <Typography variant="label" color="warning">
+              {t('preparation.addressMissing')}
+            </Typography>
           )}
         </View>
       </Touchable>
-      <IconButton variant="plain" icon="close" label={t('preparation.remove', { name })} onPress={onRemove} />
+      <IconButton
+        variant="plain"
+        icon="close"
+        label={t('preparation.remove', { name })}
+        onPress={onRemove}
+      />
     </View>
   );
 }

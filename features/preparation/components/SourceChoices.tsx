@@ -20,13 +20,18 @@ type Props = {
 export function SourceChoices({ source, rooms, previous, onChange }: Props) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const getRadioProps = (value: ReportSource) => ({ isChecked: source === value, onPress: () => onChange({ source: value }) });
+  const getRadioProps = (value: ReportSource) => ({
+    isChecked: source === value,
+    onPress: () => onChange({ source: value }),
+  });
   return (
     <View role="radiogroup" aria-label={t('preparation.source.title')} className="gap-3">
       {previous && (
         <RadioCard
           icon="git-compare-outline"
-          title={t(`preparation.source.${previous.report.type}`, { date: formatLongDate(previous.snapshot.inspectedAt) })}
+          title={t(`preparation.source.${previous.report.type}`, {
+            date: formatLongDate(previous.snapshot.inspectedAt),
+          })}
           subtitle={joinDetails(
             t('reports.roomCount', { count: previous.snapshot.totals.roomCount }),
             t('preparation.source.prefilledItems', { count: previous.snapshot.totals.itemCount }),
@@ -34,7 +39,12 @@ export function SourceChoices({ source, rooms, previous, onChange }: Props) {
           {...getRadioProps('previous')}
         />
       )}
-      <RadioCard icon="albums-outline" title={t('preparation.source.templates')} subtitle={t('preparation.source.templatesHint', { count: rooms.length })} {...getRadioProps('templates')} />
+      <RadioCard
+        icon="albums-outline"
+        title={t('preparation.source.templates')}
+        subtitle={t('preparation.source.templatesHint', { count: rooms.length })}
+        {...getRadioProps('templates')}
+      />
       {source === 'templates' && (
         <View className="-my-1 flex-row flex-wrap gap-x-2">
           {rooms.map(({ name }, index) => (
@@ -47,11 +57,26 @@ export function SourceChoices({ source, rooms, previous, onChange }: Props) {
               onPress={() => onChange({ rooms: rooms.filter((_, other) => other !== index) })}
             />
           ))}
-          <Chip role="button" isChecked icon="add" label={t('templates.picker.title')} onPress={() => setIsPickerOpen(true)} />
+          <Chip
+            role="button"
+            isChecked
+            icon="add"
+            label={t('templates.picker.title')}
+            onPress={() => setIsPickerOpen(true)}
+          />
         </View>
       )}
-      <RadioCard icon="document-attach-outline" title={t('preparation.source.pdf')} subtitle={t('preparation.source.pdfHint')} {...getRadioProps('pdf')} />
-      <TemplatePickerSheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} onPick={(template) => onChange({ rooms: [...rooms, template] })} />
+      <RadioCard
+        icon="document-attach-outline"
+        title={t('preparation.source.pdf')}
+        subtitle={t('preparation.source.pdfHint')}
+        {...getRadioProps('pdf')}
+      />
+      <TemplatePickerSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        onPick={(template) => onChange({ rooms: [...rooms, template] })}
+      />
     </View>
   );
 }

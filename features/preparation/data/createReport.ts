@@ -1,5 +1,10 @@
 import { addRooms } from '@/features/reports';
-import { createRecord, createRecords, type EntityFields, type Transaction } from '@/services/database';
+import {
+  createRecord,
+  createRecords,
+  type EntityFields,
+  type Transaction,
+} from '@/services/database';
 
 import type { PartyDraft } from '../domain/parties';
 import type { ReportContent } from '../domain/reportContent';
@@ -13,7 +18,11 @@ export type ReportPlan = {
   content: ReportContent;
 };
 
-async function createParties(transaction: Transaction, reportId: string, { parties, representation }: ReportPlan): Promise<void> {
+async function createParties(
+  transaction: Transaction,
+  reportId: string,
+  { parties, representation }: ReportPlan,
+): Promise<void> {
   // A suggested party still has the id that it had in the earlier report.
   const newIds = new Map(parties.map(({ id }) => [id, transaction.createId()]));
   const records = parties.map(({ id, contactId, role, representedPartyId }) => ({
@@ -25,10 +34,19 @@ async function createParties(transaction: Transaction, reportId: string, { parti
   if (representation) {
     const contactId = await getOrCreateAgentContact(transaction, representation.inspector);
     for (const partyId of representation.partyIds) {
-      records.push({ id: undefined, contactId, role: 'representative', representedPartyId: newIds.get(partyId) });
+      records.push({
+        id: undefined,
+        contactId,
+        role: 'representative',
+        representedPartyId: newIds.get(partyId),
+      });
     }
   }
-  await createRecords(transaction, 'report_party', records.map((record, order) => ({ ...record, reportId, order })));
+  await createRecords(
+    transaction,
+    'report_party',
+    records.map((record, order) => ({ ...record, reportId, order })),
+  );
 }
 
 export async function createReport(transaction: Transaction, plan: ReportPlan): Promise<string> {
@@ -37,7 +55,15 @@ export async function createReport(transaction: Transaction, plan: ReportPlan): 
   const { rooms, meters, keyEntries } = plan.content;
   await createParties(transaction, reportId, plan);
   await addRooms(transaction, reportId, rooms);
-  await createRecords(transaction, 'meter_reading', meters.map((meter, order) => ({ ...meter, reportId, order })));
-  await createRecords(transaction, 'key_entry', keyEntries.map((keyEntry, order) => ({ ...keyEntry, reportId, order })));
+  await createRecords(
+    transaction,
+    'meter_reading',
+    meters.map((meter, order) => ({ ...meter, reportId, order })),
+  );
+  await createRecords(
+    transaction,
+    'key_entry',
+    keyEntries.map((keyEntry, order) => ({ ...keyEntry, reportId, order })),
+  );
   return reportId;
 }

@@ -11,12 +11,16 @@ export const contactRolesByPartyRole: Record<PartyRole, Contact['role']> = {
 
 /** The party and the representatives who act for it. */
 export function listPartyWithRepresentatives(parties: PartyDraft[], partyId: string): string[] {
-  return parties.filter((party) => party.id === partyId || party.representedPartyId === partyId).map((party) => party.id);
+  return parties
+    .filter((party) => party.id === partyId || party.representedPartyId === partyId)
+    .map((party) => party.id);
 }
 
 export function listUnrepresentedParties(parties: PartyDraft[]): PartyDraft[] {
   return parties.filter(
-    (party) => party.role !== 'representative' && !parties.some((other) => other.representedPartyId === party.id),
+    (party) =>
+      party.role !== 'representative' &&
+      !parties.some((other) => other.representedPartyId === party.id),
   );
 }
 
@@ -25,5 +29,7 @@ export function listUnrepresentedParties(parties: PartyDraft[]): PartyDraft[] {
  * to its move-out. Representatives differ between visits, so they never stay.
  */
 export function suggestParties(previousParties: PartyDraft[], keepsTenants: boolean): PartyDraft[] {
-  return previousParties.filter(({ role }) => role === 'landlord' || (role === 'tenant' && keepsTenants));
+  return previousParties.filter(
+    ({ role }) => role === 'landlord' || (role === 'tenant' && keepsTenants),
+  );
 }

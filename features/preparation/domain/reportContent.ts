@@ -45,7 +45,15 @@ export function createMoveOutContent(moveIn: Snapshot): ReportContent {
         ...copyItem(item),
         previousItemId: item.id,
         moveIn: {
-          ...pick(item, ['condition', 'quantity', 'description', 'materials', 'defects', 'cleanliness', 'workingOrder']),
+          ...pick(item, [
+            'condition',
+            'quantity',
+            'description',
+            'materials',
+            'defects',
+            'cleanliness',
+            'workingOrder',
+          ]),
           mediaIds: listMediaIds(room, item.id),
         },
       })),
@@ -56,7 +64,12 @@ export function createMoveOutContent(moveIn: Snapshot): ReportContent {
       previousOffPeakValue: meter.status === 'read' ? meter.offPeakValue : null,
     })),
     // No key counts as returned until the inspector says so.
-    keyEntries: moveIn.keyEntries.map(({ label, purpose, count }) => ({ label, purpose, count: 0, previousCount: count })),
+    keyEntries: moveIn.keyEntries.map(({ label, purpose, count }) => ({
+      label,
+      purpose,
+      count: 0,
+      previousCount: count,
+    })),
   };
 }
 
@@ -69,6 +82,8 @@ export function createMoveInContent(moveOut: Snapshot): ReportContent {
         .map((item) => ({ ...copyItem(item), ...pick(item, ['description', 'defects']) })),
     })),
     meters: moveOut.meters.map(copyMeter),
-    keyEntries: moveOut.keyEntries.filter(({ count }) => count > 0).map((keyEntry) => pick(keyEntry, ['label', 'purpose', 'count'])),
+    keyEntries: moveOut.keyEntries
+      .filter(({ count }) => count > 0)
+      .map((keyEntry) => pick(keyEntry, ['label', 'purpose', 'count'])),
   };
 }

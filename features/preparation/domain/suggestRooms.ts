@@ -18,18 +18,27 @@ function listRoomTypes({ type, roomCount }: Property): string[] {
 }
 
 /** Uses the team's template for each room type, or the catalog's list when it has none. */
-export function suggestRooms(property: Property, templates: RoomTemplate[], language: Language): RoomOutline[] {
+export function suggestRooms(
+  property: Property,
+  templates: RoomTemplate[],
+  language: Language,
+): RoomOutline[] {
   return listRoomTypes(property).map((roomType, _, roomTypes) => {
     const { name, defaultItems, furnitureItems } = getRoomType(roomType);
     const template = templates.find((candidate) => candidate.roomType === roomType);
     const isStudioRoom = roomType === 'living_room' && !roomTypes.includes('bedroom');
-    const furniture = isStudioRoom ? [...furnitureItems, ...getRoomType('bedroom').furnitureItems] : furnitureItems;
+    const furniture = isStudioRoom
+      ? [...furnitureItems, ...getRoomType('bedroom').furnitureItems]
+      : furnitureItems;
     const furnitureNames = property.isFurnished ? listItemNames(furniture, language) : [];
     const itemNames = template?.defaultItems ?? listItemNames(defaultItems, language);
     return {
       roomType,
       name: template?.name ?? name[language],
-      defaultItems: [...itemNames, ...uniq(furnitureNames).filter((item) => !itemNames.includes(item))],
+      defaultItems: [
+        ...itemNames,
+        ...uniq(furnitureNames).filter((item) => !itemNames.includes(item)),
+      ],
     };
   });
 }

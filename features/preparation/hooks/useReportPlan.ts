@@ -9,7 +9,11 @@ import type { ReportPlan } from '../data/createReport';
 import type { InspectorProfile } from '../data/inspectorProfile';
 import type { PropertyHistory } from '../data/propertyHistory';
 import { listUnrepresentedParties, type PartyDraft, suggestParties } from '../domain/parties';
-import { createBlankContent, createMoveInContent, createMoveOutContent } from '../domain/reportContent';
+import {
+  createBlankContent,
+  createMoveInContent,
+  createMoveOutContent,
+} from '../domain/reportContent';
 import { suggestRooms } from '../domain/suggestRooms';
 
 export type ReportSource = 'previous' | 'templates' | 'pdf';
@@ -46,7 +50,8 @@ export function useReportPlan({ property, history, templates, inspector }: PlanI
   const isMoveOut = type === 'move_out';
   const previous = isMoveOut ? history.move_in : history.move_out;
   // A move-in that a move-out has already closed is offered, for a correction, but not suggested.
-  const isPreviousSuggested = previous !== null && previous.report.type === history.latestFinalisedType;
+  const isPreviousSuggested =
+    previous !== null && previous.report.type === history.latestFinalisedType;
   const previousParties = suggestParties(history.latestParties, isMoveOut && isOccupied);
 
   const choices: Choices = {
@@ -60,16 +65,22 @@ export function useReportPlan({ property, history, templates, inspector }: PlanI
   };
   if (choices.source === 'previous' && !previous) choices.source = 'templates';
 
-  const isInspectorParty = choices.parties.some(({ contactId }) => contactId === inspector?.contact?.id);
+  const isInspectorParty = choices.parties.some(
+    ({ contactId }) => contactId === inspector?.contact?.id,
+  );
   const representableIds =
     inspector && !isInspectorParty
-      ? listUnrepresentedParties(choices.parties).filter(({ role }) => role === 'landlord').map(({ id }) => id)
+      ? listUnrepresentedParties(choices.parties)
+          .filter(({ role }) => role === 'landlord')
+          .map(({ id }) => id)
       : [];
   const isRepresenting = choices.isInspectorRepresentative && representableIds.length > 0;
 
   function buildContent() {
     if (choices.source === 'previous' && previous) {
-      return isMoveOut ? createMoveOutContent(previous.snapshot) : createMoveInContent(previous.snapshot);
+      return isMoveOut
+        ? createMoveOutContent(previous.snapshot)
+        : createMoveInContent(previous.snapshot);
     }
     const outlines = choices.source === 'templates' ? choices.rooms : [];
     return createBlankContent(outlines.map((outline) => createRoomFromTemplate(outline, language)));
@@ -87,7 +98,10 @@ export function useReportPlan({ property, history, templates, inspector }: PlanI
       parties: choices.parties,
       representation:
         inspector && isRepresenting
-          ? { inspector: { ...inspector, fullName: choices.inspectorName.trim() }, partyIds: representableIds }
+          ? {
+              inspector: { ...inspector, fullName: choices.inspectorName.trim() },
+              partyIds: representableIds,
+            }
           : null,
       content: buildContent(),
     };

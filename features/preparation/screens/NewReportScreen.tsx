@@ -21,8 +21,12 @@ export function NewReportScreen({ route }: ScreenProps<'NewReport'>) {
   const [isPickerOpen, setIsPickerOpen] = useState(propertyId === undefined);
   const property = useRecord('property', propertyId);
   const templates = useTemplates();
-  const inspector = useLiveQuery(['inspectorProfile'], (queries) => readInspectorProfile(queries, userId));
-  const history = useLiveQuery(['propertyHistory', propertyId], async (queries) => (propertyId ? readPropertyHistory(queries, propertyId) : null));
+  const inspector = useLiveQuery(['inspectorProfile'], (queries) =>
+    readInspectorProfile(queries, userId),
+  );
+  const history = useLiveQuery(['propertyHistory', propertyId], async (queries) =>
+    propertyId ? readPropertyHistory(queries, propertyId) : null,
+  );
   const openPicker = () => setIsPickerOpen(true);
 
   return (
@@ -35,7 +39,12 @@ export function NewReportScreen({ route }: ScreenProps<'NewReport'>) {
       ) : (
         <Screen width="form" header={<ScreenHeader title={t('reports.newReport')} />}>
           {property === null ? (
-            <EmptyState icon="business-outline" title={t('preparation.propertyTitle')} message={t('preparation.propertyMessage')} action={{ label: t('properties.pick'), onPress: openPicker }} />
+            <EmptyState
+              icon="business-outline"
+              title={t('preparation.propertyTitle')}
+              message={t('preparation.propertyMessage')}
+              action={{ label: t('properties.pick'), onPress: openPicker }}
+            />
           ) : (
             <LoadingState />
           )}

@@ -4,11 +4,31 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Checkbox, DateField, EmptyState, ListRow, MissingRecordScreen, Screen, ScreenHeader, SectionHeader, showUndoToast } from '@/components/ui';
+import {
+  Button,
+  Checkbox,
+  DateField,
+  EmptyState,
+  ListRow,
+  MissingRecordScreen,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  showUndoToast,
+} from '@/components/ui';
 import { describeProperty } from '@/features/properties';
 import { useReportHeading } from '@/features/reports';
 import { useLiveQuery, useWrite } from '@/hooks';
-import { createRecord, deleteRecord, type EntityFields, type Report, type ReportParty, restoreRecord, type Transaction, updateRecord } from '@/services/database';
+import {
+  createRecord,
+  deleteRecord,
+  type EntityFields,
+  type Report,
+  type ReportParty,
+  restoreRecord,
+  type Transaction,
+  updateRecord,
+} from '@/services/database';
 import type { ScreenProps } from '@/services/navigation';
 
 import { ForwardingAddressField } from '../components/ForwardingAddressField';
@@ -20,7 +40,9 @@ export function ReportDetailsScreen({ route, navigation }: ScreenProps<'ReportDe
   const { t } = useTranslation();
   const { reportId } = route.params;
   const { report, property, title } = useReportHeading(reportId);
-  const parties = useLiveQuery(['editableParties', reportId], (queries) => listParties(queries, reportId));
+  const parties = useLiveQuery(['editableParties', reportId], (queries) =>
+    listParties(queries, reportId),
+  );
   if (!report || !parties) return <MissingRecordScreen record={report ? undefined : report} />;
 
   return (
@@ -31,12 +53,21 @@ export function ReportDetailsScreen({ route, navigation }: ScreenProps<'ReportDe
     >
       {report.status === 'draft' ? (
         <>
-          {property && <ListRow {...describeProperty(property)} onPress={() => navigation.navigate('PropertyEdit', { propertyId: property.id })} />}
+          {property && (
+            <ListRow
+              {...describeProperty(property)}
+              onPress={() => navigation.navigate('PropertyEdit', { propertyId: property.id })}
+            />
+          )}
           <DateFields report={report} />
           <PartyFields report={report} parties={parties} />
         </>
       ) : (
-        <EmptyState icon="lock-closed-outline" title={t('preparation.details.lockedTitle')} message={t('preparation.details.lockedMessage')} />
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('preparation.details.lockedTitle')}
+          message={t('preparation.details.lockedMessage')}
+        />
       )}
     </Screen>
   );
@@ -62,13 +93,19 @@ function DateFields({ report }: { report: Report }) {
         onChange={(date) => updateReport({ inspectedAt: replaceDate(report.inspectedAt, date) })}
       />
       {isMoveOut && !report.hasNoMoveInReport && (
-        <DateField label={t('preparation.details.moveInDate')} value={report.moveInReportDate} onChange={(moveInReportDate) => updateReport({ moveInReportDate })} />
+        <DateField
+          label={t('preparation.details.moveInDate')}
+          value={report.moveInReportDate}
+          onChange={(moveInReportDate) => updateReport({ moveInReportDate })}
+        />
       )}
       {isMoveOut && !report.previousReportId && (
         <Checkbox
           label={t('preparation.details.noMoveInReport')}
           isChecked={report.hasNoMoveInReport}
-          onChange={(hasNoMoveInReport) => updateReport({ hasNoMoveInReport, moveInReportDate: null })}
+          onChange={(hasNoMoveInReport) =>
+            updateReport({ hasNoMoveInReport, moveInReportDate: null })
+          }
         />
       )}
     </>
@@ -78,7 +115,9 @@ function DateFields({ report }: { report: Report }) {
 function PartyFields({ report, parties }: { report: Report; parties: ReportParty[] }) {
   const { t } = useTranslation();
   const write = useWrite();
-  const leavingTenants = parties.filter(({ role }) => role === 'tenant' && report.type === 'move_out');
+  const leavingTenants = parties.filter(
+    ({ role }) => role === 'tenant' && report.type === 'move_out',
+  );
   const nextOrder = Math.max(-1, ...parties.map((party) => party.order)) + 1;
 
   async function removeParty(partyId: string) {
@@ -87,7 +126,10 @@ function PartyFields({ report, parties }: { report: Report; parties: ReportParty
       for (const id of ids) await operation(transaction, 'report_party', id);
     };
     const { isSaved } = await write(applyToParties(deleteRecord));
-    if (isSaved) showUndoToast(t('preparation.details.partyRemoved'), () => write(applyToParties(restoreRecord)));
+    if (isSaved)
+      showUndoToast(t('preparation.details.partyRemoved'), () =>
+        write(applyToParties(restoreRecord)),
+      );
   }
 
   return (
@@ -95,11 +137,23 @@ function PartyFields({ report, parties }: { report: Report; parties: ReportParty
       <SectionHeader title={t('preparation.parties')} />
       <PartyList
         parties={parties}
-        onAdd={(party) => write((transaction) => createRecord(transaction, 'report_party', { ...party, reportId: report.id, order: nextOrder }))}
+        onAdd={(party) =>
+          write((transaction) =>
+            createRecord(transaction, 'report_party', {
+              ...party,
+              reportId: report.id,
+              order: nextOrder,
+            }),
+          )
+        }
         onRemove={removeParty}
       />
-      {leavingTenants.length > 0 && <SectionHeader title={t('preparation.details.forwardingTitle')} />}
-      {leavingTenants.map((party) => <ForwardingAddressField key={party.id} party={party} />)}
+      {leavingTenants.length > 0 && (
+        <SectionHeader title={t('preparation.details.forwardingTitle')} />
+      )}
+      {leavingTenants.map((party) => (
+        <ForwardingAddressField key={party.id} party={party} />
+      ))}
     </>
   );
 }

@@ -3,7 +3,11 @@ import { i18n } from '@/config/i18n';
 import type { Property } from '@/services/database';
 import { formatNumber, joinDetails } from '@/utils/format';
 
-export const propertyTypeIcons = { flat: 'business-outline', house: 'home-outline', other: 'cube-outline' } as const;
+export const propertyTypeIcons = {
+  flat: 'business-outline',
+  house: 'home-outline',
+  other: 'cube-outline',
+} as const;
 
 export function describePropertySize({ roomCount, surfaceM2 }: Property): string {
   return joinDetails(

@@ -48,18 +48,31 @@ export function createPropertySchema(language: Language) {
   return object({
     addressLine1: string().trim().required('common.validation.required'),
     city: string().trim().required('common.validation.required'),
-    postcode: string().test('postcode', 'properties.validation.postcode', (text = '') => /^\d{5}$/.test(cleanPostcode(text))),
+    postcode: string().test('postcode', 'properties.validation.postcode', (text = '') =>
+      /^\d{5}$/.test(cleanPostcode(text)),
+    ),
     surfaceM2: string().test('surface', (text = '', { createError }) => {
       const surface = parseSurface(text, language);
       if (surface.type === 'empty' || (surface.type === 'number' && surface.value > 0)) return true;
       const isAmbiguous = surface.type === 'ambiguous';
-      return createError({ message: isAmbiguous ? 'common.validation.ambiguousNumber' : 'properties.validation.surface' });
+      return createError({
+        message: isAmbiguous
+          ? 'common.validation.ambiguousNumber'
+          : 'properties.validation.surface',
+      });
     }),
-    roomCount: string().test('roomCount', 'properties.validation.roomCount', (text = '') => text.trim() === '' || parseRoomCount(text) !== null),
+    roomCount: string().test(
+      'roomCount',
+      'properties.validation.roomCount',
+      (text = '') => text.trim() === '' || parseRoomCount(text) !== null,
+    ),
   });
 }
 
-export function convertToPropertyFields(values: PropertyFormValues, language: Language): EntityFields<'property'> {
+export function convertToPropertyFields(
+  values: PropertyFormValues,
+  language: Language,
+): EntityFields<'property'> {
   const surface = parseSurface(values.surfaceM2, language);
   return {
     ...values,

@@ -13,7 +13,11 @@ export function useProperties(): Property[] | undefined {
   return useLiveQuery(['properties'], async (queries) =>
     sortByText(
       await queries.select().from(properties).where(eq(properties.deleted, false)),
-      ({ addressLine1 }) => addressLine1.replace(/^(\d+)(.*)/, (_, number: string, street: string) => `${street} ${number.padStart(5, '0')}`),
+      ({ addressLine1 }) =>
+        addressLine1.replace(
+          /^(\d+)(.*)/,
+          (_, number: string, street: string) => `${street} ${number.padStart(5, '0')}`,
+        ),
     ),
   );
 }

@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useLanguage, useSaveForm } from '@/hooks';
 import type { Property } from '@/services/database';
 
-import { convertToPropertyFields, createPropertyFormValues, createPropertySchema, type PropertyFormValues } from '../domain/propertyForm';
+import {
+  convertToPropertyFields,
+  createPropertyFormValues,
+  createPropertySchema,
+  type PropertyFormValues,
+} from '../domain/propertyForm';
 
 /** Formik's configuration, and the function that saves its values. */
 export function usePropertyForm(property: Partial<Property>) {

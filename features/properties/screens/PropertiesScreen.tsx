@@ -14,7 +14,11 @@ export function PropertiesScreen() {
     <DirectoryScreen
       title={t('common.tabs.properties')}
       searchLabel={t('properties.search')}
-      emptyState={{ icon: 'business-outline', title: t('properties.emptyTitle'), message: t('properties.emptyMessage') }}
+      emptyState={{
+        icon: 'business-outline',
+        title: t('properties.emptyTitle'),
+        message: t('properties.emptyMessage'),
+      }}
       addAction={{ label: t('properties.new'), onPress: () => navigation.navigate('PropertyEdit') }}
       rows={useProperties()}
       getSearchText={getPropertySearchText}

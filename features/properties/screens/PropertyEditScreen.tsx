@@ -31,7 +31,12 @@ function PropertyForm({ property }: { property: Partial<Property> }) {
         <EssentialPropertyFields />
         <SupplyFields supply="heating" />
         <SupplyFields supply="hotWater" />
-        <FormTextField name="notes" multiline label={t('properties.fields.notes')} hint={t('properties.fields.notesHint')} />
+        <FormTextField
+          name="notes"
+          multiline
+          label={t('properties.fields.notes')}
+          hint={t('properties.fields.notesHint')}
+        />
       </FormScreen>
     </Formik>
   );

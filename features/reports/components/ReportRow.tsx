@@ -17,7 +17,10 @@ export function ReportRow({ report }: { report: ReportSummary }) {
   const deleteWithUndo = useDeleteWithUndo();
   const { canDelete } = usePermissions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const details = joinDetails(t(`reports.type.${report.type}`), formatShortDate(report.inspectedAt));
+  const details = joinDetails(
+    t(`reports.type.${report.type}`),
+    formatShortDate(report.inspectedAt),
+  );
 
   return (
     <>
@@ -28,8 +31,14 @@ export function ReportRow({ report }: { report: ReportSummary }) {
         trailing={<ReportStatusBadge status={report.status} />}
         onPress={() => openReport(report)}
         actions={
-          report.status === 'draft' && canDelete(report) && (
-            <IconButton variant="plain" icon="ellipsis-vertical" label={t('reports.draftActions')} onPress={() => setIsMenuOpen(true)} />
+          report.status === 'draft' &&
+          canDelete(report) && (
+            <IconButton
+              variant="plain"
+              icon="ellipsis-vertical"
+              label={t('reports.draftActions')}
+              onPress={() => setIsMenuOpen(true)}
+            />
           )
         }
       />
@@ -39,7 +48,11 @@ export function ReportRow({ report }: { report: ReportSummary }) {
         title={report.address}
         subtitle={details}
         actions={[
-          { label: t('reports.openDraft'), icon: 'arrow-forward', onPress: () => openReport(report) },
+          {
+            label: t('reports.openDraft'),
+            icon: 'arrow-forward',
+            onPress: () => openReport(report),
+          },
           {
             label: t('reports.deleteDraft'),
             icon: 'trash-outline',

@@ -1,6 +1,16 @@
 import { and, count, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
-import { contacts, items, media, properties, type Queries, type Report, reportParties, reports, rooms } from '@/services/database';
+import {
+  contacts,
+  items,
+  media,
+  properties,
+  type Queries,
+  type Report,
+  reportParties,
+  reports,
+  rooms,
+} from '@/services/database';
 
 export const statusFilters = {
   all: ['draft', 'ready', 'signed', 'paid', 'issued'],
@@ -16,7 +26,13 @@ function selectSummaries(queries: Queries, condition?: SQL) {
     .select({ names: sql`group_concat(${contacts.fullName}, ', ')` })
     .from(reportParties)
     .innerJoin(contacts, eq(contacts.id, reportParties.contactId))
-    .where(and(eq(reportParties.reportId, reports.id), eq(reportParties.role, 'tenant'), eq(reportParties.deleted, false)));
+    .where(
+      and(
+        eq(reportParties.reportId, reports.id),
+        eq(reportParties.role, 'tenant'),
+        eq(reportParties.deleted, false),
+      ),
+    );
   return queries
     .select({
       id: reports.id,
@@ -58,10 +74,17 @@ export function listContactReports(queries: Queries, contactId: string) {
 /** The user's latest unsigned report, with its progress and first photo. */
 export async function findReportToResume(queries: Queries, userId: string) {
   const isUnsigned = inArray(reports.status, statusFilters.draft);
-  const [report] = await selectSummaries(queries, and(isUnsigned, eq(reports.createdBy, userId))).limit(1);
+  const [report] = await selectSummaries(
+    queries,
+    and(isUnsigned, eq(reports.createdBy, userId)),
+  ).limit(1);
   if (!report) return null;
 
-  const isUnassessed = and(isNull(items.condition), eq(items.isMissing, false), eq(items.deleted, false));
+  const isUnassessed = and(
+    isNull(items.condition),
+    eq(items.isMissing, false),
+    eq(items.deleted, false),
+  );
   const roomRows = await queries
     .select({ unassessedCount: count(items.id) })
     .from(rooms)

@@ -2,7 +2,11 @@ import { useState } from 'react';
 
 import { useLiveQuery, useSearchResults } from '@/hooks';
 
-import { listReportSummaries, type ReportSummary, type StatusFilter } from '../data/reportSummaries';
+import {
+  listReportSummaries,
+  type ReportSummary,
+  type StatusFilter,
+} from '../data/reportSummaries';
 
 const PAGE_SIZE = 30;
 

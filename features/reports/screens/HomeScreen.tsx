@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  CardList, ChoiceChips, EmptyState, FLOATING_BUTTON_CLEARANCE, FloatingButton, IconButton, LoadingState, NoResults, Screen, ScreenHeader, SearchField,
+  CardList,
+  ChoiceChips,
+  EmptyState,
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+  IconButton,
+  LoadingState,
+  NoResults,
+  Screen,
+  ScreenHeader,
+  SearchField,
 } from '@/components/ui';
 import { useWorkspace } from '@/context';
 import { useLiveQuery } from '@/hooks';
@@ -12,7 +22,12 @@ import { useRootNavigation } from '@/services/navigation';
 import { ReportRow } from '../components/ReportRow';
 import { ResumeCard } from '../components/ResumeCard';
 import { VisitNoticesContext } from '../components/VisitNoticesContext';
-import { findReportToResume, listReportSummaries, type StatusFilter, statusFilters } from '../data/reportSummaries';
+import {
+  findReportToResume,
+  listReportSummaries,
+  type StatusFilter,
+  statusFilters,
+} from '../data/reportSummaries';
 import { useReportList } from '../hooks/useReportList';
 
 export function HomeScreen() {
@@ -25,24 +40,43 @@ export function HomeScreen() {
     hasReports: (await listReportSummaries(queries, 'all', 1)).length > 0,
     reportToResume: await findReportToResume(queries, userId),
   }));
-  const newReportAction = { label: t('reports.newReport'), onPress: () => navigation.navigate('NewReport') };
+  const newReportAction = {
+    label: t('reports.newReport'),
+    onPress: () => navigation.navigate('NewReport'),
+  };
 
   const header = (
     <>
       <ScreenHeader
         variant="tab"
         title={t('reports.home.title')}
-        trailing={<IconButton icon="settings-outline" label={t('reports.home.settings')} onPress={() => navigation.navigate('Settings')} />}
+        trailing={
+          <IconButton
+            icon="settings-outline"
+            label={t('reports.home.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        }
       />
     </>
   );
 
-  if (!overview || !reports) return <Screen header={header}><LoadingState /></Screen>;
+  if (!overview || !reports)
+    return (
+      <Screen header={header}>
+        <LoadingState />
+      </Screen>
+    );
   if (!overview.hasReports) {
     return (
       <Screen header={header}>
         {notices}
-        <EmptyState icon="clipboard-outline" title={t('reports.home.emptyTitle')} message={t('reports.home.emptyMessage')} action={{ ...newReportAction, icon: 'add' }} />
+        <EmptyState
+          icon="clipboard-outline"
+          title={t('reports.home.emptyTitle')}
+          message={t('reports.home.emptyMessage')}
+          action={{ ...newReportAction, icon: 'add' }}
+        />
       </Screen>
     );
   }
@@ -64,11 +98,19 @@ export function HomeScreen() {
             {overview.reportToResume && <ResumeCard report={overview.reportToResume} />}
             <View className="gap-2">
               <SearchField label={t('reports.home.search')} value={query} onChangeText={setQuery} />
-              <ChoiceChips isLabelHidden label={t('reports.home.filterLabel')} options={filterOptions} value={filter} onChange={setFilter} />
+              <ChoiceChips
+                isLabelHidden
+                label={t('reports.home.filterLabel')}
+                options={filterOptions}
+                value={filter}
+                onChange={setFilter}
+              />
             </View>
           </View>
         }
-        ListEmptyComponent={<NoResults message={query === '' ? t('reports.home.emptyFilterMessage') : undefined} />}
+        ListEmptyComponent={
+          <NoResults message={query === '' ? t('reports.home.emptyFilterMessage') : undefined} />
+        }
       />
       <FloatingButton {...newReportAction} />
     </Screen>

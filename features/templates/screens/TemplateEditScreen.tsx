@@ -10,7 +10,11 @@ import type { RoomTemplate } from '@/services/database';
 import type { ScreenProps } from '@/services/navigation';
 
 import { TemplateItemsField } from '../components/TemplateItemsField';
-import { convertToTemplateFields, createTemplateFormValues, templateSchema } from '../domain/templateForm';
+import {
+  convertToTemplateFields,
+  createTemplateFormValues,
+  templateSchema,
+} from '../domain/templateForm';
 
 export function TemplateEditScreen({ route }: ScreenProps<'TemplateEdit'>) {
   const { t } = useTranslation();
@@ -18,7 +22,11 @@ export function TemplateEditScreen({ route }: ScreenProps<'TemplateEdit'>) {
   const template = useRecord('room_template', templateId ?? sourceId);
   if (!templateId && !sourceId) return <TemplateForm template={{}} />;
   if (!template) return <MissingRecordScreen record={template} />;
-  const copy = { ...template, id: undefined, name: t('templates.copyName', { name: template.name }) };
+  const copy = {
+    ...template,
+    id: undefined,
+    name: t('templates.copyName', { name: template.name }),
+  };
   return <TemplateForm template={templateId ? template : copy} />;
 }
 
@@ -27,7 +35,10 @@ function TemplateForm({ template }: { template: Partial<RoomTemplate> }) {
   const language = useLanguage();
   const saveForm = useSaveForm('room_template');
   const [initialValues] = useState(() => createTemplateFormValues(template));
-  const roomTypeOptions = catalog.roomTypes.map(({ key, name }) => ({ value: key, label: name[language] }));
+  const roomTypeOptions = catalog.roomTypes.map(({ key, name }) => ({
+    value: key,
+    label: name[language],
+  }));
   return (
     <Formik
       initialValues={initialValues}
@@ -41,7 +52,11 @@ function TemplateForm({ template }: { template: Partial<RoomTemplate> }) {
       <FormScreen title={t(template.id ? 'templates.edit' : 'templates.new')}>
         <FormTextField name="name" label={t('templates.name')} />
         <TemplateItemsField />
-        <FormChoiceField name="roomType" label={t('templates.roomType')} options={roomTypeOptions} />
+        <FormChoiceField
+          name="roomType"
+          label={t('templates.roomType')}
+          options={roomTypeOptions}
+        />
       </FormScreen>
     </Formik>
   );

@@ -12,12 +12,19 @@ export function TemplatesScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { isOwner } = usePermissions();
-  const addAction = { label: t('templates.new'), onPress: () => navigation.navigate('TemplateEdit') };
+  const addAction = {
+    label: t('templates.new'),
+    onPress: () => navigation.navigate('TemplateEdit'),
+  };
   return (
     <DirectoryScreen
       title={t('common.tabs.templates')}
       searchLabel={t('templates.name')}
-      emptyState={{ icon: 'albums-outline', title: t('templates.emptyTitle'), message: t(isOwner ? 'templates.emptyMessage' : 'templates.ownerOnly') }}
+      emptyState={{
+        icon: 'albums-outline',
+        title: t('templates.emptyTitle'),
+        message: t(isOwner ? 'templates.emptyMessage' : 'templates.ownerOnly'),
+      }}
       addAction={isOwner ? addAction : undefined}
       rows={useTemplates()}
       getSearchText={getTemplateName}
