@@ -1,11 +1,19 @@
 import { AnalysisProvider } from '@/features/analysis';
+import { SessionExpiredBanner } from '@/features/auth';
 import { IssuingProvider } from '@/features/issuing';
 import { MediaProvider } from '@/features/media';
+import { VisitNoticesContext } from '@/features/reports';
 import { SyncProvider, WorkspaceLoader } from '@/features/sync';
 
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+
+const visitNotices = (
+  <>
+    <SessionExpiredBanner />
+  </>
+);
 
 export function SignedInRoot({ userId, teamId }: { userId: string; teamId: string }) {
   return (
@@ -15,7 +23,9 @@ export function SignedInRoot({ userId, teamId }: { userId: string; teamId: strin
           <AnalysisProvider>
             <IssuingProvider>
               <ThemedNavigationContainer linking={linking}>
-                <RootNavigator />
+                <VisitNoticesContext value={visitNotices}>
+                  <RootNavigator />
+                </VisitNoticesContext>
               </ThemedNavigationContainer>
             </IssuingProvider>
           </AnalysisProvider>

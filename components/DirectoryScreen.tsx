@@ -36,6 +36,7 @@ type Props<Row> = {
   onOpenRow: (row: Row) => void;
   /** Draws a row's detail beside the list, on a wide screen. */
   renderDetail: (row: Row) => ReactElement;
+  pullToRefresh: { refreshing: boolean; onRefresh: () => void };
 };
 
 /** A tab with a searchable list: properties, contacts or templates. */
@@ -49,6 +50,7 @@ export function DirectoryScreen<Row extends { id: string }>({
   describeRow,
   onOpenRow,
   renderDetail,
+  pullToRefresh,
 }: Props<Row>) {
   const isWide = useIsWideLayout();
   const [query, setQuery] = useState('');
@@ -82,6 +84,7 @@ export function DirectoryScreen<Row extends { id: string }>({
       }
     >
       <CardList
+        {...pullToRefresh}
         data={results}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         ListEmptyComponent={<NoResults />}

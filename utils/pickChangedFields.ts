@@ -8,5 +8,5 @@ export function pickChangedFields<Fields extends object>(
   initial: Fields,
   edited: Fields,
 ): Partial<Fields> {
-  return pickBy(edited, (value, field) => !isEqual(value, initial[field]));
+  return pickBy(edited, (value, field) => !isEqual(value, initial[field as keyof Fields]));
 }

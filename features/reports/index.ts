@@ -8,3 +8,4 @@ export { ReportRow, reportTypeIcons } from './components/ReportRow';
 export { listContactReports, listPropertyReports } from './data/reportSummaries';
 export { HomeScreen } from './screens/HomeScreen';
 export { VisitNoticesContext } from './components/VisitNoticesContext';
+export { usePullToRefresh } from './hooks/usePullToRefresh';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DirectoryScreen } from '@/components/DirectoryScreen';
+import { usePullToRefresh } from '@/features/reports';
 import { useRootNavigation } from '@/services/navigation';
 
 import { ContactActions } from '../components/ContactActions';
@@ -22,6 +23,7 @@ export function ContactsScreen() {
       }}
       addAction={{ label: t('contacts.new'), onPress: () => navigation.navigate('ContactEdit') }}
       rows={useContacts()}
+      pullToRefresh={usePullToRefresh()}
       getSearchText={getContactSearchText}
       describeRow={(contact) => ({
         ...describeContact(contact),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DirectoryScreen } from '@/components/DirectoryScreen';
+import { usePullToRefresh } from '@/features/reports';
 import { useRootNavigation } from '@/services/navigation';
 
 import { describeProperty } from '../components/describeProperty';
@@ -21,6 +22,7 @@ export function PropertiesScreen() {
       }}
       addAction={{ label: t('properties.new'), onPress: () => navigation.navigate('PropertyEdit') }}
       rows={useProperties()}
+      pullToRefresh={usePullToRefresh()}
       getSearchText={getPropertySearchText}
       describeRow={describeProperty}
       onOpenRow={({ id }) => navigation.navigate('PropertyDetail', { propertyId: id })}

@@ -16,6 +16,7 @@ import {
   SearchField,
 } from '@/components/ui';
 import { useWorkspace } from '@/context';
+import { SyncBadge } from '@/features/sync';
 import { useLiveQuery } from '@/hooks';
 import { useRootNavigation } from '@/services/navigation';
 
@@ -28,6 +29,7 @@ import {
   type StatusFilter,
   statusFilters,
 } from '../data/reportSummaries';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useReportList } from '../hooks/useReportList';
 
 export function HomeScreen() {
@@ -36,6 +38,7 @@ export function HomeScreen() {
   const navigation = useRootNavigation();
   const { userId } = useWorkspace();
   const { reports, query, setQuery, filter, setFilter, loadNextPage } = useReportList();
+  const pullToRefresh = usePullToRefresh();
   const overview = useLiveQuery(['homeOverview'], async (queries) => ({
     hasReports: (await listReportSummaries(queries, 'all', 1)).length > 0,
     reportToResume: await findReportToResume(queries, userId),
@@ -58,6 +61,9 @@ export function HomeScreen() {
           />
         }
       />
+      <View className="-my-2 items-start">
+        <SyncBadge />
+      </View>
     </>
   );
 
@@ -88,6 +94,7 @@ export function HomeScreen() {
   return (
     <Screen header={header} isScrollable={false}>
       <CardList
+        {...pullToRefresh}
         data={reports}
         renderItem={({ item }) => <ReportRow report={item} />}
         onEndReached={loadNextPage}

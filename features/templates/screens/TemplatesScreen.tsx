@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DirectoryScreen } from '@/components/DirectoryScreen';
+import { usePullToRefresh } from '@/features/reports';
 import { usePermissions } from '@/hooks';
 import { useRootNavigation } from '@/services/navigation';
 
@@ -27,6 +28,7 @@ export function TemplatesScreen() {
       }}
       addAction={isOwner ? addAction : undefined}
       rows={useTemplates()}
+      pullToRefresh={usePullToRefresh()}
       getSearchText={getTemplateName}
       describeRow={describeTemplate}
       onOpenRow={({ id }) => navigation.navigate('TemplateDetail', { templateId: id })}
