@@ -1,4 +1,4 @@
-import '../global.css';
+import './styles';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
