@@ -1,9 +1,16 @@
+export { AccountQueryState } from './components/AccountQueryState';
 export { EmailField, PasswordField } from './components/credentialFields';
 export { RequestError, RequestForm } from './components/RequestForm';
 export { SessionExpiredBanner } from './components/SessionExpiredBanner';
 export { describeError } from './data/describeError';
-export { requestGrant, signOut } from './data/sessionRequests';
-export { emailRule, newPasswordRule, normalizeEmail, passwordRule } from './domain/validation';
+export { openTeam, signOut } from './data/sessionRequests';
+export {
+  emailRule,
+  MAX_NAME_LENGTH,
+  newPasswordRule,
+  normalizeEmail,
+  passwordRule,
+} from './domain/validation';
 export * from './hooks/useAccount';
 export { useTokenRenewal } from './hooks/useTokenRenewal';
 export { authRoutes } from './routes';

@@ -5,9 +5,11 @@ import { RenewSessionScreen } from './screens/RenewSessionScreen';
 declare module '@/services/navigation' {
   interface RouteParameters {
     RenewSession: undefined;
+    ResetPassword: undefined;
   }
 }
 
 export const authRoutes: RouteDefinition[] = [
   { name: 'RenewSession', component: RenewSessionScreen, path: 'session' },
+  { name: 'ResetPassword', component: RenewSessionScreen, path: 'session/password' },
 ];

@@ -1,2 +1,6 @@
+export { Avatar } from './components/Avatar';
+export { SessionGate } from './components/SessionGate';
+export { eraseUserWorkspaces } from './data/localData';
+export { useUnsyncedCount } from './hooks/useTeam';
 export { teamRoutes } from './routes';
-export { Screen as TeamScreen } from '@/components/ui';
+export { TeamScreen } from './screens/TeamScreen';

@@ -1,9 +1,16 @@
 import type { RouteDefinition } from '@/services/navigation';
 
+import { CompanyScreen } from './screens/CompanyScreen';
+import { TeamsScreen } from './screens/TeamsScreen';
+
 declare module '@/services/navigation' {
   interface RouteParameters {
     Company: undefined;
+    Teams: { email?: string } | undefined;
   }
 }
 
-export const teamRoutes: RouteDefinition[] = [];
+export const teamRoutes: RouteDefinition[] = [
+  { name: 'Company', component: CompanyScreen, path: 'team/company' },
+  { name: 'Teams', component: TeamsScreen, path: 'teams' },
+];

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
 
+import { resetLocation } from './resetLocation';
 import { tokenStorage } from './tokenStorage';
 
 export type WorkspaceId = { userId: string; teamId: string };
@@ -61,6 +62,8 @@ async function storeSession({ token, userId, teamId }: Grant, email: string): Pr
   const session = { userId, teamId, email };
   await tokenStorage.write(JSON.stringify({ token, userId, teamId }));
   await AsyncStorage.setItem(PROFILE_KEY, JSON.stringify(session));
+  const previous = useSessionStore.getState().session;
+  if (previous && !isSameWorkspace(previous, session)) resetLocation();
   useSessionStore.setState({ session, token, access: 'active' });
 }
 
@@ -96,6 +99,7 @@ export function clearSession(): Promise<void> {
   return storageMutex.runExclusive(async () => {
     await tokenStorage.remove();
     await AsyncStorage.removeItem(PROFILE_KEY);
+    resetLocation();
     useSessionStore.setState({ session: null, token: null, access: 'active' });
   });
 }

@@ -22,11 +22,21 @@ const validationSchemas = {
 
 type FormName = keyof typeof validationSchemas;
 type Step = { name: FormName | 'code'; email: string; newPassword?: string };
-type Props = { initialEmail: string; isEmailFixed?: boolean; onSignedIn?: () => void };
+type Props = {
+  initialEmail: string;
+  initialForm?: FormName;
+  isEmailFixed?: boolean;
+  onSignedIn?: () => void;
+};
 
-export function SignInFlow({ initialEmail, isEmailFixed = false, onSignedIn }: Props) {
+export function SignInFlow({
+  initialEmail,
+  initialForm = 'email',
+  isEmailFixed = false,
+  onSignedIn,
+}: Props) {
   const { t } = useTranslation();
-  const [step, setStep] = useState<Step>({ name: 'email', email: initialEmail });
+  const [step, setStep] = useState<Step>({ name: initialForm, email: initialEmail });
   const getFieldProps = useFieldOrder(['email', 'password']);
   const { name } = step;
 

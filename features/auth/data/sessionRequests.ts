@@ -15,7 +15,7 @@ import {
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
 /** `token` replaces the stored one for this request. */
-export async function requestGrant(path: string, body?: object, token?: string): Promise<Grant> {
+async function requestGrant(path: string, body?: object, token?: string): Promise<Grant> {
   const headers = token ? { Authorization: `Bearer ${token}` } : undefined;
   const { data } = await api.post<Schemas['SessionGrant']>(path, body, { headers });
   // A captive portal answers 200 with a page.
@@ -54,6 +54,14 @@ export function signInWithPassword(credentials: { email: string; password: strin
 /** Extends the session. A failure changes nothing, and the next renewal tries again. */
 export async function renewToken({ teamId }: WorkspaceId): Promise<void> {
   await requestGrant('/auth/token', { teamId }).then(saveRenewedToken, () => undefined);
+}
+
+/** Opens the team of the token that `path` returns, with that team's own local data. */
+export async function openTeam(path: string, body?: object): Promise<Grant> {
+  const grant = await requestGrant(path, body);
+  const { session } = useSessionStore.getState();
+  if (session?.userId === grant.userId) await saveSession(grant, session.email);
+  return grant;
 }
 
 /** Works offline: the token is then only erased from the device. */

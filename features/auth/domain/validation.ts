@@ -1,6 +1,7 @@
 import { string } from 'yup';
 
 export const CODE_LENGTH = 6;
+export const MAX_NAME_LENGTH = 200;
 const MIN_PASSWORD_LENGTH = 8;
 
 /** The server applies the full rules. This catches typing mistakes before a request. */

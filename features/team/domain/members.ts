@@ -1,0 +1,29 @@
+import { sortBy } from 'es-toolkit';
+
+import type { Membership } from '@/services/database';
+
+const INVITATION_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+
+export function getMemberName(member: Membership): string {
+  return member.fullName || member.email;
+}
+
+export function getInitials(name: string): string {
+  const words = name.split('@')[0]!.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const initials = words.slice(0, 2).map((word) => [...word][0]);
+  return initials.join('').toUpperCase();
+}
+
+/** An invitation's `updatedAt` is when it was last sent. */
+export function isInvitationExpired(invitation: Membership, now = Date.now()): boolean {
+  return now - Date.parse(invitation.updatedAt) > INVITATION_LIFETIME_MS;
+}
+
+/** The owner, then the members, then the invitations. */
+export function sortMembers(members: Membership[]): Membership[] {
+  return sortBy(members, [
+    (member) => member.role !== 'owner',
+    (member) => member.status,
+    (member) => getMemberName(member).toLowerCase(),
+  ]);
+}

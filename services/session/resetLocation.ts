@@ -1,0 +1,2 @@
+/** A phone keeps no address: each workspace opens on Home. */
+export function resetLocation(): void {}
