@@ -1,10 +1,16 @@
 import type { RouteDefinition } from '@/services/navigation';
 
+import { ConflictResolverScreen } from './screens/ConflictResolverScreen';
+import { SyncDetailScreen } from './screens/SyncDetailScreen';
+
 declare module '@/services/navigation' {
   interface RouteParameters {
     SyncDetail: undefined;
-    ConflictResolver: undefined;
+    ConflictResolver: { conflictId: string } | undefined;
   }
 }
 
-export const syncRoutes: RouteDefinition[] = [];
+export const syncRoutes: RouteDefinition[] = [
+  { name: 'SyncDetail', component: SyncDetailScreen, path: 'sync' },
+  { name: 'ConflictResolver', component: ConflictResolverScreen, path: 'sync/conflicts' },
+];

@@ -20,3 +20,10 @@ export function getConflictKind({
   if (entity === 'report' && field === 'snapshotId') return 'snapshot';
   return 'field';
 }
+
+export function getConflictId({
+  entityId,
+  field,
+}: Pick<SyncConflict, 'entityId' | 'field'>): string {
+  return `${entityId}.${field}`;
+}

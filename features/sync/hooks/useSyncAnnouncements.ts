@@ -7,6 +7,7 @@ import { showToast } from '@/components/ui';
 import { useIsScreenFocused } from '@/hooks';
 import { useRootNavigation } from '@/services/navigation';
 
+import { getConflictId } from '../domain/conflictKind';
 import { useConflicts, useRejectedOps } from './useSyncSummary';
 
 const announcedKeys = new Set<string>();
@@ -32,7 +33,7 @@ export function useSyncAnnouncements(): void {
 
   useEffect(() => {
     const keys = conflicts?.map(
-      ({ entityId, field, localEditedAt }) => entityId + field + localEditedAt,
+      (conflict) => `${getConflictId(conflict)}=${JSON.stringify(conflict.remoteValue)}`,
     );
     if (!isFocused || !markAnnounced(keys ?? [])) return;
     const openResolver = () => navigation.navigate('ConflictResolver');
