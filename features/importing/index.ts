@@ -1,1 +1,3 @@
+export { ImportBanner } from './components/ImportBanner';
+export { ImportProvider } from './components/ImportProvider';
 export { importingRoutes } from './routes';

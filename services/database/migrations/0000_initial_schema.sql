@@ -166,6 +166,18 @@ CREATE TABLE `pending_capture` (
 	`errorCode` text
 );
 --> statement-breakpoint
+CREATE TABLE `report_import` (
+	`id` text PRIMARY KEY NOT NULL,
+	`reportId` text NOT NULL,
+	`fileName` text NOT NULL,
+	`byteCount` integer NOT NULL,
+	`wrappedKey` text NOT NULL,
+	`status` text DEFAULT 'queued' NOT NULL,
+	`errorCode` text,
+	`proposal` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `report_import_reportId_unique` ON `report_import` (`reportId`);--> statement-breakpoint
 CREATE TABLE `media` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
