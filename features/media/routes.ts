@@ -1,6 +1,7 @@
 import type { RouteDefinition } from '@/services/navigation';
 
 import type { CaptureTarget } from './domain/captures';
+import { AnnotatorScreen } from './screens/AnnotatorScreen';
 import { CameraScreen } from './screens/CameraScreen';
 import { GalleryScreen } from './screens/GalleryScreen';
 import { MediaViewerScreen } from './screens/MediaViewerScreen';
@@ -21,8 +22,17 @@ declare module '@/services/navigation' {
   }
 }
 
+// These screens use horizontal drags themselves.
+const noSwipeBackOptions = { gestureEnabled: false };
+
 export const mediaRoutes: RouteDefinition[] = [
   { name: 'Camera', component: CameraScreen, path: 'reports/:reportId/camera' },
   { name: 'Gallery', component: GalleryScreen, path: 'reports/:reportId/gallery' },
-  { name: 'MediaViewer', component: MediaViewerScreen, path: 'media' },
+  { name: 'MediaViewer', component: MediaViewerScreen, path: 'media', options: noSwipeBackOptions },
+  {
+    name: 'Annotator',
+    component: AnnotatorScreen,
+    path: 'media/:mediaId/annotate',
+    options: noSwipeBackOptions,
+  },
 ];

@@ -7,7 +7,7 @@ import type { Media } from '@/services/database';
 
 import { formatClockTime } from '../domain/captures';
 import { useFileUri } from '../hooks/useFileUri';
-import { FileImage } from './FileImage';
+import { AnnotatedImage } from './AnnotatedImage';
 
 type Props = {
   media: Media;
@@ -33,9 +33,7 @@ export const MediaThumbnail = memo(function MediaThumbnail({
   const content = (
     <>
       {uri ? (
-        <>
-          <FileImage uri={uri} fit="cover" recyclingKey={media.id} />
-        </>
+        <AnnotatedImage media={media} uri={uri} fit="cover" />
       ) : (
         <Icon name={isError ? 'cloud-offline-outline' : placeholderIcon} color="secondary" />
       )}

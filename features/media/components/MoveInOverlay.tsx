@@ -24,11 +24,7 @@ export function MoveInOverlay({ mediaIds }: { mediaIds: string[] }) {
   return (
     <>
       {isVisible && uri && (
-        <View
-          role="img"
-          aria-label={t('media.camera.overlay')}
-          className="pointer-events-none absolute inset-0 opacity-40"
-        >
+        <View testID="move-in-overlay" className="pointer-events-none absolute inset-0 opacity-40">
           <FileImage uri={uri} fit="contain" />
         </View>
       )}

@@ -5,7 +5,7 @@ import { Banner, LoadingState } from '@/components/ui';
 import type { Media } from '@/services/database';
 
 import { useFileUri } from '../hooks/useFileUri';
-import { FileImage } from './FileImage';
+import { AnnotatedImage } from './AnnotatedImage';
 import { MediaUnavailable } from './MediaUnavailable';
 import { ZoomableView } from './ZoomableView';
 
@@ -24,7 +24,7 @@ export function PhotoView({ media, onSwipe, onTap }: Props) {
     <>
       <ZoomableView onSwipe={onSwipe} onTap={onTap}>
         <View role="img" aria-label={t('media.kinds.photo')} className="flex-1">
-          <FileImage uri={uri} fit="contain" />
+          <AnnotatedImage media={media} uri={uri} fit="contain" />
         </View>
       </ZoomableView>
       {fullSize.isError && (

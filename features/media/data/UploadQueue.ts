@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { isAxiosError } from 'axios';
 import { and, eq, inArray } from 'drizzle-orm';
 
+import { readSyncState } from '@/features/sync';
 import { getErrorCode } from '@/services/api';
 import type { LocalDatabase } from '@/services/database';
 import { type LocalFile, localFiles } from '@/services/database/schema/files';
@@ -9,13 +10,14 @@ import { type LocalFile, localFiles } from '@/services/database/schema/files';
 import { applyUploadFailure } from '../domain/uploads';
 import { type EncryptedFiles, readHeader } from './EncryptedFiles';
 import { type MediaApi, UnexpectedResponseError } from './MediaApi';
-import { selectUnsentFiles } from './queries';
+import { selectFilesOfEarlierEpochs, selectUnsentFiles } from './queries';
 
 const OFFLINE_POLL_INTERVAL_MS = 10_000;
 /** An expired session and a rate limit say nothing about the file. */
 const WAITING_STATUSES = [401, 429];
 
 type Options = { signal?: AbortSignal; getTime?: () => number };
+type Run = { signal?: AbortSignal; getTime: () => number; syncEpoch: string | null };
 
 function isServerUnavailable(error: unknown): boolean {
   if (!isAxiosError(error)) return error instanceof UnexpectedResponseError;
@@ -35,14 +37,16 @@ export class UploadQueue {
   /** Uploads every file that is due. Returns the delay until the next run, or null if none waits. */
   drain({ signal, getTime = Date.now }: Options = {}): Promise<number | null> {
     return this.mutex.runExclusive(async () => {
+      const syncEpoch = (await this.database.read(readSyncState))?.syncEpoch ?? null;
+      if (syncEpoch) await this.requeueEarlierEpochs(syncEpoch);
       while (!signal?.aborted) {
         const unsentFiles = await this.database.read((queries) => selectUnsentFiles(queries));
         const files = unsentFiles.filter((file) => file.uploadState !== 'failed');
         if (files.length === 0) return null;
         const dueFile = files.find((file) => file.nextAttemptAt <= getTime());
         if (!dueFile) return Math.min(...files.map((file) => file.nextAttemptAt)) - getTime();
-        const isOnline = await this.attempt(dueFile, getTime, signal);
-        if (!isOnline) return OFFLINE_POLL_INTERVAL_MS;
+        const outcome = await this.attempt(dueFile, { signal, getTime, syncEpoch });
+        if (outcome === 'offline') return OFFLINE_POLL_INTERVAL_MS;
       }
       return null;
     });
@@ -57,14 +61,28 @@ export class UploadQueue {
     );
   }
 
-  private async attempt(file: LocalFile, getTime: () => number, signal?: AbortSignal) {
+  /** Each upload starts by asking what the server has, so only lost files are sent again. */
+  private async requeueEarlierEpochs(syncEpoch: string): Promise<void> {
+    const staleFile = await this.database.read((queries) =>
+      selectFilesOfEarlierEpochs(queries, syncEpoch).limit(1).get(),
+    );
+    if (!staleFile) return;
+    await this.database.write((transaction) =>
+      transaction
+        .update(localFiles)
+        .set({ uploadState: 'local', uploadedSegmentCount: 0 })
+        .where(inArray(localFiles.id, selectFilesOfEarlierEpochs(transaction, syncEpoch))),
+    );
+  }
+
+  private async attempt(file: LocalFile, run: Run): Promise<'online' | 'offline'> {
     let { failureCount } = file;
     let hasStarted = false;
     try {
       const header = await readHeader(file);
       let status = await this.server.fetchUploadStatus(file.id);
       while (status.remoteKey === null) {
-        if (signal?.aborted) return true;
+        if (run.signal?.aborted) return 'online';
         const index = status.receivedSegmentCount;
         await this.update(file, { uploadState: 'uploading', uploadedSegmentCount: index });
         hasStarted = true;
@@ -73,17 +91,19 @@ export class UploadQueue {
         // A long video may be interrupted many times, so progress renews its retries.
         failureCount = 0;
       }
-      await this.update(file, { uploadState: 'uploaded', failureCount: 0, errorCode: null });
-      return true;
+      const { syncEpoch } = run;
+      await this.update(file, { uploadState: 'uploaded', syncEpoch, failureCount: 0 });
+      return 'online';
     } catch (error) {
-      const isOffline =
-        isServerUnavailable(error) && !(hasStarted && (await this.isReachable(file)));
-      if (!isOffline) {
-        await this.update(file, applyUploadFailure(failureCount, getErrorCode(error), getTime()));
-      } else if (hasStarted) {
+      if (!isServerUnavailable(error) || (hasStarted && (await this.isReachable(file)))) {
+        const failure = applyUploadFailure(failureCount, getErrorCode(error), run.getTime());
+        await this.update(file, failure);
+        return 'online';
+      }
+      if (hasStarted || file.uploadState === 'uploading') {
         await this.update(file, { uploadState: 'local', failureCount });
       }
-      return !isOffline;
+      return 'offline';
     }
   }
 

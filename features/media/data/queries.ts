@@ -1,4 +1,4 @@
-import { and, asc, count, eq, getTableColumns, inArray, isNull, or } from 'drizzle-orm';
+import { and, asc, count, eq, getTableColumns, inArray, isNull, ne, or } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { items, type Media, media, type Queries, reports, rooms } from '@/services/database';
@@ -91,6 +91,19 @@ export function selectUnsentFiles(queries: Queries, reportId?: string): Promise<
       ),
     )
     .orderBy(asc(localFiles.segmentCount), asc(localFiles.createdAt));
+}
+
+/** The files that a server restored from a backup may have lost. */
+export function selectFilesOfEarlierEpochs(queries: Queries, syncEpoch: string) {
+  return queries
+    .select({ id: localFiles.id })
+    .from(localFiles)
+    .where(
+      and(
+        eq(localFiles.uploadState, 'uploaded'),
+        or(isNull(localFiles.syncEpoch), ne(localFiles.syncEpoch, syncEpoch)),
+      ),
+    );
 }
 
 export async function countLocalFiles(queries: Queries, fileIds: string[]): Promise<number> {

@@ -2,6 +2,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
 import type { LocalDatabase } from '@/services/database';
+import { useSessionStore } from '@/services/session';
 
 import type { UploadQueue } from './UploadQueue';
 
@@ -36,6 +37,7 @@ export function scheduleUploads(queue: UploadQueue, database: LocalDatabase): ()
     if (WATCHED_TABLES.some((table) => changedTables.has(table))) void runQueue();
   });
   const subscriptions = [
+    { remove: useSessionStore.subscribe(runQueue) },
     addNetworkStateListener(({ isConnected }) => isConnected && runQueue()),
     AppState.addEventListener('change', (state) => state === 'active' && runQueue()),
   ];

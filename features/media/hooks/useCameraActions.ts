@@ -50,10 +50,8 @@ export function useCameraActions({ viewfinder, target, isSingleShot, requestId }
     };
   }, [viewfinder, requestId]);
 
-  const isFinished = useRef(false);
   useEffect(() => {
-    if (activeActionCount > 0 || !singleShot.current || isFinished.current) return;
-    isFinished.current = true;
+    if (activeActionCount > 0 || !singleShot.current) return;
     if (navigation.isFocused()) navigation.goBack();
   }, [activeActionCount, navigation]);
 
@@ -100,6 +98,7 @@ export function useCameraActions({ viewfinder, target, isSingleShot, requestId }
   }
 
   return {
+    isBusy: activeActionCount > 0,
     recordingStartTime,
     takePhoto: () => runAction(takePhoto),
     startRecording: () => sensor.isLocked() || runAction(recordVideo),

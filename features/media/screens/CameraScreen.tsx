@@ -15,7 +15,7 @@ import { MoveInOverlay } from '../components/MoveInOverlay';
 import { RecordingTimer } from '../components/RecordingTimer';
 import { ShutterButton } from '../components/ShutterButton';
 import { Viewfinder } from '../device/Viewfinder';
-import type { ViewfinderHandle } from '../device/viewfinderTypes';
+import type { CameraMode, ViewfinderHandle } from '../device/viewfinderTypes';
 import { parseIdList } from '../domain/routeParameters';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useCameraActions } from '../hooks/useCameraActions';
@@ -49,6 +49,12 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
       previewOpacity.set(withSequence(withTiming(0.2, { duration: 0 }), restore));
     }
     void actions[shutterAction]();
+  }
+
+  async function changeMode(nextMode: CameraMode) {
+    if (actions.isBusy || nextMode === mode) return;
+    setCapabilities(null);
+    await selectMode(nextMode);
   }
 
   function retry() {
@@ -97,7 +103,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
           <SegmentedControl
             label={t('media.camera.mode')}
             value={mode}
-            onChange={(nextMode) => isRecording || selectMode(nextMode)}
+            onChange={changeMode}
             options={[
               { value: 'photo', label: t('media.kinds.photo') },
               { value: 'video', label: t('media.kinds.video') },
@@ -124,6 +130,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
           <Animated.View style={{ flex: 1, opacity: previewOpacity }}>
             {access === 'granted' && isFocused && (
               <Viewfinder
+                key={mode}
                 ref={viewfinder}
                 mode={mode}
                 hasSound={hasSound}

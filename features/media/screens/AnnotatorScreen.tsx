@@ -1,0 +1,32 @@
+import { LoadingState, MissingRecordScreen } from '@/components/ui';
+import { type Annotation, Annotator } from '@/features/annotation';
+import { useRecord, useWrite } from '@/hooks';
+import { updateRecord } from '@/services/database';
+import type { ScreenProps } from '@/services/navigation';
+
+import { useFileUri } from '../hooks/useFileUri';
+
+export function AnnotatorScreen({ route }: ScreenProps<'Annotator'>) {
+  const { mediaId } = route.params;
+  const write = useWrite();
+  const media = useRecord('media', mediaId);
+  const image = useFileUri(media?.kind === 'photo' ? mediaId : null);
+  if (media === undefined) return <LoadingState />;
+  if (media?.kind !== 'photo') return <MissingRecordScreen />;
+
+  async function save(annotations: Annotation[]) {
+    const { isSaved } = await write((transaction) =>
+      updateRecord(transaction, 'media', mediaId, { annotations }),
+    );
+    return isSaved;
+  }
+
+  return (
+    <Annotator
+      image={image}
+      imageSize={{ width: media.width, height: media.height }}
+      initialAnnotations={media.annotations}
+      onSave={save}
+    />
+  );
+}
