@@ -13,6 +13,7 @@ import { capturePhoto, createDevice, createShot } from './support/devices';
 import { installFakeMediaServer } from './support/fakeMediaServer';
 
 jest.mock('../device/renderJpegs');
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 
 let server;
 let device;
