@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import { getRoomType, surfaceCategories } from '@/features/catalog';
 import type { Item, KeyEntry, MeterReading, Report, Room } from '@/services/database';
 
@@ -17,9 +19,12 @@ export type ReportProgress = {
   keys: KeyEntry[];
 };
 
+/** An optional id names the record to bring into view. */
 export type VisitStep =
-  | { type: 'room'; roomId: string }
-  | { type: 'meters' | 'keys' | 'remarks' | 'changes' };
+  | { type: 'room'; roomId: string; itemId?: string }
+  | { type: 'meters'; meterId?: string }
+  | { type: 'keys'; keyId?: string }
+  | { type: 'remarks' | 'changes' };
 
 export type Step = VisitStep | { type: 'review' };
 
@@ -43,11 +48,13 @@ export function getStepKey(step: Step): string {
 /** A `blocking` step prevents finalising; an `advised` one may be left as it is. */
 type StepState = 'blocking' | 'advised' | 'finished';
 
-function getKeysState(report: Report, keys: KeyEntry[]): StepState {
+export function countKeys(keys: KeyEntry[]): number {
+  return sumBy(keys, (key) => key.count);
+}
+
+function getKeysState(keys: KeyEntry[]): StepState {
   if (keys.some((key) => key.purpose.trim() === '')) return 'blocking';
-  // Move-out counts are pre-filled, so they stay advised until the following step is answered.
-  const isUnchecked = report.type === 'move_out' && report.smokeDetectorStatus === null;
-  return keys.length === 0 || isUnchecked ? 'advised' : 'finished';
+  return countKeys(keys) === 0 ? 'advised' : 'finished';
 }
 
 function listSteps(report: Report, progress: ReportProgress): [VisitStep, StepState][] {
@@ -58,7 +65,7 @@ function listSteps(report: Report, progress: ReportProgress): [VisitStep, StepSt
       countRemainingItems(room) > 0 ? 'blocking' : 'finished',
     ]),
     [{ type: 'meters' }, completeCount < total ? 'blocking' : 'finished'],
-    [{ type: 'keys' }, getKeysState(report, progress.keys)],
+    [{ type: 'keys' }, getKeysState(progress.keys)],
     [{ type: 'remarks' }, report.smokeDetectorStatus === null ? 'advised' : 'finished'],
   ];
 }
