@@ -1,9 +1,27 @@
+import { View } from 'react-native';
+
+import { type AutosavedTextFieldProps, useAutosavedText } from '@/components/autosave';
+import { TextField } from '@/components/ui';
 import type { Language } from '@/config/i18n';
+import { DictateTextButton } from '@/features/analysis';
 
-import { AutosavedTextField, type AutosavedTextFieldProps } from './AutosavedTextField';
+type Props = Omit<AutosavedTextFieldProps, 'isRequired'> & { language: Language };
 
-type Props = AutosavedTextFieldProps & { language: Language };
-
-export function NotesField({ language: _language, ...props }: Props) {
-  return <AutosavedTextField multiline {...props} />;
+/** Free text that can also be dictated, in `language`. */
+export function NotesField({ language, reference, storedValue, ...props }: Props) {
+  const fieldProps = useAutosavedText(reference, storedValue);
+  const appendText = (text: string) =>
+    fieldProps.onChangeText(`${fieldProps.value.trimEnd()} ${text}`.trimStart());
+  return (
+    <TextField
+      multiline
+      {...props}
+      {...fieldProps}
+      suffix={
+        <View className="-mr-3 self-end">
+          <DictateTextButton language={language} onText={appendText} />
+        </View>
+      }
+    />
+  );
 }

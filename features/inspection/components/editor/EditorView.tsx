@@ -1,5 +1,6 @@
 import { Screen, ScreenHeader } from '@/components/ui';
 import { type ReportStep, StepIndicator, useReportHeading } from '@/features/reports';
+import { SyncBadge } from '@/features/sync';
 import type { Report } from '@/services/database';
 
 import { ContinueButton } from '../step/ContinueButton';
@@ -25,7 +26,7 @@ export function EditorView(props: EditorSectionProps) {
   const hasFooter = !selectedStep && (progress.rooms.length > 0 || report.status !== 'draft');
   return (
     <Screen
-      header={<ScreenHeader title={title} subtitle={subtitle} />}
+      header={<ScreenHeader title={title} subtitle={subtitle} trailing={<SyncBadge />} />}
       footer={hasFooter && <ContinueButton report={report} onOpenStep={onOpenStep} />}
     >
       <StepIndicator currentStep={stepsByStatus[report.status]} />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, SectionHeader, showUndoToast } from '@/components/ui';
+import { usePendingAnalyses } from '@/features/analysis';
 import { addRooms, createRoomFromTemplate, type RoomOutline } from '@/features/reports';
 import { TemplatePickerSheet } from '@/features/templates';
 import { useLiveQuery, useWrite } from '@/hooks';
@@ -25,6 +26,7 @@ export function RoomList({ report, progress, selectedStep, onOpenStep }: EditorS
   const mediaCounts = useLiveQuery(['mediaCountByRoom', report.id], (queries) =>
     countMediaByRoomId(queries, report.id),
   );
+  const pendingAnalyses = usePendingAnalyses(report.id);
   const { rooms } = progress;
   const isDraft = report.status === 'draft';
   const addAction = {
@@ -86,6 +88,9 @@ export function RoomList({ report, progress, selectedStep, onOpenStep }: EditorS
             key={room.id}
             room={room}
             mediaCount={mediaCounts?.[room.id] ?? 0}
+            proposalCount={
+              pendingAnalyses?.find(({ roomId }) => roomId === room.id)?.proposalCount ?? 0
+            }
             isSelected={selectedStep?.type === 'room' && selectedStep.roomId === room.id}
             onPress={() => onOpenStep({ type: 'room', roomId: room.id })}
           />

@@ -10,11 +10,12 @@ import { countRemainingItems, type RoomProgress } from '../../domain/progress';
 type RoomRowProps = {
   room: RoomProgress;
   mediaCount: number;
+  proposalCount: number;
   isSelected: boolean;
   onPress: () => void;
 };
 
-export function RoomRow({ room, mediaCount, isSelected, onPress }: RoomRowProps) {
+export function RoomRow({ room, mediaCount, proposalCount, isSelected, onPress }: RoomRowProps) {
   const { t } = useTranslation();
   const remainingCount = countRemainingItems(room);
   const isComplete = remainingCount === 0;
@@ -24,6 +25,7 @@ export function RoomRow({ room, mediaCount, isSelected, onPress }: RoomRowProps)
       : t('inspection.room.progress', { count: room.answeredCount, total: room.itemCount }),
     room.defectCount > 0 && t('inspection.editor.defectCount', { count: room.defectCount }),
     mediaCount > 0 && t('inspection.editor.photoCount', { count: mediaCount }),
+    proposalCount > 0 && t('inspection.editor.proposalCount', { count: proposalCount }),
   );
   const tick = (
     <View role="img" aria-label={t('inspection.editor.complete')}>

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '@/components/ui';
 import { useDeleteWithUndo } from '@/hooks';
 import type { KeyEntry } from '@/services/database';
-
-import { AutosavedTextField } from '../AutosavedTextField';
+import { AutosavedTextField } from '@/components/autosave';
 
 export function KeySheet({ keyEntry, onClose }: { keyEntry: KeyEntry; onClose: () => void }) {
   const { t } = useTranslation();

@@ -44,9 +44,12 @@ export function MeterCard({ meter, isReadOnly, isHighlighted, canDelete }: Props
 
   const setHasOffPeak = (hasOffPeak: boolean) =>
     write((transaction) =>
-      updateRecord(transaction, 'meter_reading', meter.id, {
-        tariff: hasOffPeak ? 'peak_off_peak' : 'base',
-      }),
+      updateRecord(
+        transaction,
+        'meter_reading',
+        meter.id,
+        hasOffPeak ? { tariff: 'peak_off_peak' } : { tariff: 'base', offPeakValue: null },
+      ),
     );
 
   return (

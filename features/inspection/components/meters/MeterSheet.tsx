@@ -4,8 +4,8 @@ import { Button, Sheet, type SheetProps } from '@/components/ui';
 import { useDeleteWithUndo } from '@/hooks';
 import type { MeterReading } from '@/services/database';
 import { useRootNavigation } from '@/services/navigation';
+import { AutosavedTextField } from '@/components/autosave';
 
-import { AutosavedTextField } from '../AutosavedTextField';
 import { MeterStatusChips } from './MeterStatusChips';
 
 type Props = Pick<SheetProps, 'isOpen' | 'onClose'> & { meter: MeterReading; canDelete: boolean };

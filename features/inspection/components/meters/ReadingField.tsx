@@ -6,10 +6,10 @@ import { useLanguage } from '@/hooks';
 import documentLabels from '@/services/api/generated/documentLabels.json';
 import type { MeterReading } from '@/services/database';
 import { parseDecimal } from '@/utils/parseDecimal';
+import { useAutosavedField } from '@/components/autosave';
 
 import { getConsumption } from '../../domain/comparison';
 import { formatReading, type MeterIndex } from '../../domain/meters';
-import { useAutosavedField } from '../../hooks/useAutosavedField';
 
 const MAX_READING_LENGTH = 24;
 const readingStyle = { fontSize: 18, fontWeight: '700' } as const;

@@ -7,10 +7,10 @@ import type { Language } from '@/config/i18n';
 import { useWrite } from '@/hooks';
 import type { Item, Room } from '@/services/database';
 import { normalizeSearchText } from '@/utils/search';
+import { MAX_LINE_LENGTH } from '@/components/autosave';
 
 import { addItems } from '../../data/itemEdits';
 import { suggestItemNames } from '../../domain/itemSuggestions';
-import { MAX_LINE_LENGTH } from '../AutosavedTextField';
 
 type Props = Pick<SheetProps, 'isOpen' | 'onClose'> & {
   room: Room;

@@ -43,23 +43,26 @@ export function ItemChips({ item }: { item: Item }) {
       />
     ));
 
+  const materialChips = renderListChips('materials', getMaterialName);
+  const defectChips = renderListChips('defects', getDefectName);
+  const workingOrderChips = renderChoiceChips('workingOrder');
+  const cleanlinessChips = renderChoiceChips('cleanliness');
+
   return (
     <View className="gap-1.5">
       {options.materials.length > 0 && (
         <ChipGroup title={t(isSurface ? 'inspection.item.covering' : 'inspection.item.material')}>
-          {renderListChips('materials', getMaterialName)}
+          {materialChips}
         </ChipGroup>
       )}
-      <ChipGroup title={t('inspection.item.defects')}>
-        {renderListChips('defects', getDefectName)}
-      </ChipGroup>
+      <ChipGroup title={t('inspection.item.defects')}>{defectChips}</ChipGroup>
       {options.hasWorkingOrder && (
         <ChipGroup role="radiogroup" title={t('inspection.item.workingOrder')}>
-          {renderChoiceChips('workingOrder')}
+          {workingOrderChips}
         </ChipGroup>
       )}
       <ChipGroup role="radiogroup" title={t('inspection.item.cleanliness')}>
-        {renderChoiceChips('cleanliness')}
+        {cleanlinessChips}
       </ChipGroup>
     </View>
   );

@@ -7,11 +7,11 @@ import { ConditionPicker } from '@/features/catalog';
 import { MediaStrip } from '@/features/media';
 import { useDeleteWithUndo, useLanguage } from '@/hooks';
 import type { Item, Report } from '@/services/database';
+import { AutosavedTextField } from '@/components/autosave';
 
 import { getConditionValues } from '../../domain/itemChanges';
 import { describeItem } from '../../domain/itemDescription';
 import { useItemEdits } from '../../hooks/useItemEdits';
-import { AutosavedTextField } from '../AutosavedTextField';
 import { NotesField } from '../NotesField';
 import { ItemChips } from './ItemChips';
 import { getItemTitle } from './itemText';

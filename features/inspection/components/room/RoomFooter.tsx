@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui';
+import { AnalysisButtons } from '@/features/analysis';
 import type { Item } from '@/services/database';
 
 import { planBulkAction } from '../../domain/itemChanges';
@@ -24,6 +25,7 @@ export function RoomFooter({ report, roomId, items, onAddItem, onOpenStep }: Pro
     <>
       {isDraft && (
         <View className="flex-row flex-wrap gap-2">
+          <AnalysisButtons roomId={roomId} />
           <Button
             isCompact
             variant="outline"

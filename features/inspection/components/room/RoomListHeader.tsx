@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner, Chip, Typography } from '@/components/ui';
+import { AnalysisBanner } from '@/features/analysis';
 import { listItemNames } from '@/features/catalog';
 import { MediaStrip } from '@/features/media';
 import { useLanguage, useLiveQuery, useWrite } from '@/hooks';
@@ -29,6 +30,9 @@ export function RoomListHeader({ report, room, items }: Props) {
             {t('inspection.moveIn.photos')}
           </Typography>
           <MoveInPhotos mediaIds={room.moveInMediaIds} />
+          <Typography variant="label" color="secondary" className="-mb-2 mt-1">
+            {t('inspection.moveIn.currentPhotos')}
+          </Typography>
         </View>
       )}
       <MediaStrip
@@ -37,6 +41,7 @@ export function RoomListHeader({ report, room, items }: Props) {
         overlayMediaIds={room.moveInMediaIds}
         isReadOnly={!isDraft}
       />
+      {isDraft && <AnalysisBanner roomId={room.id} />}
       {isDraft && <AbsentSurfacesBanner report={report} room={room} items={items} />}
       {isDraft && items.every((item) => !item.moveIn) && (
         <ReuseMaterialsChip room={room} items={items} />

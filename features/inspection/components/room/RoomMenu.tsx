@@ -5,9 +5,9 @@ import { Button, type MenuAction, MenuSheet, Sheet, showToast } from '@/componen
 import { saveRoomAsTemplate } from '@/features/templates';
 import { useDeleteWithUndo, usePermissions, useRecord, useWrite } from '@/hooks';
 import type { Room, Transaction } from '@/services/database';
+import { AutosavedTextField } from '@/components/autosave';
 
 import { duplicateRoom } from '../../data/roomEdits';
-import { AutosavedTextField } from '../AutosavedTextField';
 
 type Props = {
   roomId: string | null;

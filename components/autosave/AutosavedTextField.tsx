@@ -1,16 +1,13 @@
-import { identity } from 'es-toolkit';
-
 import { TextField, type TextFieldProps } from '@/components/ui';
 
-import type { FieldReference } from '../data/saveTypedValue';
-import { useAutosavedField } from '../hooks/useAutosavedField';
+import type { FieldReference } from './saveTypedValue';
+import { useAutosavedText } from './useAutosavedField';
 
 export const MAX_LINE_LENGTH = 200;
 
 export type AutosavedTextFieldProps = Omit<TextFieldProps, 'value' | 'onChangeText'> & {
   reference: FieldReference;
   storedValue: string;
-  /** Blank text then saves the value that the field had before. */
   isRequired?: boolean;
 };
 
@@ -21,12 +18,7 @@ export function AutosavedTextField({
   error,
   ...props
 }: AutosavedTextFieldProps) {
-  const { fieldProps } = useAutosavedField<string>({
-    reference,
-    storedValue,
-    formatValue: identity,
-    parseText: (text, initialValue) => ({ value: isRequired ? text.trim() || initialValue : text }),
-  });
+  const fieldProps = useAutosavedText(reference, storedValue, isRequired);
   const lineProps = props.multiline ? {} : { maxLength: MAX_LINE_LENGTH };
   return <TextField {...lineProps} {...props} {...fieldProps} error={error} />;
 }

@@ -1,8 +1,9 @@
+import { identity } from 'es-toolkit';
 import { useRef, useState } from 'react';
 
 import { useWrite } from '@/hooks';
 
-import { type FieldReference, saveTypedValue } from '../data/saveTypedValue';
+import { type FieldReference, saveTypedValue } from './saveTypedValue';
 
 type Options<Value> = {
   reference: FieldReference;
@@ -45,6 +46,7 @@ export function useAutosavedField<Value>({
     });
     hasUnsavedText.current = !isSaved;
     if (!isSaved) baseValue.current = undefined;
+    else if (!isFocused && !error) setDraft(null);
   }
 
   const fieldProps = {
@@ -62,4 +64,18 @@ export function useAutosavedField<Value>({
     },
   };
   return { fieldProps, isFocused };
+}
+
+/** With `isRequired`, blank text saves the value that the field had before. */
+export function useAutosavedText(
+  reference: FieldReference,
+  storedValue: string,
+  isRequired = false,
+) {
+  return useAutosavedField<string>({
+    reference,
+    storedValue,
+    formatValue: identity,
+    parseText: (text, initialValue) => ({ value: isRequired ? text.trim() || initialValue : text }),
+  }).fieldProps;
 }

@@ -1,0 +1,3 @@
+export * from './AutosavedTextField';
+export type { FieldReference } from './saveTypedValue';
+export * from './useAutosavedField';
