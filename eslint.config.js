@@ -18,8 +18,12 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly', URL: 'readonly' } },
   },
   {
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       // tsc checks these, and ESLint would parse every dependency again to do so.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

@@ -1,9 +1,11 @@
 import { AnalysisProvider } from '@/features/analysis';
 import { SessionExpiredBanner } from '@/features/auth';
+import { ImportProvider } from '@/features/importing';
 import { IssuingProvider } from '@/features/issuing';
 import { MediaProvider } from '@/features/media';
 import { VisitNoticesContext } from '@/features/reports';
 import { SyncProvider, WorkspaceLoader } from '@/features/sync';
+import { SessionGate } from '@/features/team';
 
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
@@ -21,13 +23,17 @@ export function SignedInRoot({ userId, teamId }: { userId: string; teamId: strin
       <SyncProvider>
         <MediaProvider>
           <AnalysisProvider>
-            <IssuingProvider>
-              <ThemedNavigationContainer linking={linking}>
-                <VisitNoticesContext value={visitNotices}>
-                  <RootNavigator />
-                </VisitNoticesContext>
-              </ThemedNavigationContainer>
-            </IssuingProvider>
+            <ImportProvider>
+              <IssuingProvider>
+                <ThemedNavigationContainer linking={linking}>
+                  <VisitNoticesContext value={visitNotices}>
+                    <SessionGate>
+                      <RootNavigator />
+                    </SessionGate>
+                  </VisitNoticesContext>
+                </ThemedNavigationContainer>
+              </IssuingProvider>
+            </ImportProvider>
           </AnalysisProvider>
         </MediaProvider>
       </SyncProvider>
