@@ -26,6 +26,7 @@ OWNERS_BY_COMPONENT = {
     "peephole": DOORS,
     "shelves": STORAGE | APPLIANCES,
     "curtain_rail": STORAGE,
+    "mirror": {"wardrobe", "bathroom_cabinet"},
     "seals": BASINS | APPLIANCES | WINDOWS | TILED | {"taps", "shower_screen"},
     "drain": BASINS,
     "taps": {"radiator"},

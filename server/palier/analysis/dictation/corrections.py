@@ -1,6 +1,7 @@
 """Applies the speaker's self-corrections, as in "four sockets, sorry, five"."""
 
 from collections.abc import Sequence
+from itertools import takewhile
 
 from palier.analysis.dictation.phrases import (
     ARTICLES,
@@ -39,7 +40,7 @@ def find_corrected_index(spoken: Sequence[Phrase], repair: Sequence[Phrase]) -> 
 
 
 def is_weak_correction(corrected: Sequence[Phrase], repair: Sequence[Phrase]) -> bool:
-    """A weak marker that introduces another item, as in "et enfin deux chaises", corrects nothing."""
+    """A weak marker before another item, as in "et enfin deux chaises", corrects nothing."""
     if corrected[-1].kind == Kind.CONJUNCTION:
         return False
     noun = get_phrase(repair, skip_kinds(repair, 0, ARTICLES))
@@ -47,6 +48,16 @@ def is_weak_correction(corrected: Sequence[Phrase], repair: Sequence[Phrase]) ->
         return True
     is_described = any(phrase.kind in CONDITIONS for phrase in corrected)
     return not is_described or any(phrase.item_key == noun.item_key for phrase in corrected)
+
+
+def is_regraded(spoken: Sequence[Phrase], repair: Sequence[Phrase]) -> bool:
+    """True for "new, oh no, it has a chip, good condition": the new grade follows a reason."""
+    about_same_item = list(takewhile(lambda phrase: phrase.kind != Kind.ITEM, repair))
+    kinds = {phrase.kind for phrase in about_same_item}
+    follows_grade = get_phrase(spoken, len(spoken) - 1).kind in {Kind.GRADE, Kind.SHORT_GRADE}
+    return follows_grade and Kind.GRADE in kinds and bool(kinds & DEFECTS) and (
+        repair[0].kind not in CONDITIONS
+    )
 
 
 def replace_aligned_phrases(spoken: list[Phrase], start: int, repair: Sequence[Phrase]) -> int:
@@ -76,6 +87,9 @@ def apply_correction(spoken: list[Phrase], marker: Kind, repair: Sequence[Phrase
     subject = get_phrase(repair, skip_kinds(repair, 0, ARTICLES))
     if marker == Kind.RETRACTION and (not repair or subject.kind in NOUNS):
         remove_last_item(spoken)
+        return 0
+    if marker == Kind.STRONG_CORRECTION and is_regraded(spoken, repair):
+        spoken.pop()
         return 0
     start = find_corrected_index(spoken, repair) if repair else None
     if start is None:

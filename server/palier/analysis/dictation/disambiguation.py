@@ -65,12 +65,6 @@ def resolve_a(phrases: Sequence[Phrase], index: int) -> Phrase:
     return Phrase(Kind.COPULA, phrases[index].text) if is_verb else phrases[index]
 
 
-def resolve_la(phrases: Sequence[Phrase], index: int) -> Phrase:
-    """Only its accent separates the filler "là" from the article."""
-    phrase = phrases[index]
-    return Phrase(Kind.FILLER, phrase.text) if "à" in phrase.text else phrase
-
-
 def resolve_in(phrases: Sequence[Phrase], index: int) -> Phrase:
     """English "in" is a location in "in the wall", and a copula in "in good condition"."""
     is_location = find_next(phrases, index).kind in {Kind.DETERMINER, Kind.POSITION, *NOUNS}
@@ -78,7 +72,7 @@ def resolve_in(phrases: Sequence[Phrase], index: int) -> Phrase:
 
 
 def resolve_no(phrases: Sequence[Phrase], index: int) -> Phrase:
-    """ "No" and "non" correct a number, an attribute or a grade, and negate anything else."""
+    """The words "no" and "non" correct a number, attribute or grade, and negate the rest."""
     following = find_next(phrases, index, {Kind.FILLER, Kind.INTENSIFIER, Kind.COPULA})
     corrected = {*ARTICLES, *BREAKS, *CORRECTIONS, *CONDITIONS, Kind.ATTRIBUTE, Kind.INTRODUCTION}
     is_french_noun = following.kind in NOUNS and normalize_text(phrases[index].text) == "non"
@@ -108,7 +102,6 @@ RULES: dict[Language, dict[str, Rule]] = {
         "verre": resolve_glass,
         "marche": resolve_marche,
         "a": resolve_a,
-        "la": resolve_la,
         "non": resolve_no,
         "de": resolve_homophone_of_number(2),
     },
@@ -130,7 +123,7 @@ def merge_phrases(previous: Phrase, phrase: Phrase) -> Phrase | None:
     if phrase.text.startswith("-") and Kind.WORD in kinds and Kind.CHATTER not in kinds:
         return Phrase(Kind.WORD, text)
     if previous.kind == Kind.NUMBER and phrase.kind == Kind.UNIT:
-        return Phrase(Kind.ATTRIBUTE, text)
+        return Phrase(Kind.ATTRIBUTE, text, number=previous.number)
     if previous.kind == Kind.OPERATION and normalize_text(phrase.text) in {"pas", "pas du tout"}:
         return replace(previous, text=text, condition="broken")
     return None

@@ -25,8 +25,8 @@ PREDICATE_LINKS = {*MODIFIERS, Kind.COPULA, Kind.NEGATION, Kind.PAUSE, Kind.OF, 
 DECISIVE_CONDITIONS = {Kind.GRADE, Kind.SHORT_GRADE}
 
 
-def find_own_condition(phrases: Sequence[Phrase], index: int) -> Kind | None:
-    """Return the kind of the condition that is said of the noun at `index`, if any."""
+def find_own_condition(phrases: Sequence[Phrase], index: int) -> Phrase | None:
+    """Return the condition that is said of the noun at `index`, if any."""
     links = {*PREDICATE_LINKS, *DEFECTS, Kind.WORD, Kind.DETERMINER}
     end = skip_kinds(phrases, index + 1, links)
     if get_phrase(phrases, end).kind == Kind.COVERING and can_belong_to(
@@ -36,14 +36,16 @@ def find_own_condition(phrases: Sequence[Phrase], index: int) -> Kind | None:
     if get_phrase(phrases, end).kind == Kind.CONJUNCTION:
         end = skip_kinds(phrases, end + 1, {*links, *NOUNS, Kind.NUMBER})
     is_said_of_next = find_next(phrases, end).kind == Kind.TOPIC
-    kind = get_phrase(phrases, end).kind
-    return kind if kind in CONDITIONS and not is_said_of_next else None
+    phrase = get_phrase(phrases, end)
+    return phrase if phrase.kind in CONDITIONS and not is_said_of_next else None
 
 
 def find_governor_index(phrases: Sequence[Phrase], index: int) -> int:
     """Return the index of the phrase before the noun's article and modifiers."""
-    start = skip_kinds(phrases, index - 1, {Kind.PRENOMINAL, Kind.ATTRIBUTE, Kind.POSITION}, -1)
-    has_article = get_phrase(phrases, start).kind == Kind.DETERMINER
+    adjectives = {Kind.PRENOMINAL, Kind.ATTRIBUTE, Kind.POSITION, Kind.STATE, Kind.DEFECT_ADJECTIVE}
+    start = skip_kinds(phrases, index - 1, adjectives, -1)
+    article = get_phrase(phrases, start)
+    has_article = article.kind == Kind.DETERMINER or normalize_text(article.text) in {"a", "an"}
     is_position = find_previous(phrases, index).kind == Kind.POSITION
     if not has_article or is_position:
         start = skip_kinds(phrases, index - 1, {Kind.PRENOMINAL}, -1)
@@ -56,9 +58,12 @@ def find_governor_index(phrases: Sequence[Phrase], index: int) -> int:
 
 
 def is_separately_graded(phrases: Sequence[Phrase], index: int, current: Mention) -> bool:
-    return bool(current.condition_count) and (
-        find_own_condition(phrases, index) in DECISIVE_CONDITIONS
-    )
+    condition = find_own_condition(phrases, index)
+    if condition is None or not current.condition_count:
+        return False
+    is_item_working = phrases[index].kind == Kind.ITEM and condition.condition == "good"
+    is_negated = find_next(phrases, index, {Kind.COPULA}).kind == Kind.NEGATION
+    return condition.kind in DECISIVE_CONDITIONS or (is_item_working and not is_negated)
 
 
 def is_location_head(
@@ -81,6 +86,19 @@ def is_location_head(
     return phrases[governor_index].kind == Kind.ON and subject.kind in DEFECTS and is_other_surface
 
 
+def is_second_landmark(phrases: Sequence[Phrase], index: int, governor_index: int) -> bool:
+    """True for "the desk" in "between the bed and the desk"."""
+    if get_phrase(phrases, governor_index).kind != Kind.CONJUNCTION:
+        return False
+    first_governor = get_phrase(phrases, find_governor_index(phrases, governor_index - 1))
+    return (
+        find_previous(phrases, governor_index).kind in NOUNS
+        and first_governor.kind == Kind.NEAR
+        and find_previous(phrases, index).kind != Kind.NUMBER
+        and find_own_condition(phrases, index) is None
+    )
+
+
 def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None) -> bool:
     noun = phrases[index]
     governor_index = find_governor_index(phrases, index)
@@ -89,6 +107,8 @@ def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None
         return False
     if governor.kind in LOCATIONS:
         return is_location_head(phrases, index, governor_index, current)
+    if is_second_landmark(phrases, index, governor_index):
+        return False
     if current is None:
         return True
     is_complement = governor.kind == Kind.OF and find_previous(phrases, governor_index).kind in {
@@ -98,11 +118,9 @@ def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None
     if is_complement or is_material:
         return False
     if noun.kind == Kind.ITEM and noun.item_key == current.item_key:
-        is_variant = noun.item_name != current.name and governor.kind != Kind.SUBSET
-        is_subset = governor.kind == Kind.SUBSET
-        return not is_subset and (
-            is_separately_graded(phrases, index, current) or (is_variant and bool(current.body))
-        )
+        is_variant = noun.item_name != current.name and bool(current.body)
+        is_distinct = is_variant or is_separately_graded(phrases, index, current)
+        return is_distinct and governor.kind != Kind.SUBSET
     if not can_belong_to(noun, current.item_key):
         return True
     if governor.kind == Kind.CONJUNCTION and len(current.body) <= 2 and noun.kind == Kind.ITEM:
@@ -137,9 +155,7 @@ def is_unknown_head(phrases: Sequence[Phrase], index: int, current: Mention | No
     end = find_unknown_name_end(phrases, index)
     if (governor.kind not in openers and not follows_state) or end - index > 4:
         return False
-    if get_phrase(phrases, end).kind == Kind.ITEM and not find_next(phrases, index).text.startswith(
-        " à"
-    ):
+    if get_phrase(phrases, end).kind == Kind.ITEM:
         return False  # The words modify a catalog item, as in "shoe cupboard".
 
     predicate = get_phrase(phrases, skip_kinds(phrases, end, {*PREDICATE_LINKS, Kind.COVERING}))

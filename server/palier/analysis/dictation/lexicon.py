@@ -14,6 +14,7 @@ from palier.catalog.models import CatalogEntry, get_catalog
 from palier.reports.models import Condition
 from palier.schemas import Language
 
+ITEM_LIKE_ROOM_KEYS = {"staircase", "dressing_room"}
 FEMININE_KINDS = {Kind.ATTRIBUTE, Kind.PRENOMINAL, Kind.STRONG_CORRECTION, *DEFECTS, *CONDITIONS}
 
 
@@ -34,6 +35,8 @@ class Vocabulary(BaseModel):
 
 @dataclass(frozen=True)
 class Lexicon:
+    accented_words: dict[str, Phrase]
+    """Separates the words that differ only by an accent, such as "grillé" and "grille"."""
     exact_terms: dict[str, Phrase]
     """By `normalize_text`."""
     inflected_terms: dict[str, Phrase]
@@ -45,6 +48,10 @@ class Lexicon:
 
 def list_terms(entry: CatalogEntry, language: Language) -> list[str]:
     return [entry.name.get_text(language), *getattr(entry.synonyms, language)]
+
+
+def is_unaccented(term: str) -> bool:
+    return all(character.isascii() for character in term if character.isalpha())
 
 
 def capitalize_first(text: str) -> str:
@@ -67,7 +74,11 @@ def generate_item_terms(vocabulary: Vocabulary, language: Language) -> Iterator[
 def generate_terms(vocabulary: Vocabulary, language: Language) -> Iterator[tuple[str, Phrase]]:
     """Yield terms in increasing order of precedence."""
     catalog = get_catalog()
-    indoor_rooms = [room for room in catalog.room_types if room.is_indoor]
+    indoor_rooms = [
+        room
+        for room in catalog.room_types
+        if room.is_indoor and room.key not in ITEM_LIKE_ROOM_KEYS
+    ]
     for kind, entries in (
         (Kind.ROOM, indoor_rooms),
         (Kind.ATTRIBUTE, catalog.materials),
@@ -103,13 +114,15 @@ def list_inflected_keys(term: str, kind: Kind, language: Language) -> list[str]:
 def load_lexicon(language: Language) -> Lexicon:
     path = Path(__file__).parent / "vocabulary" / f"{language}.toml"
     vocabulary = Vocabulary.model_validate(tomllib.loads(path.read_text(encoding="utf-8")))
-    terms = list(generate_terms(vocabulary, language))
+    # Unaccented terms come last, so that they keep the keys that accented ones would share.
+    terms = sorted(generate_terms(vocabulary, language), key=lambda entry: is_unaccented(entry[0]))
     inflected_terms = {
         key: phrase
         for term, phrase in terms
         for key in list_inflected_keys(term, phrase.kind, language)
     }
     return Lexicon(
+        accented_words={term.lower(): phrase for term, phrase in terms if not is_unaccented(term)},
         exact_terms={normalize_text(term): phrase for term, phrase in terms},
         inflected_terms=inflected_terms,
         item_words=[

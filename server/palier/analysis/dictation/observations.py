@@ -39,6 +39,9 @@ class Observation:
 
 def is_about_whole_item(phrases: Sequence[Phrase], index: int) -> bool:
     """False when the condition at `index` is about a component or only some of the items."""
+    counts_component = find_previous(phrases, index, {*LINKS, Kind.NEGATION}).number == 1
+    if counts_component and phrases[index].kind in {Kind.STATE, Kind.OPERATION}:
+        return False  # "One burner does not work."
     skipped = {*LINKS, *DEFECTS, Kind.NEGATION, Kind.POSITION, Kind.OF, Kind.ON, Kind.ATTRIBUTE}
     subject_index = skip_kinds(phrases, index - 1, skipped, -1)
     subject = get_phrase(phrases, subject_index)

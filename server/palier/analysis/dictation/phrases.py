@@ -39,6 +39,7 @@ class Kind(StrEnum):
     STRONG_CORRECTION = auto()  # sorry
     WEAK_CORRECTION = auto()  # actually: does not always correct
     RETRACTION = auto()  # scratch that
+    LIKEWISE = auto()  # too, idem
     FILLER = auto()
     CHATTER = auto()  # starts speech that is not about the dwelling
     PAUSE = auto()

@@ -49,6 +49,8 @@ def find_noun_phrase_start(
     if starts_clause or follows_clause:
         return opener_index + 1
     adjectives = MODIFIERS[language] & {Kind.PRENOMINAL, Kind.ATTRIBUTE, Kind.COVERING, Kind.ROOM}
+    if find_previous(before, len(before), {Kind.DEFECT_ADJECTIVE}).condition in {"new", "good"}:
+        adjectives.add(Kind.DEFECT_ADJECTIVE)  # A defect is less likely on the sound item.
     start = skip_kinds(before, len(before) - 1, adjectives, -1) + 1
     follows_condition = get_phrase(before, start - 1).kind in CONDITIONS
     return start if follows_condition else len(before)

@@ -2,6 +2,7 @@
 
 from itertools import pairwise
 
+from palier.analysis.dictation.anaphora import resolve_anaphora
 from palier.analysis.dictation.corrections import apply_corrections
 from palier.analysis.dictation.disambiguation import disambiguate_phrases
 from palier.analysis.dictation.mentions import Mention
@@ -67,7 +68,7 @@ def is_chatter(mention: Mention, observation: Observation) -> bool:
 
 def structure_transcript(transcript: str, language: Language) -> list[ItemProposal]:
     phrases = disambiguate_phrases(tag_transcript(transcript, language), language)
-    mentions = split_mentions(apply_corrections(phrases), language)
+    mentions = split_mentions(resolve_anaphora(apply_corrections(phrases)), language)
     observations = [read_observation(mention) for mention in mentions]
     share_conditions(mentions, observations)
     return [

@@ -54,7 +54,8 @@ def find_compound_end(phrases: Sequence[Phrase], index: int, language: Language)
     is_component = following.kind in {Kind.ITEM, Kind.PART} and can_belong_to(
         following, noun.item_key
     )
-    if language == "en" and is_component and not noun.is_plural:
+    is_agent_noun = following.kind == Kind.WORD and following.text.endswith("er")  # lawn mower
+    if language == "en" and (is_component or is_agent_noun) and not noun.is_plural:
         return index + 2
     if noun.item_key not in SURFACE_KEYS and normalize_text(following.text) in {"de", "d", "a"}:
         is_purpose = language == "fr" and find_next(phrases, index + 1).kind == Kind.WORD

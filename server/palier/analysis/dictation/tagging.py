@@ -16,6 +16,8 @@ from palier.schemas import Language
 MAX_TERM_WORD_COUNT = 6
 MIN_FUZZY_WORD_LENGTH = 6
 MAX_NUMBER_DIGIT_COUNT = 4
+# text2num accepts these at the end of a number.
+NON_NUMBER_WORDS = {"et", "and", "neufs"}
 
 TOKEN_PATTERN = re.compile(r"(?P<gap>.*?)(?P<word>\d+(?:[.,]\d+)?|[^\W\d_]+|[.,;:!?\n])", re.S)
 PUNCTUATION_KINDS = dict.fromkeys(",:", Kind.PAUSE) | dict.fromkeys(".;!?\n", Kind.STOP)
@@ -47,8 +49,10 @@ def split_tokens(transcript: str) -> list[Token]:
 def match_term(tokens: Sequence[Token], lexicon: Lexicon) -> tuple[Phrase, int] | None:
     words = [token.normalized for token in tokens]
     stems = [strip_plural(word) for word in words]
+    accented_word = strip_plural(tokens[0].word.lower())
     for length in range(len(tokens), 0, -1):
-        phrase = lexicon.exact_terms.get(" ".join(words[:length]))
+        phrase = lexicon.accented_words.get(accented_word) if length == 1 else None
+        phrase = phrase or lexicon.exact_terms.get(" ".join(words[:length]))
         phrase = phrase or lexicon.inflected_terms.get(" ".join(stems[:length]))
         if phrase:
             return phrase, length
@@ -71,7 +75,8 @@ def match_number(tokens: Sequence[Token], language: Language) -> tuple[Phrase, i
         return None
     for length in range(len(tokens), 0, -1):
         number = parse_number(tokens[:length], language)
-        if number is not None and tokens[length - 1].normalized not in {"et", "and", "neufs"}:
+        last = tokens[length - 1]
+        if number is not None and last.word.isalpha() and last.normalized not in NON_NUMBER_WORDS:
             return Phrase(Kind.NUMBER, number=number), length
     return None
 
@@ -83,7 +88,10 @@ def match_misspelled_item(token: Token, lexicon: Lexicon) -> Phrase | None:
     match = process.extractOne(
         stem, lexicon.item_words, scorer=fuzz.ratio, score_cutoff=MIN_FUZZY_SCORE
     )
-    return lexicon.inflected_terms[match[0]] if match else None
+    # A word that only lacks or adds an ending is another word: "planche" is not "plancher".
+    if match is None or match[0].startswith(stem) or stem.startswith(match[0]):
+        return None
+    return lexicon.inflected_terms[match[0]]
 
 
 def match_phrase(tokens: Sequence[Token], language: Language) -> tuple[Phrase, int]:

@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from dataclasses import replace
 from pathlib import Path
 
+import numpy as np
 from PIL.Image import Image
 
 from palier.analysis.photo import networks, weights
@@ -15,9 +16,13 @@ from palier.catalog.models import CatalogRoomType
 from palier.schemas import Language
 
 WORKING_SIZE = (640, 640)
+MIN_SIDE_LENGTH = 32
+MIN_LUMINANCE_DEVIATION = 2
 UNSPECIFIC_ROOM_KEYS = {"other", "inventory"}
 WASHROOM_KEYS = {"bathroom", "shower_room", "toilet"}
 WASHROOM_ITEM_KEYS = {"toilet_bowl", "bathtub", "shower"}
+# The segmenter has no sanitary class, and labels toilets and basins as these.
+WASHROOM_CONFUSIONS = {"chair", "table", "armchair", "sofa", "bed"}
 # Their pixels show what is behind, in front or around them.
 COLOURLESS_ITEM_KEYS = {"window", "mirror", "television", "lawn", "sink", "washbasin"}
 
@@ -43,7 +48,8 @@ def filter_by_room(sightings: dict[str, Sighting], room_key: str | None) -> list
     for sighting in sightings.values():
         item_key = "washbasin" if is_washroom and sighting.item_key == "sink" else sighting.item_key
         room_keys = get_items_by_key()[item_key].room_types
-        if room_key is None or not room_keys or room_key in room_keys:
+        is_plausible = room_key is None or not room_keys or room_key in room_keys
+        if is_plausible and not (is_washroom and item_key in WASHROOM_CONFUSIONS):
             kept.append(replace(sighting, item_key=item_key))
     return kept
 
@@ -69,8 +75,12 @@ class LiteRtAnalyzer:
     def analyze_photo(
         self, image: Image, language: Language, room_type: CatalogRoomType | None
     ) -> list[ItemProposal]:
+        if min(image.size) < MIN_SIDE_LENGTH:
+            return []
         image = image.copy()
         image.thumbnail(WORKING_SIZE)
+        if np.asarray(image.convert("L")).std() < MIN_LUMINANCE_DEVIATION:
+            return []  # The segmenter labels even a covered lens as a wall.
         sightings = merge_sightings(
             [
                 *networks.segment_surfaces(self._segmenter, image),
@@ -78,5 +88,7 @@ class LiteRtAnalyzer:
                 *networks.classify_crops(self._classifier, image),
             ]
         )
-        room_key = room_type.key if room_type and room_type.key not in UNSPECIFIC_ROOM_KEYS else None
+        room_key = (
+            room_type.key if room_type and room_type.key not in UNSPECIFIC_ROOM_KEYS else None
+        )
         return [build_proposal(item, language) for item in filter_by_room(sightings, room_key)]
