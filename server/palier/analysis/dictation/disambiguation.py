@@ -65,6 +65,14 @@ def resolve_a(phrases: Sequence[Phrase], index: int) -> Phrase:
     return Phrase(Kind.COPULA, phrases[index].text) if is_verb else phrases[index]
 
 
+def resolve_plus(phrases: Sequence[Phrase], index: int) -> Phrase:
+    """French "plus" negates after "ne", or before a condition when speech drops the "ne"."""
+    earlier_words = {normalize_text(phrase.text) for phrase in phrases[max(0, index - 3) : index]}
+    precedes_condition = find_next(phrases, index, {Kind.COPULA, Kind.INTENSIFIER}).condition == "good"
+    is_negation = precedes_condition or not earlier_words.isdisjoint({"ne", "n"})
+    return Phrase(Kind.NEGATION, phrases[index].text) if is_negation else phrases[index]
+
+
 def resolve_in(phrases: Sequence[Phrase], index: int) -> Phrase:
     """English "in" is a location in "in the wall", and a copula in "in good condition"."""
     is_location = find_next(phrases, index).kind in {Kind.DETERMINER, Kind.POSITION, *NOUNS}
@@ -103,6 +111,7 @@ RULES: dict[Language, dict[str, Rule]] = {
         "marche": resolve_marche,
         "a": resolve_a,
         "non": resolve_no,
+        "plus": resolve_plus,
         "de": resolve_homophone_of_number(2),
     },
     "en": {

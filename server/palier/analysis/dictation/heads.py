@@ -119,7 +119,10 @@ def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None
         return False
     if noun.kind == Kind.ITEM and noun.item_key == current.item_key:
         is_variant = noun.item_name != current.name and bool(current.body)
-        is_distinct = is_variant or is_separately_graded(phrases, index, current)
+        is_other_side = find_previous(phrases, index).kind == Kind.POSITION and any(
+            phrase.kind == Kind.POSITION for phrase in current.prefix
+        )
+        is_distinct = is_variant or is_other_side or is_separately_graded(phrases, index, current)
         return is_distinct and governor.kind != Kind.SUBSET
     if not can_belong_to(noun, current.item_key):
         return True

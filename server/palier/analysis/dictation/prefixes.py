@@ -49,6 +49,8 @@ def find_noun_phrase_start(
     if starts_clause or follows_clause:
         return opener_index + 1
     adjectives = MODIFIERS[language] & {Kind.PRENOMINAL, Kind.ATTRIBUTE, Kind.COVERING, Kind.ROOM}
+    if language == "en":
+        adjectives.add(Kind.POSITION)
     if find_previous(before, len(before), {Kind.DEFECT_ADJECTIVE}).condition in {"new", "good"}:
         adjectives.add(Kind.DEFECT_ADJECTIVE)  # A defect is less likely on the sound item.
     start = skip_kinds(before, len(before) - 1, adjectives, -1) + 1
@@ -62,7 +64,7 @@ def find_leading_condition_start(before: Sequence[Phrase], start: int, is_spare:
     `is_spare` tells that no earlier item needs that condition.
     """
     index = skip_kinds(before, start - 1, {Kind.TOPIC, Kind.OF, Kind.PAUSE, Kind.ON}, -1)
-    if get_phrase(before, index).kind not in {Kind.GRADE, Kind.STATE}:
+    if get_phrase(before, index).kind not in {Kind.GRADE, Kind.STATE, Kind.OPERATION}:
         return start
     opener_index = skip_kinds(before, index - 1, {Kind.INTENSIFIER, Kind.COPULA, Kind.NEGATION}, -1)
     opener = get_phrase(before, opener_index)

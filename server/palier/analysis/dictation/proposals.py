@@ -11,11 +11,13 @@ from palier.analysis.dictation.phrases import CONDITIONS, DEFECTS, Kind, get_phr
 from palier.analysis.dictation.segmentation import split_mentions
 from palier.analysis.dictation.tagging import tag_transcript
 from palier.analysis.schemas import ItemProposal
+from palier.catalog.lookup import normalize_text
 from palier.schemas import Language
 
 CATALOG_ITEM_CONFIDENCE = 0.9
 UNKNOWN_ITEM_CONFIDENCE = 0.6
 
+COLLECTIVE_TERMS = {"le tout", "tout est", "tous les deux", "les deux sont", "both", "both in"}
 COORDINATORS = {Kind.CONJUNCTION, Kind.ACCOMPANIMENT}
 
 
@@ -26,7 +28,8 @@ def is_coordinated(first: Mention, second: Mention) -> bool:
         return False
     if any(phrase.kind in CONDITIONS for phrase in second.prefix):
         return False
-    return kinds <= {Kind.PAUSE} or first.body[-1].kind in COORDINATORS
+    is_summarized = any(normalize_text(phrase.text) in COLLECTIVE_TERMS for phrase in second.body)
+    return is_summarized or kinds <= {Kind.PAUSE} or first.body[-1].kind in COORDINATORS
 
 
 def has_collective_condition(mention: Mention) -> bool:
