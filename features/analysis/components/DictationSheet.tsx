@@ -1,9 +1,9 @@
-import { useNetworkState } from 'expo-network';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Chip, Sheet, Typography } from '@/components/ui';
+import { useIsOnline } from '@/features/sync';
 import { useLiveQuery, useWrite } from '@/hooks';
 import type { Room } from '@/services/database';
 
@@ -19,7 +19,7 @@ export function DictationSheet({ room, dictation, onClose }: Props) {
   const { t } = useTranslation();
   const write = useWrite();
   const { saveRemark, saveDescription } = useSaveTranscript();
-  const isOffline = useNetworkState().isConnected === false;
+  const isOffline = !useIsOnline();
   const [isChoosingItem, setIsChoosingItem] = useState(false);
   const isSubmitting = useRef(false);
   const items = useLiveQuery(['dictationItems', room.id], (queries) =>

@@ -55,8 +55,11 @@ def is_regraded(spoken: Sequence[Phrase], repair: Sequence[Phrase]) -> bool:
     about_same_item = list(takewhile(lambda phrase: phrase.kind != Kind.ITEM, repair))
     kinds = {phrase.kind for phrase in about_same_item}
     follows_grade = get_phrase(spoken, len(spoken) - 1).kind in {Kind.GRADE, Kind.SHORT_GRADE}
-    return follows_grade and Kind.GRADE in kinds and bool(kinds & DEFECTS) and (
-        repair[0].kind not in CONDITIONS
+    return (
+        follows_grade
+        and Kind.GRADE in kinds
+        and bool(kinds & DEFECTS)
+        and (repair[0].kind not in CONDITIONS)
     )
 
 

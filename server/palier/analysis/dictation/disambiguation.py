@@ -68,7 +68,9 @@ def resolve_a(phrases: Sequence[Phrase], index: int) -> Phrase:
 def resolve_plus(phrases: Sequence[Phrase], index: int) -> Phrase:
     """French "plus" negates after "ne", or before a condition when speech drops the "ne"."""
     earlier_words = {normalize_text(phrase.text) for phrase in phrases[max(0, index - 3) : index]}
-    precedes_condition = find_next(phrases, index, {Kind.COPULA, Kind.INTENSIFIER}).condition == "good"
+    precedes_condition = (
+        find_next(phrases, index, {Kind.COPULA, Kind.INTENSIFIER}).condition == "good"
+    )
     is_negation = precedes_condition or not earlier_words.isdisjoint({"ne", "n"})
     return Phrase(Kind.NEGATION, phrases[index].text) if is_negation else phrases[index]
 
