@@ -159,6 +159,14 @@ test('nothing is sent under the next account’s token', async () => {
   expect(await listStates()).toEqual(['local']);
 });
 
+test('a file that is still to upload cannot be evicted', async () => {
+  const fileId = await storeSignature();
+
+  await device.files.evictCopy(fileId);
+
+  expect([...(await device.files.readBytes(fileId))]).toEqual([7, 8, 9]);
+});
+
 describe('on another device', () => {
   test('a video downloads on demand', async () => {
     const { mediaId, content } = await recordVideo(2);
@@ -178,6 +186,18 @@ describe('on another device', () => {
     server.intercept = () => 'drop';
 
     expect(await files.readDataUri(fileId)).toBe('data:image/png;base64,BwgJ');
+  });
+
+  test('an evicted copy leaves the device', async () => {
+    const fileId = await storeSignature();
+    await runQueue();
+    const { files } = await createDevice();
+    await files.keepOffline(fileId);
+
+    await files.evictCopy(fileId);
+
+    server.intercept = () => 'drop';
+    await expect(files.readBytes(fileId)).rejects.toThrow('Network Error');
   });
 
   test('an altered download is not kept', async () => {

@@ -1,5 +1,5 @@
 import { Semaphore } from 'async-mutex';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { difference, once } from 'es-toolkit';
 
 import type { LocalDatabase } from '@/services/database';
@@ -110,6 +110,17 @@ export class EncryptedFiles {
       this.downloads.set(fileId, download);
     }
     return this.downloads.get(fileId)!;
+  }
+
+  /** Deletes a downloaded file. A file created on this device is left alone. */
+  async evict(fileId: string): Promise<void> {
+    const deletedRows = await this.database.write((transaction) =>
+      transaction
+        .delete(localFiles)
+        .where(and(eq(localFiles.id, fileId), isNull(localFiles.uploadState)))
+        .returning({ id: localFiles.id }),
+    );
+    if (deletedRows.length > 0) await this.remove(fileId);
   }
 
   async decrypt(file: LocalFile): Promise<ChunkSource> {

@@ -43,6 +43,11 @@ export class FileStore {
     await this.encryptedFiles.load(fileId);
   }
 
+  /** Makes the next read download the file again. It has no effect on this device's own files. */
+  evictCopy(fileId: string): Promise<void> {
+    return this.encryptedFiles.evict(fileId);
+  }
+
   async readBytes(fileId: string): Promise<Bytes> {
     return this.readWhole(await this.encryptedFiles.load(fileId));
   }

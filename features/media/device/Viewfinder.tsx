@@ -2,9 +2,9 @@ import { CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { SHOT_QUALITY } from '../domain/images';
 import type { ViewfinderProps } from './viewfinderTypes';
 
-const SHOT_QUALITY = 0.92;
 const VIDEO_BITS_PER_SECOND = 4_000_000;
 const VIDEO_MIME_TYPE = Platform.OS === 'ios' ? 'video/quicktime' : 'video/mp4';
 

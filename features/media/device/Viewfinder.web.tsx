@@ -1,10 +1,11 @@
 // In the browser expo-camera records no video and opens the camera at 640 × 480.
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
+import { SHOT_QUALITY } from '../domain/images';
 import { MAX_PHOTO_EDGE } from '../domain/limits';
+import { drawJpeg } from './drawJpeg';
 import type { CameraFile, ViewfinderProps } from './viewfinderTypes';
 
-const SHOT_QUALITY = 0.92;
 const RECORDING_SLICE_MS = 1000;
 const RECORDING_TYPES = ['video/mp4;codecs=avc1', 'video/webm'];
 const VIDEO_CONSTRAINTS = {
@@ -68,10 +69,9 @@ export function Viewfinder({ ref, isTorchOn, hasSound, onReady, onError }: Viewf
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const frame = video.current!;
-      const canvas = new OffscreenCanvas(frame.videoWidth, frame.videoHeight);
-      canvas.getContext('2d')!.drawImage(frame, 0, 0);
-      const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: SHOT_QUALITY });
-      return createCameraFile(blob);
+      const size = { width: frame.videoWidth, height: frame.videoHeight };
+      const { bytes } = drawJpeg(frame, size, SHOT_QUALITY);
+      return createCameraFile(new Blob([bytes], { type: 'image/jpeg' }));
     },
     async recordVideo(maxByteCount) {
       const mimeType = RECORDING_TYPES.find((type) => MediaRecorder.isTypeSupported(type));

@@ -21,7 +21,7 @@ export async function readVideoPreview(uri: string): Promise<VideoPreview> {
   try {
     await withTimeout(() => loadPosterFrame(video, uri), VIDEO_LOAD_TIMEOUT_MS);
     const size = { width: video.videoWidth, height: video.videoHeight };
-    const poster = await drawJpeg(video, fitSize(size, MAX_THUMBNAIL_EDGE));
+    const poster = drawJpeg(video, fitSize(size, MAX_THUMBNAIL_EDGE));
     return { ...size, poster, durationSeconds: video.duration };
   } finally {
     video.removeAttribute('src');

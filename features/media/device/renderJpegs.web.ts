@@ -5,7 +5,7 @@ export async function renderJpegs(uri: string, maxEdges: number[]): Promise<Jpeg
   const blob = await (await fetch(uri)).blob();
   const bitmap = await createImageBitmap(blob, { imageOrientation: 'from-image' });
   try {
-    return await Promise.all(maxEdges.map((maxEdge) => drawJpeg(bitmap, fitSize(bitmap, maxEdge))));
+    return maxEdges.map((maxEdge) => drawJpeg(bitmap, fitSize(bitmap, maxEdge)));
   } finally {
     bitmap.close();
   }

@@ -5,6 +5,8 @@ export type Jpeg = Size & { bytes: Bytes };
 export type VideoPreview = Size & { poster: Jpeg; durationSeconds: number };
 
 export const JPEG_QUALITY = 0.8;
+/** Higher, because a shot is encoded again when it is resized. */
+export const SHOT_QUALITY = 0.92;
 
 /** Scales `size` down, never up, so that its longer edge is at most `maxEdge`. */
 export function fitSize({ width, height }: Size, maxEdge: number): Size {
