@@ -1,5 +1,8 @@
 import type { RouteDefinition } from '@/services/navigation';
 
+import { BalanceScreen } from './screens/BalanceScreen';
+import { IssueScreen } from './screens/IssueScreen';
+
 declare module '@/services/navigation' {
   interface RouteParameters {
     Issue: { reportId: string };
@@ -7,4 +10,7 @@ declare module '@/services/navigation' {
   }
 }
 
-export const issuingRoutes: RouteDefinition[] = [];
+export const issuingRoutes: RouteDefinition[] = [
+  { name: 'Issue', component: IssueScreen, path: 'reports/:reportId/issue' },
+  { name: 'Balance', component: BalanceScreen, path: 'balance' },
+];

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, ChoiceChips } from '@/components/ui';
+import type { Language } from '@/config/i18n';
+import { PendingAnalysisList } from '@/features/analysis';
+import { useLanguage, useWrite } from '@/hooks';
+import { updateRecord } from '@/services/database';
+import { useRootNavigation } from '@/services/navigation';
+
+import { findFinalisingIssues } from '../domain/finalisingRules';
+import { listMissingFields, listWarnings } from '../domain/reviewEntries';
+import type { Snapshot } from '../domain/snapshot';
+import { ForwardingAddressCard } from './ForwardingAddressCard';
+import { ReviewEntryCard } from './ReviewEntryCard';
+
+const languageOptions: { value: Language; label: string }[] = [
+  { value: 'fr', label: 'Français' },
+  { value: 'en', label: 'English' },
+];
+
+type Props = { snapshot: Snapshot; wasFinaliseBlocked: boolean };
+
+/** Everything that the inspector settles before Finalise. */
+export function DraftChecks({ snapshot, wasFinaliseBlocked }: Props) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const write = useWrite();
+  const { reportId } = snapshot;
+  const missingFields = listMissingFields(snapshot, t);
+  const warnings = listWarnings(snapshot, useLanguage(), t);
+  const leavingTenants = snapshot.parties.filter(
+    (party) => snapshot.isMoveOut && party.role === 'tenant',
+  );
+  return (
+    <>
+      {findFinalisingIssues(snapshot).length === 0 && (
+        <View className="flex-row justify-center">
+          <Badge tone="success" icon="checkmark-circle" label={t('signing.review.complete')} />
+        </View>
+      )}
+      <ReviewEntryCard
+        tone="danger"
+        title={t('signing.review.missingCount', { count: missingFields.length })}
+        entries={missingFields}
+      />
+      {leavingTenants.map((tenant) => (
+        <ForwardingAddressCard key={tenant.id} tenant={tenant} isErrorShown={wasFinaliseBlocked} />
+      ))}
+      <ReviewEntryCard tone="warning" title={t('signing.review.warningTitle')} entries={warnings} />
+      <PendingAnalysisList
+        reportId={reportId}
+        onOpenRoom={(roomId) => navigation.navigate('Room', { reportId, roomId })}
+      />
+      <ChoiceChips
+        label={t('signing.review.language')}
+        options={languageOptions}
+        value={snapshot.language}
+        onChange={(language) =>
+          write((transaction) => updateRecord(transaction, 'report', reportId, { language }))
+        }
+      />
+    </>
+  );
+}

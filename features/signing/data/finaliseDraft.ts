@@ -1,0 +1,33 @@
+import { finaliseReport } from '@/features/sync';
+import type { LocalDatabase } from '@/services/database';
+import { computeDigest } from '@/services/encryption';
+
+import { findFinalisingIssues } from '../domain/finalisingRules';
+import { loadDocument } from './loadDocument';
+
+const MAX_SNAPSHOT_BYTE_COUNT = 10 * 1024 * 1024;
+
+export type FinalisingResult =
+  | { outcome: 'finalised' }
+  | { outcome: 'incomplete'; issueCount: number }
+  | { outcome: 'tooLarge' };
+
+/** Builds the snapshot from the stored rows. A report that is already finalised keeps its own. */
+export async function finaliseDraft(
+  database: LocalDatabase,
+  reportId: string,
+): Promise<FinalisingResult> {
+  const document = await database.read((queries) => loadDocument(queries, reportId));
+  if (!document) throw new Error(`No report has the reportId ${reportId}.`);
+  if (document.snapshotRecord) return { outcome: 'finalised' };
+
+  const issueCount = findFinalisingIssues(document.snapshot).length;
+  if (issueCount > 0) return { outcome: 'incomplete', issueCount };
+
+  const content = JSON.stringify(document.snapshot);
+  const bytes = new TextEncoder().encode(content);
+  if (bytes.length > MAX_SNAPSHOT_BYTE_COUNT) return { outcome: 'tooLarge' };
+  const sha256 = await computeDigest(bytes);
+  await database.write((transaction) => finaliseReport(transaction, reportId, { content, sha256 }));
+  return { outcome: 'finalised' };
+}

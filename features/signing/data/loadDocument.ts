@@ -1,0 +1,114 @@
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+
+import { listSignatures } from '@/features/sync';
+import {
+  contacts,
+  findRecord,
+  items,
+  keyEntries,
+  media,
+  meterReadings,
+  type Queries,
+  type Report,
+  reportParties,
+  rooms,
+  teams,
+} from '@/services/database';
+
+import { buildSnapshot } from '../domain/buildSnapshot';
+import type { ReportDocument } from '../domain/renderDocument';
+import type { Snapshot, SnapshotSource } from '../domain/snapshot';
+
+async function loadSnapshotSource(
+  queries: Queries,
+  report: Report,
+): Promise<SnapshotSource | null> {
+  const property = await findRecord(queries, 'property', report.propertyId);
+  if (!property) return null;
+  const isInReport = (
+    table:
+      typeof rooms | typeof media | typeof meterReadings | typeof keyEntries | typeof reportParties,
+  ) => and(eq(table.reportId, report.id), eq(table.deleted, false));
+
+  const partyRows = await queries
+    .select()
+    .from(reportParties)
+    .where(isInReport(reportParties))
+    .orderBy(reportParties.order, reportParties.id);
+  const contactRows = await queries
+    .select()
+    .from(contacts)
+    .where(
+      inArray(
+        contacts.id,
+        partyRows.map((party) => party.contactId),
+      ),
+    );
+  const itemRows = await queries
+    .select(getTableColumns(items))
+    .from(items)
+    .innerJoin(rooms, eq(rooms.id, items.roomId))
+    .where(and(isInReport(rooms), eq(items.deleted, false), eq(items.accepted, true)))
+    .orderBy(items.order, items.id);
+  const moveInMediaIds = itemRows.flatMap((item) => item.moveIn?.mediaIds ?? []);
+
+  return {
+    report,
+    property,
+    team: await queries.select().from(teams).get(),
+    parties: partyRows.map((party) => ({
+      party,
+      contact: contactRows.find((contact) => contact.id === party.contactId) ?? null,
+    })),
+    rooms: await queries
+      .select()
+      .from(rooms)
+      .where(isInReport(rooms))
+      .orderBy(rooms.order, rooms.id),
+    items: itemRows,
+    meters: await queries
+      .select()
+      .from(meterReadings)
+      .where(isInReport(meterReadings))
+      .orderBy(meterReadings.order, meterReadings.id),
+    keyEntries: await queries
+      .select()
+      .from(keyEntries)
+      .where(isInReport(keyEntries))
+      .orderBy(keyEntries.order, keyEntries.id),
+    media: await queries
+      .select()
+      .from(media)
+      .where(isInReport(media))
+      .orderBy(media.capturedAt, media.id),
+    moveInMedia: await queries
+      .select()
+      .from(media)
+      .where(and(inArray(media.id, moveInMediaIds), eq(media.deleted, false))),
+  };
+}
+
+/**
+ * A draft is built from its rows; a finalised report is read from its snapshot alone. Returns null
+ * when the report is deleted, or when a row that it needs has not reached this device.
+ */
+export async function loadDocument(
+  queries: Queries,
+  reportId: string,
+): Promise<ReportDocument | null> {
+  const report = await findRecord(queries, 'report', reportId);
+  if (!report || report.deleted) return null;
+
+  if (report.status === 'draft') {
+    const source = await loadSnapshotSource(queries, report);
+    return source && { snapshot: buildSnapshot(source), snapshotRecord: null, signatures: [] };
+  }
+
+  const record = report.snapshotId && (await findRecord(queries, 'snapshot', report.snapshotId));
+  if (!record) return null;
+  return {
+    snapshot: JSON.parse(record.content) as Snapshot,
+    snapshotRecord: { id: record.id, sha256: record.sha256 },
+    signatures: await listSignatures(queries, record.id),
+  };
+}

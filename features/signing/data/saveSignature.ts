@@ -1,0 +1,42 @@
+import type { FileStore } from '@/features/media';
+import { addSignature } from '@/features/sync';
+import type { LocalDatabase } from '@/services/database';
+import type { Bytes } from '@/services/encryption';
+
+import type { FinalisedDocument } from '../domain/renderDocument';
+import type { Signer } from '../domain/signers';
+import { getDocumentLabels } from '../domain/snapshot';
+
+type SignatureInput = {
+  document: FinalisedDocument;
+  signer: Signer;
+  comment: string;
+  email: string | null;
+  /** Null records a refusal. */
+  png: Bytes | null;
+};
+
+export async function saveSignature(
+  database: LocalDatabase,
+  files: FileStore,
+  { document, signer, comment, email, png }: SignatureInput,
+): Promise<void> {
+  const { reportId, language } = document.snapshot;
+  const image = png && (await files.storeBytes(png, 'image/png', { reportId }));
+  await database.write((transaction) =>
+    addSignature(transaction, {
+      snapshotId: document.snapshotRecord.id,
+      partyId: signer.party.id,
+      outcome: image ? 'signed' : 'refused',
+      signerName: signer.party.fullName,
+      signerCapacity: signer.capacityText,
+      signerEmail: email,
+      signerComment: comment,
+      consentText: image ? getDocumentLabels(language).consent : '',
+      signedAt: new Date().toISOString(),
+      timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+      imageFileId: image?.fileId ?? null,
+      imageSha256: image?.sha256 ?? null,
+    }),
+  );
+}
