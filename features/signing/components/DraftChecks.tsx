@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge, ChoiceChips } from '@/components/ui';
 import type { Language } from '@/config/i18n';
 import { PendingAnalysisList } from '@/features/analysis';
+import { ImportBanner } from '@/features/importing';
 import { useLanguage, useWrite } from '@/hooks';
 import { updateRecord } from '@/services/database';
 import { useRootNavigation } from '@/services/navigation';
@@ -48,6 +49,7 @@ export function DraftChecks({ snapshot, wasFinaliseBlocked }: Props) {
         <ForwardingAddressCard key={tenant.id} tenant={tenant} isErrorShown={wasFinaliseBlocked} />
       ))}
       <ReviewEntryCard tone="warning" title={t('signing.review.warningTitle')} entries={warnings} />
+      <ImportBanner reportId={reportId} />
       <PendingAnalysisList
         reportId={reportId}
         onOpenRoom={(roomId) => navigation.navigate('Room', { reportId, roomId })}

@@ -178,6 +178,18 @@ CREATE TABLE `report_import` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `report_import_reportId_unique` ON `report_import` (`reportId`);--> statement-breakpoint
+CREATE TABLE `issue_request` (
+	`reportId` text PRIMARY KEY NOT NULL,
+	`snapshotId` text NOT NULL,
+	`errorCode` text
+);
+--> statement-breakpoint
+CREATE TABLE `known_balance` (
+	`teamId` text PRIMARY KEY NOT NULL,
+	`balance` text NOT NULL,
+	`fetchedAt` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `media` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
