@@ -32,6 +32,7 @@ function renderIssue(
   const { files } = getMediaServices(workspace);
   jest.spyOn(getSyncEngine(workspace), 'synchronize').mockResolvedValue(isOnline);
   jest.spyOn(files, 'readBytes').mockResolvedValue(storedBytes);
+  jest.spyOn(files, 'evictCopy').mockResolvedValue();
   const saveFile = jest.spyOn(files, 'saveFile').mockResolvedValue(true);
   const requestedSegments = serveResponses(workspace, { balance: sampleBalance, issue });
   const wrapper = ({ children }) => (

@@ -31,6 +31,7 @@ export async function verifyIssuedPdf(
   const { files } = getMediaServices(workspace);
   const actualSha256 = await computeDigest(await files.readBytes(pdfKey));
   if (actualSha256 === sha256) return;
+  await files.evictCopy(pdfKey);
   throw new ChecksumMismatchError(sha256, actualSha256);
 }
 

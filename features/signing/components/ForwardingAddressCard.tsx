@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { AutosavedTextField } from '@/components/autosave';
 import { Card, Checkbox, Typography } from '@/components/ui';
-import { AutosavedTextField } from '@/features/inspection';
 import { useRecord, useWrite } from '@/hooks';
 import { updateRecord } from '@/services/database';
 
