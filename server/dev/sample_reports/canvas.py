@@ -5,7 +5,7 @@ from io import BytesIO
 
 from PIL import Image, ImageDraw, ImageFilter, ImageFont
 
-from palier.documents.typography import FONT_DIRECTORY, MAIN_FONTS
+from palier.documents.typography import FONT_DIRECTORY
 
 WIDTH, HEIGHT = 1600, 1200
 
@@ -14,7 +14,7 @@ Box = tuple[float, float, float, float]
 
 
 def load_font(size: int) -> ImageFont.FreeTypeFont:
-    return ImageFont.truetype(FONT_DIRECTORY / MAIN_FONTS[600], size)
+    return ImageFont.truetype(FONT_DIRECTORY / "Inter-SemiBold.otf", size)
 
 
 def encode_image(image: Image.Image, image_format: str) -> bytes:

@@ -1,13 +1,15 @@
 """Renders a signed report as PDF/A-3b."""
 
+import gc
 import logging
+import os
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from typing import IO, Any
 from uuid import UUID
 
 import pydyf
-from weasyprint import CSS, HTML, Attachment
+from weasyprint import HTML, Attachment
 from weasyprint.text.fonts import FontConfiguration
 from weasyprint.urls import FatalURLFetchingError, URLFetcher, URLFetcherResponse
 
@@ -28,19 +30,16 @@ class RenderingError(Exception):
 
 
 class DocumentFetcher(URLFetcher):  # type: ignore[misc]
-    """Serves the report's images and the bundled fonts, and nothing else."""
+    """Serves the report's images and nothing else."""
 
     def __init__(self, read_image: ImageReader) -> None:
         super().__init__(allowed_protocols=(), fail_on_errors=True)
         self.read_image = read_image
 
     def fetch(self, url: str, headers: object = None) -> URLFetcherResponse:
-        if url.startswith(FILE_URL_PREFIX):
-            return URLFetcherResponse(url, self.read_image(UUID(url.removeprefix(FILE_URL_PREFIX))))
-        for path in typography.FONT_DIRECTORY.iterdir():
-            if url == typography.FONT_URL_PREFIX + path.name:
-                return URLFetcherResponse(url, path.read_bytes())
-        raise ValueError(f"The document may not load {url}.")
+        if not url.startswith(FILE_URL_PREFIX):
+            raise ValueError(f"The document may not load {url}.")
+        return URLFetcherResponse(url, self.read_image(UUID(url.removeprefix(FILE_URL_PREFIX))))
 
 
 class RaisingLogHandler(logging.Handler):
@@ -59,6 +58,29 @@ def raise_rendering_errors() -> Iterator[None]:
         raise RenderingError(str(error)) from error
     finally:
         logger.removeHandler(handler)
+
+
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """Layout allocates millions of objects that live to its end; scanning them is wasted time."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
+def load_bundled_fonts() -> FontConfiguration:
+    """Fontconfig takes the path of its configuration from the environment only."""
+    previous_path = os.environ.get("FONTCONFIG_FILE")
+    os.environ["FONTCONFIG_FILE"] = str(typography.FONT_CONFIGURATION_PATH)
+    try:
+        return FontConfiguration()
+    finally:
+        if previous_path is None:
+            del os.environ["FONTCONFIG_FILE"]
+        else:
+            os.environ["FONTCONFIG_FILE"] = previous_path
 
 
 def render_html(report: SignedReport, seal: Seal) -> str:
@@ -91,15 +113,9 @@ def store_videos_uncompressed(_document: Any, pdf: pydyf.PDF) -> None:
 
 def write_pdf(report: SignedReport, seal: Seal, read_image: ImageReader, output: IO[bytes]) -> int:
     """Return the page count. Raises `RenderingError` if an image is missing or corrupt."""
-    html = render_html(report, seal)
-    fetcher, fonts = DocumentFetcher(read_image), FontConfiguration()
-    with raise_rendering_errors():
-        font_stylesheet = CSS(
-            string=typography.build_font_stylesheet(html), url_fetcher=fetcher, font_config=fonts
-        )
-        document = HTML(string=html, url_fetcher=fetcher).render(
-            font_config=fonts, stylesheets=[font_stylesheet]
-        )
+    with raise_rendering_errors(), pause_garbage_collection():
+        html = HTML(string=render_html(report, seal), url_fetcher=DocumentFetcher(read_image))
+        document = html.render(font_config=load_bundled_fonts())
         document.write_pdf(
             output,
             pdf_variant="pdf/a-3b",

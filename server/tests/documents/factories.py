@@ -1,8 +1,9 @@
 """Reports that reach the server through the API, and readers of what comes back."""
 
+import json
 import re
 from io import BytesIO
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from PIL import Image
 from pypdf import PdfReader
@@ -13,7 +14,11 @@ from dev.sample_reports.ops import build_directory_ops, build_draft_ops, build_s
 from palier.billing import ledger
 from palier.columns import get_current_time
 from palier.database import open_transaction
+from palier.documents import pdf
 from palier.documents.models import IssuingJob
+from palier.documents.seal import Seal
+from palier.documents.signed_report import SignedReport
+from palier.documents.snapshot import parse_snapshot
 from palier.reports.models import Report
 from tests.media.factories import build_jpeg, build_video, encode_image
 
@@ -44,6 +49,10 @@ def build_example(report_type="move_in", room_count=1):
 def add_funds(user, amount_cents=5000):
     with open_transaction() as session:
         ledger.credit_team(session, user.team_id, amount_cents)
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
 
 
 def read_pdf_text(content):
@@ -111,3 +120,21 @@ class SyncedReport:
         annotations = PdfReader(BytesIO(self.download_pdf())).pages[-1]["/Annots"]
         [url] = [entry["/A"]["/URI"] for entry in annotations if "/A" in entry]
         return url[url.index("/verify/") :]
+
+
+def change_one_byte(content):
+    middle = len(content) // 2
+    return content[:middle] + bytes([content[middle] ^ 1]) + content[middle + 1 :]
+
+
+def build_signed_report(snapshot):
+    """Return what the renderers take, without a database."""
+    content = json.dumps(snapshot)
+    return SignedReport(uuid4(), content, "0" * 64, parse_snapshot(content), [], {})
+
+
+def render_pdf(snapshot, read_image=lambda _: build_jpeg(), level="test"):
+    output = BytesIO()
+    seal = Seal("https://palier.example/verify/1", level, [])
+    pdf.write_pdf(build_signed_report(snapshot), seal, read_image, output)
+    return output.getvalue()

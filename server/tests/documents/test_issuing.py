@@ -23,12 +23,9 @@ from tests.documents.factories import (
     SyncedReport,
     add_funds,
     build_example,
+    get_error,
 )
 from tests.media.factories import build_jpeg
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.fixture

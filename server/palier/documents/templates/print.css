@@ -2,7 +2,7 @@
   size: A4;
   margin: 20mm 16mm 18mm;
   color: #5b6472;
-  font: 7pt "Palier Sans", "Palier Fallback", system-ui, sans-serif;
+  font: 7pt Inter, system-ui, sans-serif;
   @top-left { content: string(title) " · " string(section, start); width: 100mm; color: #14284b; font-weight: 600; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
   @top-right { content: string(street); width: 74mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
   @bottom-left { content: string(team-name) " · " string(reference); width: 145mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
@@ -25,7 +25,8 @@
   tr, .room, .signature, .signatures, .seal, .notices { break-inside: avoid; }
   tbody tr:nth-child(-n + 2) { break-after: avoid; }
   .cover { margin-top: 0; break-after: page; }
-  .cover + section { margin-top: 0; }
+  .illustrated { break-before: page; }
+  .cover + section, .illustrated { margin-top: 0; }
   .hero { margin: 9mm -16mm 0; padding: 15mm 16mm 13mm; }
   .cover-photo { height: 66mm; margin: 0 -16mm; overflow: hidden; }
   .frame { height: 42.6mm; }

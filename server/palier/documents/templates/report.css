@@ -1,5 +1,5 @@
 /* Shared by the PDF and the preview. Galleries use inline blocks, which WeasyPrint lays out fastest. */
-html { color: #171717; background: #fff; font: 8.5pt/1.4 "Palier Sans", "Palier Fallback", system-ui, sans-serif; overflow-wrap: break-word; }
+html { color: #171717; background: #fff; font: 8.5pt/1.4 Inter, system-ui, sans-serif; overflow-wrap: break-word; }
 body, h1, h2, h3, p, figure { margin: 0; }
 img { image-orientation: none; }
 strong, b { font-weight: 600; }

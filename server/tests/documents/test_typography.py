@@ -1,0 +1,17 @@
+from hypothesis import given
+from hypothesis import strategies as st
+
+from palier.documents.typography import LAYOUT_CHARACTERS, has_glyph, replace_unprintable_characters
+
+
+@given(st.text())
+def test_every_character_that_remains_can_be_printed(text):
+    printed = replace_unprintable_characters(text)
+
+    assert all(has_glyph(character) for character in set(printed) - LAYOUT_CHARACTERS)
+
+
+def test_french_typography_is_left_alone():
+    text = "«\u202fL’œil\u202f» : 54,5\u00a0m², 3\u00a0m³, 9,90\u00a0€ – Ÿ × …"
+
+    assert replace_unprintable_characters(text) == text
