@@ -8,6 +8,7 @@ import httpx
 from pyhanko.keys import load_certs_from_pemder
 from pyhanko.sign.validation.qualified.eutl_parse import trust_list_to_registry
 from pyhanko.sign.validation.qualified.tsp import QTSTServiceInformation, TSPRegistry
+from pyhanko_certvalidator.authority import AuthorityWithCert
 from pyhanko_certvalidator.path import ValidationPath
 
 from palier.columns import get_current_time
@@ -35,6 +36,11 @@ def get_timestamp_level(path: ValidationPath, time: datetime) -> TimestampLevel:
     if url is None or certificates_file is None:
         return "standard"
     hour = get_current_time().replace(minute=0, second=0, microsecond=0)
-    services = fetch_registry(str(url), certificates_file, hour).applicable_tsps_on_path(path, time)
-    is_qualified = any(isinstance(service, QTSTServiceInformation) for service in services)
+    registry = fetch_registry(str(url), certificates_file, hour)
+    # A list identifies a service by its own certificate or by that of its issuer.
+    is_qualified = any(
+        isinstance(service, QTSTServiceInformation)
+        for certificate in path
+        for service in registry.applicable_service_definitions(AuthorityWithCert(certificate), time)
+    )
     return "qualified" if is_qualified else "standard"
