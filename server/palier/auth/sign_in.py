@@ -9,8 +9,10 @@ from palier.auth.passwords import hash_password, verify_password
 from palier.auth.profile import replace_password
 from palier.auth.schemas import CodeRequest, CodeSignIn, PasswordSignIn, SessionGrant
 from palier.auth.sessions import start_session
+from palier.billing.ledger import grant_opening_balance
 from palier.errors import ApiError
 from palier.mail.outbox import queue_mail
+from palier.teams.creation import create_team
 from palier.teams.invitations import accept_invitation
 from palier.teams.queries import find_account, list_received_invitations
 
@@ -30,7 +32,7 @@ def lock_account(session: Session, email: str) -> Account | None:
 
 
 def create_account(session: Session, request: CodeSignIn) -> Account:
-    """An invited newcomer joins the team that invited them last."""
+    """An invited newcomer joins the team that invited them last. Anyone else gets their own."""
     account = Account(email=request.email, language=request.language)
     if request.password:
         account.password_hash = hash_password(request.password)
@@ -38,6 +40,8 @@ def create_account(session: Session, request: CodeSignIn) -> Account:
     session.flush()
     if invitations := list_received_invitations(session, account.email):
         accept_invitation(session, account, invitations[0].id)
+    else:
+        grant_opening_balance(session, create_team(session, account).id)
     return account
 
 

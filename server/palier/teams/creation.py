@@ -5,31 +5,24 @@ from uuid import UUID, uuid4
 from sqlmodel import Session
 
 from palier.auth.models import Account
-from palier.catalog.models import LocalizedText, get_catalog
+from palier.catalog.models import get_catalog
 from palier.directory.models import RoomTemplate
 from palier.schemas import Language
 from palier.sync.cursor import save_synced_row
 from palier.teams.models import Membership, Team, TeamRole
 
-FURNISHED_INVENTORY_NAME = LocalizedText(fr="Inventaire du meublé", en="Furnished inventory")
-
 
 def build_default_templates(team_id: UUID, language: Language) -> list[RoomTemplate]:
     catalog = get_catalog()
     item_names = {item.key: item.name.get_text(language) for item in catalog.items}
-
-    def build_template(name: LocalizedText, room_type: str, item_keys: list[str]) -> RoomTemplate:
-        return RoomTemplate(
-            team_id=team_id,
-            name=name.get_text(language),
-            room_type=room_type,
-            default_items=[item_names[key] for key in item_keys],
-        )
-
-    required_keys = [requirement.items[0] for requirement in catalog.furnished_requirements]
     return [
-        *(build_template(room.name, room.key, room.default_items) for room in catalog.room_types),
-        build_template(FURNISHED_INVENTORY_NAME, "other", required_keys),
+        RoomTemplate(
+            team_id=team_id,
+            name=room.name.get_text(language),
+            room_type=room.key,
+            default_items=[item_names[key] for key in room.default_items],
+        )
+        for room in catalog.room_types
     ]
 
 

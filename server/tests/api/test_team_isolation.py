@@ -9,8 +9,9 @@ from palier.sync.entities import ENTITIES
 from tests.accounts import create_member
 from tests.api.operations import OPERATIONS, fill_path
 from tests.api.records import WRITABLE_ENTITIES, PopulatedTeam
+from tests.documents.factories import SyncedReport
 from tests.media.factories import DeviceFile
-from tests.sync.devices import build_create_op, build_op
+from tests.sync.devices import Device, build_create_op, build_op
 
 LINKS = [
     (name, to_camel(column), target)
@@ -108,7 +109,9 @@ def test_another_teams_report_is_not_found(client, team, other_team, method, pat
     assert response.status_code == 404
 
 
-@pytest.mark.parametrize(("method", "path"), [row for row in OPERATIONS if "{file_id}" in row[1]])
+@pytest.mark.parametrize(
+    ("method", "path"), [row for row in OPERATIONS if row[1].endswith("{file_id}")]
+)
 def test_another_teams_file_is_not_found(client, team, other_team, method, path):
     file = DeviceFile(id=team.file.id)
 
@@ -120,3 +123,24 @@ def test_another_teams_file_is_not_found(client, team, other_team, method, path)
     )
 
     assert response.status_code == 404
+
+
+def test_another_teams_upload_status_reads_as_an_unknown_file(client, team, other_team):
+    foreign, unknown = (
+        client.get(f"/media/{file_id}/status", headers=other_team.device.user.headers).json()
+        for file_id in (team.file.id, uuid4())
+    )
+
+    assert foreign == unknown
+
+
+@pytest.mark.parametrize("entity", ["payment", "issued_document"])
+def test_another_team_cannot_reach_an_issued_report(client, owner, other_team, entity):
+    report = SyncedReport(client, owner).pay()
+    changes = Device(client, owner).pull()["changes"]
+    (row_id,) = [change["entityId"] for change in changes if change["entity"] == entity]
+    pdf_path = f"/media/{report.get_document()['pdfKey']}"
+
+    assert other_team.device.push_rejected(build_op(entity, row_id, "delete"))[0] == 403
+    assert other_team.device.get_row(row_id) is None
+    assert client.get(pdf_path, headers=other_team.device.user.headers).status_code == 404

@@ -6,6 +6,7 @@ from palier.settings import get_settings
 from tests.api.database_search import find_tables_containing
 from tests.api.records import PopulatedTeam
 from tests.auth.steps import get_account, get_refusal, request_code, sign_in_by_code
+from tests.documents.factories import SyncedReport
 from tests.media.factories import build_jpeg, download_file
 from tests.sync.devices import Device, DraftReport
 from tests.teams.steps import invite, remove_member, transfer_team, upload_logo
@@ -38,6 +39,19 @@ def test_sole_owners_deletion_leaves_no_row_and_no_file(client, mail_sink, other
     record_ids = [row["id"] for row in team.rows.values()]
     assert find_traces(user.email, user.user_id, user.team_id, *record_ids) == set()
     assert list_file_ids_on_disk(user.team_id) == set()
+
+
+def test_deletion_keeps_only_the_issued_pdf_and_its_record(client, mail_sink, owner):
+    report = SyncedReport(client, owner).pay()
+    pdf_file_id, pdf = report.get_document()["pdfKey"], report.download_pdf()
+    party = report.snapshot["parties"][0]
+
+    delete_account(client, owner).raise_for_status()
+
+    assert find_traces(owner.email, owner.user_id, party["email"], party["id"]) == set()
+    assert find_traces(owner.team_id, report.id) == {"issued_document", "stored_file"}
+    assert list_file_ids_on_disk(owner.team_id) == {pdf_file_id}
+    assert client.get(report.find_download_path(mail_sink)).content == pdf
 
 
 def test_deletion_leaves_other_teams_untouched(client, owner, other_team_owner):
