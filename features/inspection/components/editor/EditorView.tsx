@@ -1,4 +1,5 @@
 import { Screen, ScreenHeader } from '@/components/ui';
+import { ImportBanner } from '@/features/importing';
 import { type ReportStep, StepIndicator, useReportHeading } from '@/features/reports';
 import { SyncBadge } from '@/features/sync';
 import type { Report } from '@/services/database';
@@ -34,6 +35,7 @@ export function EditorView(props: EditorSectionProps) {
       {report.type === 'move_out' && report.status === 'draft' && (
         <MoveInPhotoNotice reportId={report.id} />
       )}
+      {report.status === 'draft' && <ImportBanner reportId={report.id} />}
       <SectionTiles {...props} />
       <RoomList {...props} />
       <ReportLinks {...props} />

@@ -5,6 +5,7 @@ import { Icon, type IconName, type TextColor, Touchable, Typography } from '@/co
 
 import { countMeters } from '../../domain/meters';
 import { countKeys } from '../../domain/progress';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { EditorSectionProps } from './types';
 
 type Tile = {
@@ -16,6 +17,7 @@ type Tile = {
 
 export function SectionTiles({ report, progress, selectedStep, onOpenStep }: EditorSectionProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const meterCounts = countMeters(progress.meters);
   const keyCount = countKeys(progress.keys);
   const hasRemarks = report.generalRemarks.trim() !== '';
@@ -46,10 +48,12 @@ export function SectionTiles({ report, progress, selectedStep, onOpenStep }: Edi
         <Touchable
           key={type}
           onPress={() => onOpenStep({ type })}
-          className={`min-w-[30%] grow gap-0.5 rounded-card border p-2.5 ${selectedStep?.type === type ? 'border-accent bg-tint' : 'border-border bg-card'}`}
+          className={`min-w-[30%] grow gap-0.5 rounded-card border ${isNarrow ? 'p-2' : 'p-2.5'} ${selectedStep?.type === type ? 'border-accent bg-tint' : 'border-border bg-card'}`}
         >
           <Icon name={icon} size={20} />
-          <Typography variant="cardTitle">{t(`inspection.steps.${type}`)}</Typography>
+          <Typography variant={isNarrow ? 'label' : 'cardTitle'}>
+            {t(`inspection.steps.${type}`)}
+          </Typography>
           <Typography variant="metadata" color={color}>
             {status}
           </Typography>

@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Card, Chip, IconButton, type Tone, Touchable, Typography } from '@/components/ui';
-import { ConditionPicker, getDefectName } from '@/features/catalog';
+import { getDefectName } from '@/features/catalog';
 import { useLanguage } from '@/hooks';
 import type { Item, Media } from '@/services/database';
 import { useRootNavigation } from '@/services/navigation';
 
 import { compareItem } from '../../domain/comparison';
-import { getConditionValues, isItemAnswered } from '../../domain/itemChanges';
+import { isItemAnswered } from '../../domain/itemChanges';
 import { describeItem } from '../../domain/itemDescription';
 import { getItemOptions, lacksDefectDescription } from '../../domain/itemOptions';
 import { useItemEdits } from '../../hooks/useItemEdits';
 import { LatestPhoto } from '../LatestPhoto';
 import { ComparisonBadge } from './ComparisonBadge';
+import { ItemConditionPicker } from './ItemConditionPicker';
 import { describeMoveInState, getItemTitle } from './itemText';
 import { SettledItemRow } from './SettledItemRow';
 import { StateComparison } from './StateComparison';
@@ -46,7 +47,6 @@ export const ItemRow = memo(function ItemRow({
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useRootNavigation();
-  const { updateItem } = useItemEdits(item.roomId);
   const { id: itemId, roomId, name, moveIn } = item;
   const comparison = hasBaseline ? compareItem(item) : null;
 
@@ -119,14 +119,7 @@ export const ItemRow = memo(function ItemRow({
           onOpenCamera={isReadOnly ? undefined : openCamera}
         />
       )}
-      <ConditionPicker
-        label={name}
-        value={item.condition}
-        isDisabled={isReadOnly}
-        onChange={(condition) =>
-          updateItem(itemId, (storedItem) => getConditionValues(storedItem, condition))
-        }
-      />
+      <ItemConditionPicker item={item} isReadOnly={isReadOnly} />
       {!isReadOnly && lacksDefectDescription(item) && <DefectSuggestions item={item} />}
     </Card>
   );

@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Sheet, Stepper, Typography } from '@/components/ui';
-import { ConditionPicker } from '@/features/catalog';
 import { MediaStrip } from '@/features/media';
 import { useDeleteWithUndo, useLanguage } from '@/hooks';
 import type { Item, Report } from '@/services/database';
 import { AutosavedTextField } from '@/components/autosave';
 
-import { getConditionValues } from '../../domain/itemChanges';
 import { describeItem } from '../../domain/itemDescription';
 import { useItemEdits } from '../../hooks/useItemEdits';
 import { NotesField } from '../NotesField';
 import { ItemChips } from './ItemChips';
+import { ItemConditionPicker } from './ItemConditionPicker';
 import { getItemTitle } from './itemText';
 import { MoveInCard } from './MoveInCard';
 
@@ -46,14 +45,7 @@ export function ItemSheet({ report, item, onClose }: Props) {
       trailing={isReadOnly ? undefined : quantityStepper}
     >
       {item.moveIn && <MoveInCard item={item} moveIn={item.moveIn} isReadOnly={isReadOnly} />}
-      <ConditionPicker
-        label={item.name}
-        value={item.condition}
-        isDisabled={isReadOnly}
-        onChange={(condition) =>
-          updateItem(item.id, (storedItem) => getConditionValues(storedItem, condition))
-        }
-      />
+      <ItemConditionPicker item={item} isReadOnly={isReadOnly} />
       {isReadOnly ? (
         <Typography selectable>
           {describeItem(item, language) || t('inspection.item.noDescription')}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, IconButton } from '@/components/ui';
 import { AnalysisButtons } from '@/features/analysis';
 import type { Item } from '@/services/database';
 
 import { planBulkAction } from '../../domain/itemChanges';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useItemEdits } from '../../hooks/useItemEdits';
 import { ContinueButton } from '../step/ContinueButton';
 import type { StepViewProps } from '../step/types';
@@ -19,6 +20,7 @@ type Props = Omit<StepViewProps, 'variant'> & {
 export function RoomFooter({ report, roomId, items, onAddItem, onOpenStep }: Props) {
   const { t } = useTranslation();
   const { applyWithUndo } = useItemEdits(roomId);
+  const isNarrow = useIsNarrowLayout();
   const isDraft = report.status === 'draft';
   const bulkAction = isDraft ? planBulkAction(items) : null;
   return (
@@ -26,15 +28,19 @@ export function RoomFooter({ report, roomId, items, onAddItem, onOpenStep }: Pro
       {isDraft && (
         <View className="flex-row flex-wrap gap-2">
           <AnalysisButtons roomId={roomId} />
-          <Button
-            isCompact
-            variant="outline"
-            className="grow"
-            icon="add"
-            label={t('common.add')}
-            accessibilityLabel={t('inspection.addItem.title')}
-            onPress={onAddItem}
-          />
+          {isNarrow ? (
+            <IconButton icon="add" label={t('inspection.addItem.title')} onPress={onAddItem} />
+          ) : (
+            <Button
+              isCompact
+              variant="outline"
+              className="grow"
+              icon="add"
+              label={t('common.add')}
+              accessibilityLabel={t('inspection.addItem.title')}
+              onPress={onAddItem}
+            />
+          )}
         </View>
       )}
       {bulkAction ? (

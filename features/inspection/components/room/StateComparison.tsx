@@ -10,7 +10,7 @@ import { joinDetails } from '@/utils/format';
 
 import { describeItem, type ItemState } from '../../domain/itemDescription';
 import { LatestPhoto } from '../LatestPhoto';
-import { describeCondition } from './itemText';
+import { appendQuantity, describeCondition } from './itemText';
 
 const PHOTO_CLASSES = 'mb-1.5 aspect-[3/2] max-h-44 w-full';
 const PLACEHOLDER_CLASSES = `items-center justify-center rounded-input ${PHOTO_CLASSES}`;
@@ -26,10 +26,7 @@ export function StateComparison({ item, moveIn, media, onOpenCamera }: Props) {
   const { name } = item;
 
   const describeState = (state: ItemState) =>
-    joinDetails(
-      describeCondition(state, language),
-      item.quantity !== moveIn.quantity && `× ${state.quantity}`,
-    );
+    appendQuantity(describeCondition(state, language), state.quantity);
   const renderPhoto = (photos: Media[], label: string, onAdd?: () => void): ReactNode => {
     if (!hasPhotos) return null;
     if (photos.length === 0) return <PhotoPlaceholder onAdd={onAdd} />;

@@ -5,8 +5,12 @@ import { joinDetails } from '@/utils/format';
 
 import { describeItem, type ItemState } from '../../domain/itemDescription';
 
+export function appendQuantity(text: string, quantity: number): string {
+  return quantity > 1 ? `${text} × ${quantity}` : text;
+}
+
 export function getItemTitle({ name, quantity }: Item): string {
-  return quantity > 1 ? `${name} × ${quantity}` : name;
+  return appendQuantity(name, quantity);
 }
 
 export function describeCondition(state: ItemState, language: Language): string {
@@ -15,13 +19,10 @@ export function describeCondition(state: ItemState, language: Language): string 
     : i18n.t('inspection.item.notRecorded');
 }
 
-/** `Bon · × 2 · Parquet`. */
+/** `Bon × 2 · Parquet`. */
 export function describeItemState(state: ItemState, language: Language): string {
-  return joinDetails(
-    describeCondition(state, language),
-    state.quantity > 1 && `× ${state.quantity}`,
-    describeItem(state, language),
-  );
+  const condition = appendQuantity(describeCondition(state, language), state.quantity);
+  return joinDetails(condition, describeItem(state, language));
 }
 
 export function describeMoveInState(moveIn: MoveInState, language: Language): string {
