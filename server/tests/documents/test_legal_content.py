@@ -24,6 +24,7 @@ MOVE_OUT_MENTIONS = {
     "new_address": ["Nouvelle adresse : 8 quai de la Fosse"],
     "move_in_date": ["2 septembre 2024"],
     "changes": ["Évolution", "Repeints en août 2024", "Quatre trous non rebouchés", "12 408 kWh"],
+    "furniture": ["Canapé", "Meublé"],
 }
 
 
@@ -41,6 +42,8 @@ def move_in_texts(issued_report, mail_sink):
 @pytest.fixture(scope="module")
 def move_out_texts():
     snapshot = build_example("move_out", room_count=2).snapshot
+    snapshot["property"]["facts"][3]["text"] = "Meublé"
+    snapshot["rooms"][1]["items"][-1].update(name="Canapé", category="furniture")
     copy = render_template("copy.txt.mustache", build_signed_report(snapshot))
     return {"pdf": read_pdf_text(render_pdf(snapshot)), "copy": copy}
 

@@ -27,7 +27,7 @@
   .cover { margin-top: 0; break-after: page; }
   .illustrated { break-before: page; }
   .cover + section, .illustrated { margin-top: 0; }
-  .hero { margin: 9mm -16mm 0; padding: 15mm 16mm 13mm; }
-  .cover-photo { height: 66mm; margin: 0 -16mm; overflow: hidden; }
+  .hero { margin: 7mm -16mm 0; padding: 11mm 16mm 10mm; }
+  .cover-photo { height: 52mm; margin: 0 -16mm; overflow: hidden; }
   .frame { height: 42.6mm; }
 }

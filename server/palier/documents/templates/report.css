@@ -22,7 +22,7 @@ h2 { margin-bottom: 0.6em; color: #14284b; font-size: 1.6em; font-weight: 700; l
 .hero { color: #fff; background: #14284b; }
 .cover-photo img { display: block; width: 100%; height: 100%; object-fit: cover; }
 .eyebrow { color: #b9cbea; font-size: 1.05em; }
-h1 { margin: 0.25em 0 0.9em; font-size: 3.7em; font-weight: 700; line-height: 1.08; letter-spacing: -0.025em; }
+h1 { margin: 0.2em 0 0.65em; font-size: 3.7em; font-weight: 700; line-height: 1.08; letter-spacing: -0.025em; }
 .street { font-size: 2em; font-weight: 600; line-height: 1.2; }
 .city { margin-top: 0.15em; font-size: 1.5em; }
 .property-summary { margin-top: 1.1em; color: #b9cbea; font-size: 1.15em; }
@@ -40,7 +40,7 @@ h1 { margin: 0.25em 0 0.9em; font-size: 3.7em; font-weight: 700; line-height: 1.
 .legend { margin-top: 0.8em; }
 .legend span { margin-right: 1.4em; white-space: nowrap; }
 .legend i { display: inline-block; width: 0.7em; height: 0.7em; margin-right: 0.45em; border-radius: 50%; background: currentColor; }
-.legal-basis { margin-top: 2.4em; color: #5b6472; font-size: 0.9em; }
+.legal-basis { margin-top: 1.8em; color: #5b6472; font-size: 0.9em; }
 
 .card { width: 49%; margin: 0 0 0.8em; padding: 0.8em 1em; border-left: 1.5pt solid #204079; }
 .card:nth-child(odd) { margin-right: 2%; }
@@ -49,7 +49,7 @@ h1 { margin: 0.25em 0 0.9em; font-size: 3.7em; font-weight: 700; line-height: 1.
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
 th { padding: 0.5em 0.7em; color: #204079; background: #eaf0f9; font-size: 0.88em; font-weight: 600; text-align: left; }
 td { padding: 0.5em 0.62em; border-bottom: 0.5pt solid #d7dde7; vertical-align: top; }
-th.wide { width: 36%; }
+th.wide { width: 37%; }
 th.name { width: 24%; }
 th.quantity { width: 4%; }
 th.condition { width: 14%; }
