@@ -10,7 +10,15 @@ const testFiles = ['**/__tests__/**'];
 
 module.exports = defineConfig([
   {
-    ignores: ['server', '**/dist', '**/.expo', '.cache', 'services/api/generated', 'test-results'],
+    ignores: [
+      'server',
+      '**/dist',
+      'dist-*',
+      '**/.expo',
+      '.cache',
+      'services/api/generated',
+      'test-results',
+    ],
   },
   expoConfig,
   {

@@ -4,7 +4,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['**/__tests__/**/*.test.ts?(x)'],
-    modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist', '<rootDir>/dev/dist'],
+    modulePathIgnorePatterns: ['<rootDir>/server/.venv', '<rootDir>/dist', '<rootDir>/dev/dist'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Checkbox, TextField } from '@/components/ui';
+import { AutosavedTextField } from '@/components/autosave';
+import { Checkbox } from '@/components/ui';
 import { useRecord, useWrite } from '@/hooks';
 import { type EntityFields, type ReportParty, updateRecord } from '@/services/database';
 
@@ -13,12 +14,12 @@ export function ForwardingAddressField({ party }: { party: ReportParty }) {
   return (
     <>
       {!party.isForwardingAddressWithheld && (
-        <TextField
+        <AutosavedTextField
           multiline
           label={t('preparation.details.forwardingAddress', { name })}
           autoComplete="street-address"
-          defaultValue={party.forwardingAddress ?? ''}
-          onChangeText={(forwardingAddress) => updateParty({ forwardingAddress })}
+          storedValue={party.forwardingAddress ?? ''}
+          reference={{ entity: 'report_party', id: party.id, field: 'forwardingAddress' }}
         />
       )}
       <Checkbox
