@@ -1,7 +1,7 @@
 import { AnalysisProvider } from '@/features/analysis';
 import { SessionExpiredBanner } from '@/features/auth';
 import { ImportProvider } from '@/features/importing';
-import { IssuingProvider } from '@/features/issuing';
+import { IssuingProvider, LowBalanceBanner } from '@/features/issuing';
 import { MediaProvider } from '@/features/media';
 import { VisitNoticesContext } from '@/features/reports';
 import { SyncProvider, WorkspaceLoader } from '@/features/sync';
@@ -14,6 +14,7 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 const visitNotices = (
   <>
     <SessionExpiredBanner />
+    <LowBalanceBanner />
   </>
 );
 

@@ -18,7 +18,7 @@ function findChromium(): string | undefined {
 
 export const launchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-  args: ['--use-fake-device-for-media-stream', '--disable-background-networking'],
+  args: ['--use-fake-device-for-media-stream=fps=5', '--disable-background-networking'],
 };
 
 export const deviceOptions = {

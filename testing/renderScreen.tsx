@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { hideToast, OverlayProvider } from '@/components/ui';
+import { closeDialog } from '@/components/ui/dialog';
 import { WorkspaceProvider } from '@/context';
 
 const Stack = createNativeStackNavigator();
@@ -18,6 +19,7 @@ export function renderScreen(component, { workspace, params = {}, wrapper: Wrapp
   const navigation = createNavigationContainerRef();
   const navigationActions = [];
   hideToast();
+  closeDialog();
   render(
     <GestureHandlerRootView>
       <WorkspaceProvider workspace={workspace}>

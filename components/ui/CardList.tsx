@@ -2,6 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { Ref } from 'react';
 import { View } from 'react-native';
 
+import { ScreenScrollView } from './ScreenScrollView';
+
 function Separator() {
   return <View className="h-3" />;
 }
@@ -14,7 +16,7 @@ export function CardList<Row extends { id: string }>({ bottomPadding = 16, ...pr
     <FlashList
       keyExtractor={(row) => row.id}
       ItemSeparatorComponent={Separator}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={ScreenScrollView}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomPadding }}
       {...props}

@@ -1,11 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, use } from 'react';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { type ReactNode, use, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 
+import { FooterHeightContext } from './FooterHeightContext';
+import { ScreenScrollView } from './ScreenScrollView';
 import { useToastClearance } from './toast';
 
 const widthClasses = { form: 'max-w-form', content: 'max-w-content', full: '' };
@@ -32,43 +34,42 @@ export function Screen({
   const isWide = useIsWideLayout();
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInTab && !isWide ? 0 : insets.bottom;
-  const onFooterLayout = useToastClearance(Boolean(footer) && !isInTab);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footer && !isInTab ? footerHeight : 0);
   const column = `w-full self-center ${widthClasses[width]}`;
+  const paddingBottom = footer ? 0 : bottomInset;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={{ flex: 1 }}
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View
-        className="flex-1 bg-background"
-        style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
-      >
-        {header ? <View className={`gap-3 px-4 pb-3 pt-3 ${column}`}>{header}</View> : null}
+      {header ? <View className={`gap-3 px-4 pb-3 pt-3 ${column}`}>{header}</View> : null}
+      <FooterHeightContext value={footer ? footerHeight : 0}>
         {isScrollable ? (
-          <ScrollView
-            className="flex-1"
-            contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}
-            keyboardShouldPersistTaps="handled"
+          <ScreenScrollView
+            style={{ flex: 1 }}
+            contentContainerStyle={{ flexGrow: 1, paddingBottom }}
           >
             <View className={`grow gap-3 px-4 pb-4 ${column}`}>{children}</View>
-          </ScrollView>
+          </ScreenScrollView>
         ) : (
-          <View className={`flex-1 ${column}`} style={{ paddingBottom: footer ? 0 : bottomInset }}>
+          <View className={`flex-1 ${column}`} style={{ paddingBottom }}>
             {children}
           </View>
         )}
-        {footer ? (
+      </FooterHeightContext>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: Math.max(0, bottomInset - MIN_BOTTOM_PADDING) }}>
           <View
-            onLayout={onFooterLayout}
-            className="border-t border-border"
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            className="border-t border-border bg-background"
             style={{ paddingBottom: Math.max(bottomInset, MIN_BOTTOM_PADDING) }}
           >
             <View className={`gap-2.5 px-4 pt-3 ${column}`}>{footer}</View>
           </View>
-        ) : null}
-      </View>
-    </KeyboardAvoidingView>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
   );
 }

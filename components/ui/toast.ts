@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, type LayoutChangeEvent } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 import { i18n } from '@/config/i18n';
@@ -30,14 +30,12 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-/** Returns the layout handler of a footer that toasts must not cover. */
-export function useToastClearance(hasFooter: boolean): (event: LayoutChangeEvent) => void {
-  const [footerHeight, setFooterHeight] = useState(0);
+/** Keeps toasts above the footer of the focused screen. */
+export function useToastClearance(footerHeight: number): void {
   const isFocused = useIsScreenFocused();
   useEffect(() => {
-    if (!isFocused || !hasFooter) return;
+    if (!isFocused || footerHeight === 0) return;
     useToastStore.setState({ footerHeight });
     return () => useToastStore.setState({ footerHeight: 0 });
-  }, [isFocused, hasFooter, footerHeight]);
-  return (event) => setFooterHeight(event.nativeEvent.layout.height);
+  }, [isFocused, footerHeight]);
 }

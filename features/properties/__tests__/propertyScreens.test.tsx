@@ -16,7 +16,7 @@ import { PropertyEditScreen } from '../screens/PropertyEditScreen';
 
 async function saveForm() {
   await userEvent.press(await screen.findByRole('button', { name: 'Save' }));
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Save')).not.toBeOnTheScreen());
 }
 
 test('search ignores case and accents', async () => {

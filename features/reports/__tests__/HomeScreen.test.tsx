@@ -41,7 +41,7 @@ test('search finds a report by its tenant', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Address or tenant'), 'helene');
 
-  await waitFor(() => expect(screen.queryByText('8 quai Ney')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('8 quai Ney')).not.toBeOnTheScreen());
   expect(screen.getByText('27 avenue du Parc')).toBeOnTheScreen();
 });
 
@@ -53,7 +53,7 @@ test('a status filter hides the other reports', async () => {
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Issued' }));
 
-  await waitFor(() => expect(screen.queryByText('8 quai Ney')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('8 quai Ney')).not.toBeOnTheScreen());
   expect(screen.getByText('27 avenue du Parc')).toBeOnTheScreen();
 });
 
