@@ -36,7 +36,9 @@ test('EXIF orientations 1 to 8 are stored upright, within 2,048 px and without m
   account,
 }) => {
   const { cameraPath, galleryPath } = await createDraftRoom(account);
+  await page.context().clearPermissions();
   await page.goto(cameraPath);
+  await expect(page.getByText('Camera access is off')).toBeVisible();
   const files = await Promise.all(range(1, 9).map((value) => createOrientedJpeg(page, value)));
 
   await new CameraPage(page).importFiles(files);

@@ -8,10 +8,9 @@ import type { CameraFile, ViewfinderProps } from './viewfinderTypes';
 
 const RECORDING_SLICE_MS = 1000;
 const RECORDING_TYPES = ['video/mp4;codecs=avc1', 'video/webm'];
-const VIDEO_CONSTRAINTS = {
-  facingMode: 'environment',
-  width: { ideal: MAX_PHOTO_EDGE },
-  height: { ideal: MAX_PHOTO_EDGE * 0.75 },
+const idealSizes = {
+  photo: { width: MAX_PHOTO_EDGE, height: MAX_PHOTO_EDGE * 0.75 },
+  video: { width: 1280, height: 720 },
 };
 
 function stopStream(stream: MediaStream): void {
@@ -41,7 +40,7 @@ function collectRecording(recorder: MediaRecorder, maxByteCount: number): Promis
   });
 }
 
-export function Viewfinder({ ref, isTorchOn, hasSound, onReady, onError }: ViewfinderProps) {
+export function Viewfinder({ ref, mode, isTorchOn, hasSound, onReady, onError }: ViewfinderProps) {
   const video = useRef<HTMLVideoElement>(null);
   const recorder = useRef<MediaRecorder>(null);
   const [stream, setStream] = useState<MediaStream>();
@@ -49,12 +48,12 @@ export function Viewfinder({ ref, isTorchOn, hasSound, onReady, onError }: Viewf
 
   useEffect(() => {
     const opening = navigator.mediaDevices.getUserMedia({
-      video: VIDEO_CONSTRAINTS,
+      video: { facingMode: 'environment', ...idealSizes[mode] },
       audio: hasSound,
     });
     opening.then(setStream, () => reportError());
     return () => void opening.then(stopStream, () => undefined);
-  }, [hasSound]);
+  }, [mode, hasSound]);
 
   useEffect(() => {
     video.current!.srcObject = stream ?? null;
