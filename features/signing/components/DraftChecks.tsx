@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, ChoiceChips } from '@/components/ui';
+import { Banner, ChoiceChips, Typography } from '@/components/ui';
 import type { Language } from '@/config/i18n';
 import { PendingAnalysisList } from '@/features/analysis';
 import { ImportBanner } from '@/features/importing';
@@ -36,9 +36,7 @@ export function DraftChecks({ snapshot, wasFinaliseBlocked }: Props) {
   return (
     <>
       {findFinalisingIssues(snapshot).length === 0 && (
-        <View className="flex-row justify-center">
-          <Badge tone="success" icon="checkmark-circle" label={t('signing.review.complete')} />
-        </View>
+        <Banner tone="success" icon="checkmark-circle" message={t('signing.review.complete')} />
       )}
       <ReviewEntryCard
         tone="danger"
@@ -54,14 +52,20 @@ export function DraftChecks({ snapshot, wasFinaliseBlocked }: Props) {
         reportId={reportId}
         onOpenRoom={(roomId) => navigation.navigate('Room', { reportId, roomId })}
       />
-      <ChoiceChips
-        label={t('signing.review.language')}
-        options={languageOptions}
-        value={snapshot.language}
-        onChange={(language) =>
-          write((transaction) => updateRecord(transaction, 'report', reportId, { language }))
-        }
-      />
+      <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Typography variant="label" color="secondary">
+          {t('signing.review.language')}
+        </Typography>
+        <ChoiceChips
+          isLabelHidden
+          label={t('signing.review.language')}
+          options={languageOptions}
+          value={snapshot.language}
+          onChange={(language) =>
+            write((transaction) => updateRecord(transaction, 'report', reportId, { language }))
+          }
+        />
+      </View>
     </>
   );
 }

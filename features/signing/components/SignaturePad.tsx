@@ -50,29 +50,36 @@ function getExportViewBox(strokes: Stroke[]): string | undefined {
   ].join(' ');
 }
 
-/** The gesture activates on the first movement, so that the scroll view never takes a stroke. */
-function createDrawingGesture(
-  size: Size,
-  onDraw: (stroke: Stroke) => void,
-  onFinish: (stroke: Stroke) => void,
-) {
+type StrokeListener = (stroke: Stroke) => void;
+
+function createStrokeRecorder(size: Size, onDraw: StrokeListener, onFinish: StrokeListener) {
   let stroke: Stroke = [];
-  function addPoint({ x, y }: Point) {
-    stroke = [...stroke, { x: clamp(x, 0, size.width), y: clamp(y, 0, size.height) }];
-    onDraw(stroke);
-  }
+  return {
+    addPoint({ x, y }: Point) {
+      stroke = [...stroke, { x: clamp(x, 0, size.width), y: clamp(y, 0, size.height) }];
+      onDraw(stroke);
+    },
+    finishStroke() {
+      if (stroke.length > 0) onFinish(stroke);
+      stroke = [];
+      onDraw(stroke);
+    },
+  };
+}
+
+/**
+ * Activates on the first movement, so that the scroll view never takes a stroke. Inline callbacks
+ * would be compiled to worklets, which copy the variables that they share.
+ */
+function createDrawingGesture(recorder: ReturnType<typeof createStrokeRecorder>) {
   return Gesture.Pan()
     .withTestId('signature-pad')
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(addPoint)
-    .onUpdate(addPoint)
-    .onFinalize(() => {
-      if (stroke.length > 0) onFinish(stroke);
-      stroke = [];
-      onDraw(stroke);
-    });
+    .onBegin(recorder.addPoint)
+    .onUpdate(recorder.addPoint)
+    .onFinalize(recorder.finishStroke);
 }
 
 type Props = {
@@ -89,18 +96,15 @@ export function SignaturePad({ strokes, onChange, isInvalid, exportRef }: Props)
   const height = clamp(window.height * WINDOW_HEIGHT_RATIO, MIN_HEIGHT, MAX_HEIGHT);
   const [size, setSize] = useState<Size>({ width: window.width, height });
   const [activeStroke, setActiveStroke] = useState<Stroke>([]);
-  const gesture = useMemo(
-    () =>
-      createDrawingGesture(size, setActiveStroke, (stroke) =>
-        onChange((current) => [...current, stroke]),
-      ),
-    [size, onChange],
-  );
+  const gesture = useMemo(() => {
+    const appendStroke = (stroke: Stroke) => onChange((current) => [...current, stroke]);
+    return createDrawingGesture(createStrokeRecorder(size, setActiveStroke, appendStroke));
+  }, [size, onChange]);
 
   return (
     <View
       style={{ height }}
-      className={`overflow-hidden rounded-card border ${isInvalid ? 'border-danger' : 'border-dashed border-accent'}`}
+      className={`overflow-hidden rounded-card border ${isInvalid ? 'border-danger' : 'border-dashed border-border'}`}
     >
       {/* Covered instead of hidden, because Android exports only a view that it has drawn. */}
       <View aria-hidden className="absolute left-4 top-4">

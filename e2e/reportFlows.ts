@@ -1,0 +1,51 @@
+import { execFileSync } from 'node:child_process';
+
+import type { Page } from '@playwright/test';
+
+import type { Account } from './fixtures';
+import { HomePage } from './pages/HomePage';
+import { ReportEditorPage } from './pages/ReportEditorPage';
+import { ReviewPage } from './pages/ReviewPage';
+import { SignPage } from './pages/SignPage';
+
+/** From an empty Home to the editor of a move-in that has only a kitchen and an entrance. */
+export async function startSmallReport(page: Page): Promise<ReportEditorPage> {
+  await new HomePage(page).startFirstReport({
+    roomNamesToRemove: ['Living room', 'Bedroom', 'Bathroom'],
+  });
+  return new ReportEditorPage(page);
+}
+
+/** From the editor of a draft to Pay & Issue. */
+export async function completeAndSign(page: Page): Promise<void> {
+  await new ReportEditorPage(page).completeVisit();
+  await new ReviewPage(page).finalise();
+  const signPage = new SignPage(page);
+  await signPage.signAll();
+  await signPage.continueToIssuing();
+}
+
+type Change = { entity: string; deleted: boolean; payload: Record<string, unknown> };
+
+/** The fields of the live rows of `entity` that the server holds. */
+export async function listServerRows({ api }: Account, entity: string) {
+  const { changes }: { changes: Change[] } = await (await api.get('/changes?since=0')).json();
+  return changes.filter((row) => row.entity === entity && !row.deleted).map((row) => row.payload);
+}
+
+/** Requires poppler-utils. */
+export function readPdfText(pdf: Buffer): string {
+  return execFileSync('pdftotext', ['-', '-'], { input: pdf }).toString().replace(/\s+/g, ' ');
+}
+
+/** Requires poppler-utils. */
+export function listPdfImages(pdf: Buffer) {
+  const lines = execFileSync('pdfimages', ['-list', '-'], { input: pdf }).toString().split('\n');
+  return lines
+    .map((line) => line.trim().split(/\s+/))
+    .filter((columns) => columns[2] === 'image')
+    .map((columns) => ({
+      aspectRatio: Math.round((Number(columns[3]) / Number(columns[4])) * 10) / 10,
+      isJpeg: columns[8] === 'jpeg',
+    }));
+}
