@@ -105,7 +105,7 @@ test('closing the sheet releases the microphone and keeps the text', async () =>
   expect(getTranscriptField()).toHaveDisplayValue('door');
 });
 
-test('only the transcript is sent', async () => {
+test('only the transcript is sent, in the interface language', async () => {
   const requests = stubServer(200, { items: [buildItemProposal()] });
   await startDictation();
   emitResult('two radiators');
@@ -165,13 +165,15 @@ describe('typing is offered, and no audio is captured', () => {
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 
-  test('when the report’s language is not known to run on the device', async () => {
+  test('when the interface language is not known to run on the device', async () => {
     getLocales.mockReturnValue([{ languageCode: 'de', languageTag: 'de-DE' }]);
     nativeModule.getSupportedLocales.mockResolvedValue({ installedLocales: ['de-DE'] });
 
     await openDictation();
 
-    await expectTypingOnly(Platform.select({ ios: /report’s language/, android: /not installed/ }));
+    await expectTypingOnly(
+      Platform.select({ ios: /same language as Palier/, android: /not installed/ }),
+    );
   });
 
   if (Platform.OS === 'android') {

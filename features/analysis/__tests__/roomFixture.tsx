@@ -37,7 +37,7 @@ export async function createRoom() {
   const workspace = await createWorkspace();
   const { userId, teamId } = workspace;
   useSessionStore.setState({ session: { userId, teamId }, token: 'token' });
-  const reportId = await insertReport(workspace, { language: 'en' });
+  const reportId = await insertReport(workspace, { language: 'fr' });
   const roomId = await insertRoom(workspace, reportId, { name: 'Kitchen' });
   const RoomScreen = () => (
     <>

@@ -2,9 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
-import type { Language } from '@/config/i18n';
 import { useCapturePhoto, useReportMedia } from '@/features/media';
-import { useRecord, useWrite } from '@/hooks';
+import { useLanguage, useRecord, useWrite } from '@/hooks';
 import type { Room } from '@/services/database';
 
 import { enqueueRequest } from '../data/requests';
@@ -59,9 +58,9 @@ function AnalyzeButton({ room }: { room: Room }) {
   );
 }
 
-function DictateButton({ room, language }: { room: Room; language: Language }) {
+function DictateButton({ room }: { room: Room }) {
   const { t } = useTranslation();
-  const { dictation, isOpen, openSheet, closeSheet } = useDictationSheet(language);
+  const { dictation, isOpen, openSheet, closeSheet } = useDictationSheet(useLanguage());
 
   return (
     <>
@@ -88,7 +87,7 @@ export function AnalysisButtons({ roomId }: { roomId: string }) {
   return (
     <>
       <AnalyzeButton room={room} />
-      <DictateButton key={room.id} room={room} language={report.language} />
+      <DictateButton key={room.id} room={room} />
       <ProposalSheet roomId={room.id} />
     </>
   );

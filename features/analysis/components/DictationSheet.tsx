@@ -47,10 +47,7 @@ export function DictationSheet({ room, dictation, onClose }: Props) {
 
   return (
     <Sheet isOpen onClose={onClose} title={t('analysis.dictation.title')} subtitle={room.name}>
-      <TranscriptInput
-        dictation={dictation}
-        example={t('analysis.dictation.example', { lng: dictation.language })}
-      />
+      <TranscriptInput dictation={dictation} example={t('analysis.dictation.example')} />
       <Button
         icon="sparkles-outline"
         label={t(isOffline ? 'analysis.dictation.proposeLater' : 'analysis.dictation.propose')}

@@ -54,20 +54,20 @@ function createSource(
 }
 
 export function createDictationSource(workspace: WorkspaceId) {
-  return createSource(isNull(analysisRequests.mediaId), ({ request, report }) => {
-    const { transcript } = request;
-    const body: Schemas['DictationRequest'] = { transcript, language: report.language };
+  return createSource(isNull(analysisRequests.mediaId), ({ request }) => {
+    const { transcript, language } = request;
+    const body: Schemas['DictationRequest'] = { transcript, language };
     return api.post('/ai/voice', body, { workspace });
   });
 }
 
 export function createPhotoSource(workspace: WorkspaceId, files: PhotoReader) {
-  return createSource(isNotNull(analysisRequests.mediaId), async ({ request, room, report }) => {
+  return createSource(isNotNull(analysisRequests.mediaId), async ({ request, room }) => {
     const jpeg = await files.readResizedJpeg(request.mediaId!, MAX_PHOTO_SIZE);
     // Axios sends a view's whole buffer, so the bytes are copied to one of their own.
     return api.post('/ai/photo', jpeg.slice().buffer, {
       workspace,
-      params: { language: report.language, roomType: room.roomType },
+      params: { language: request.language, roomType: room.roomType },
       headers: { 'Content-Type': 'image/jpeg' },
       timeout: PHOTO_TIMEOUT_MS,
     });

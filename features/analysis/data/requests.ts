@@ -1,14 +1,15 @@
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
+import { getLanguage } from '@/config/i18n';
 import { items, type Queries, reports, rooms, type Transaction } from '@/services/database';
 import { type AnalysisRequest, analysisRequests } from '@/services/database/schema/analysis';
 
 import { isReviewed } from '../domain/proposals';
 
-/** Returns requests with their room and report, oldest first. Only drafts have any. */
+/** Returns the requests of draft reports with their room, oldest first. */
 export function selectRequests(queries: Queries, condition: SQL | undefined) {
   return queries
-    .select({ id: analysisRequests.id, request: analysisRequests, room: rooms, report: reports })
+    .select({ id: analysisRequests.id, request: analysisRequests, room: rooms })
     .from(analysisRequests)
     .innerJoin(rooms, eq(rooms.id, analysisRequests.roomId))
     .innerJoin(reports, eq(reports.id, rooms.reportId))
@@ -49,7 +50,7 @@ export async function enqueueRequest(
   const createdAt = new Date().toISOString();
   await transaction
     .insert(analysisRequests)
-    .values({ id: transaction.createId(), roomId, createdAt, ...input });
+    .values({ id: transaction.createId(), roomId, createdAt, language: getLanguage(), ...input });
 }
 
 export async function updateRequest(

@@ -24,6 +24,8 @@ export const analysisRequests = sqliteTable(
     id: text().primaryKey(),
     roomId: text().notNull(),
     createdAt: text().notNull(),
+    /** The interface language when the request was made: the one that the inspector speaks. */
+    language: text({ enum: ['fr', 'en'] }).notNull(),
     /** Null for a dictation. */
     mediaId: text(),
     transcript: text().notNull().default(''),
