@@ -2,6 +2,7 @@ CREATE TABLE `analysis_request` (
 	`id` text PRIMARY KEY NOT NULL,
 	`roomId` text NOT NULL,
 	`createdAt` text NOT NULL,
+	`language` text NOT NULL,
 	`mediaId` text,
 	`transcript` text DEFAULT '' NOT NULL,
 	`status` text DEFAULT 'queued' NOT NULL,
