@@ -10,7 +10,7 @@ import { createDraft, findButton } from './support';
 const keyAtMoveOut = { label: 'Cellar', purpose: 'Cellar', count: 0, previousCount: 3 };
 
 async function renderKeys(type, keys = []) {
-  const { workspace, reportId } = await createDraft({ type, language: 'en' });
+  const { workspace, reportId } = await createDraft({ type });
   for (const key of keys) await insertRecord(workspace, 'key_entry', { reportId, ...key });
   renderScreen(KeysScreen, { workspace, params: { reportId } });
   return workspace;

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { i18n } from '@/config/i18n';
 import { items } from '@/services/database';
 import { readRecord, readTable } from '@/testing/factories';
 import { renderScreen } from '@/testing/renderScreen';
@@ -55,7 +56,9 @@ it('offers defects on the row after a poor condition', async () => {
   pressCondition('Walls', 'Poor');
   fireEvent.press(await findButton('Crack'));
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Stain' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Stain' })).not.toBeOnTheScreen(),
+  );
   expect((await readRecord(workspace, 'item', itemIds.Walls)).defects).toEqual(['crack']);
 });
 
@@ -143,10 +146,11 @@ describe('adding an item', () => {
 
   it('completes a catalog name typed without accents', async () => {
     const { workspace } = await searchItem('evie');
+    await act(() => i18n.changeLanguage('fr'));
 
     fireEvent.press(await findButton('Évier'));
 
-    await screen.findByText('0 of 4 items');
+    await screen.findByText('0 élément sur 4');
     expect((await readTable(workspace, items)).at(-1)).toMatchObject({ catalogKey: 'sink' });
   });
 

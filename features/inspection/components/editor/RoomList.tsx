@@ -5,7 +5,7 @@ import { Button, EmptyState, SectionHeader, showUndoToast } from '@/components/u
 import { usePendingAnalyses } from '@/features/analysis';
 import { addRooms, createRoomFromTemplate, type RoomOutline } from '@/features/reports';
 import { TemplatePickerSheet } from '@/features/templates';
-import { useLiveQuery, useWrite } from '@/hooks';
+import { useLanguage, useLiveQuery, useWrite } from '@/hooks';
 import { deleteRecord } from '@/services/database';
 import { useRootNavigation } from '@/services/navigation';
 
@@ -18,6 +18,7 @@ import type { EditorSectionProps } from './types';
 export function RoomList({ report, progress, selectedStep, onOpenStep }: EditorSectionProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const language = useLanguage();
   const write = useWrite();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isArranging, setIsArranging] = useState(false);
@@ -37,7 +38,7 @@ export function RoomList({ report, progress, selectedStep, onOpenStep }: EditorS
   } as const;
 
   async function addRoom(template: RoomOutline): Promise<void> {
-    const room = createRoomFromTemplate(template, report.language);
+    const room = createRoomFromTemplate(template, language);
     const result = await write((transaction) => addRooms(transaction, report.id, [room]));
     if (!result.isSaved) return;
     showUndoToast(t('inspection.editor.roomAdded', { name: room.name }), () =>

@@ -14,7 +14,7 @@ import {
   showUndoToast,
 } from '@/components/ui';
 import { catalog } from '@/features/catalog';
-import { useWrite } from '@/hooks';
+import { useLanguage, useWrite } from '@/hooks';
 import type { KeyEntry } from '@/services/database';
 
 import { addKey, setKeyCounts } from '../../data/keyEdits';
@@ -30,26 +30,26 @@ type Props = StepViewProps & { keyId?: string };
 
 export function KeysView({ report, keyId, variant, onOpenStep }: Props) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const write = useWrite();
   const keys = useKeys(report.id);
   const [openKeyId, setOpenKeyId] = useState(keyId);
   if (!keys) return <MissingRecordScreen record={undefined} />;
 
-  const { language } = report;
   const isDraft = report.status === 'draft';
   const keyCount = countKeys(keys);
   const openKey = keys.find((key) => key.id === openKeyId);
   const expectedCount = sumBy(keys, (key) => key.previousCount ?? 0);
   const offersReturnAll = isDraft && keyCount === 0 && expectedCount > 0;
   const unusedKeyTypes = catalog.keyTypes.filter(
-    (keyType) => !keys.some((key) => key.label === keyType.name[language]),
+    (keyType) => !keys.some((key) => Object.values(keyType.name).includes(key.label)),
   );
 
   const saveKey = (key: Pick<KeyEntry, 'label' | 'purpose'>) =>
     write((transaction) => addKey(transaction, report.id, key));
 
   const addOtherKey = async () => {
-    const label = t('inspection.keys.otherLabel', { lng: language });
+    const label = t('inspection.keys.otherLabel');
     const result = await saveKey({ label, purpose: '' });
     if (result.isSaved) setOpenKeyId(result.value);
   };

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ListRow, Sheet, type SheetProps, TextField, Typography } from '@/components/ui';
-import type { Language } from '@/config/i18n';
-import { useWrite } from '@/hooks';
+import { useLanguage, useWrite } from '@/hooks';
 import type { Item, Room } from '@/services/database';
 import { normalizeSearchText } from '@/utils/search';
 import { MAX_LINE_LENGTH } from '@/components/autosave';
@@ -15,8 +14,6 @@ import { suggestItemNames } from '../../domain/itemSuggestions';
 type Props = Pick<SheetProps, 'isOpen' | 'onClose'> & {
   room: Room;
   items: Item[];
-  /** The language of the report, in which the item is named. */
-  language: Language;
   onAdded: (itemId: string) => void;
 };
 
@@ -29,8 +26,9 @@ export function AddItemSheet({ isOpen, ...props }: Props) {
   );
 }
 
-function ItemChoices({ room, items, language, onClose, onAdded }: Omit<Props, 'isOpen'>) {
+function ItemChoices({ room, items, onClose, onAdded }: Omit<Props, 'isOpen'>) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const write = useWrite();
   const [query, setQuery] = useState('');
   const [isSaving, setIsSaving] = useState(false);

@@ -42,7 +42,7 @@ export function RoomListHeader({ report, room, items }: Props) {
         isReadOnly={!isDraft}
       />
       {isDraft && <AnalysisBanner roomId={room.id} />}
-      {isDraft && <AbsentSurfacesBanner report={report} room={room} items={items} />}
+      {isDraft && <AbsentSurfacesBanner room={room} items={items} />}
       {isDraft && items.every((item) => !item.moveIn) && (
         <ReuseMaterialsChip room={room} items={items} />
       )}
@@ -50,20 +50,20 @@ export function RoomListHeader({ report, room, items }: Props) {
   );
 }
 
-function AbsentSurfacesBanner({ report, room, items }: Props) {
+function AbsentSurfacesBanner({ room, items }: Omit<Props, 'report'>) {
   const { t } = useTranslation();
   const language = useLanguage();
   const write = useWrite();
   const surfaces = findAbsentSurfaces(room.roomType, items);
   if (surfaces.length === 0) return null;
-  const names = listItemNames(surfaces, report.language);
+  const names = listItemNames(surfaces, language);
   return (
     <Banner
       tone="warning"
       icon="alert-circle-outline"
       message={t('inspection.room.surfacesRequired')}
       action={{
-        label: t('inspection.addNamed', { name: listItemNames(surfaces, language).join(', ') }),
+        label: t('inspection.addNamed', { name: names.join(', ') }),
         onPress: () => write((transaction) => addItems(transaction, room.id, names)),
       }}
     />

@@ -139,7 +139,6 @@ function LoadedRoomView(props: LoadedProps) {
             onClose={closeSheet}
             room={room}
             items={items}
-            language={report.language}
             onAdded={setAddedItemId}
           />
           <RoomMenu
