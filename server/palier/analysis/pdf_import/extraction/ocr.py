@@ -3,6 +3,7 @@
 import csv
 import io
 import os
+import re
 import subprocess
 from dataclasses import dataclass
 from itertools import groupby, pairwise
@@ -95,14 +96,24 @@ def _parse_word(row: dict[str, str], pixels_per_unit: float) -> RecognizedWord:
 
 def _align_word_heights(words: list[TextBox]) -> None:
     """Replace the tight boxes of one line by boxes of the font's height, as a text layer has."""
-    long_words = [word for word in words if len(word.text) >= 3] or words
-    height = median(word.height for word in long_words)
-    centre_y = median(word.centre_y for word in long_words)
+    long_words = [word for word in words if sum(map(str.isalpha, word.text)) >= 3] or words
+    font_size = median(_estimate_font(word)[0] for word in long_words)
+    line_baseline = median(_estimate_font(word)[1] for word in long_words)
     for word in words:
-        if abs(word.centre_y - centre_y) > 0.6 * height:
-            word.top, word.bottom = word.centre_y - 0.65 * height, word.centre_y + 0.65 * height
-        else:
-            word.top, word.bottom = centre_y - 0.65 * height, centre_y + 0.65 * height
+        baseline = _estimate_font(word)[1]
+        if abs(baseline - line_baseline) < 0.45 * font_size:
+            baseline = line_baseline
+        word.top, word.bottom = baseline - 0.95 * font_size, baseline + 0.25 * font_size
+
+
+def _estimate_font(word: TextBox) -> tuple[float, float]:
+    """The font size and the baseline, from the ascenders and descenders that `word` has."""
+    has_ascender = re.search(r"[^acegmnopqrsuvwxyz.,:;-]", word.text)
+    ascent = 0.93 if re.search("[ÀÂÉÈÊÎÔ]", word.text) else 0.75 if has_ascender else 0.55
+    descent = 0.2 if re.search("[gjpqyç]", word.text) else 0.12 if re.search("[,;()Q]", word.text) else 0
+    font_size = word.height / (ascent + descent)
+    return font_size, word.bottom - descent * font_size
+
 
 
 def _recognize_rotated_headers(page: Page, text_image: Image.Image, pixels_per_unit: float) -> None:

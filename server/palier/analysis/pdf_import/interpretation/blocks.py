@@ -1,5 +1,6 @@
 """Puts rooms that are printed side by side into reading order."""
 
+import re
 from dataclasses import dataclass
 from statistics import median
 
@@ -13,7 +14,8 @@ from palier.analysis.pdf_import.page import Page, TextBox
 from palier.catalog.lookup import normalize_text
 
 _MIN_COLUMN_WIDTH = 130
-_LOOKAHEAD_LINE_COUNT = 16
+_NEARBY_LINE_COUNT = 16
+_SURFACE_LABEL = re.compile(r"\W*(?:sols?|murs?|plafonds?)\s*(?::|$)", re.IGNORECASE)
 
 
 @dataclass
@@ -35,34 +37,43 @@ def split_into_blocks(block: Block) -> list[Block]:
     min_gutter = block.left + _MIN_COLUMN_WIDTH
     for index, line in enumerate(block.lines):
         for phrase in line.phrases:
-            if phrase.left < min_gutter or not parse_room_name(phrase.text):
+            if phrase.left < min_gutter or not _may_start_column(phrase, line, block.page):
                 continue
-            if _is_move_in_column(phrase, line):
-                continue
-            gutter = _find_gutter(block.lines[index:], phrase, min_gutter)
+            nearby_lines = block.lines[max(0, index - _NEARBY_LINE_COUNT) : index + _NEARBY_LINE_COUNT]
+            gutter = _find_gutter(nearby_lines, phrase, min_gutter)
             if gutter and (parts := _split_at_gutter(block, index, gutter)):
                 return [result for part in parts for result in split_into_blocks(part)]
     return [block]
 
 
-def _is_move_in_column(phrase: TextBox, line: Line) -> bool:
-    return normalize_text(phrase.text) == "entree" and "sortie" in normalize_text(line.text)
+
+def _may_start_column(phrase: TextBox, line: Line, page: Page) -> bool:
+    if _SURFACE_LABEL.match(phrase.text):
+        return True
+    is_centred_title = len(line.phrases) == 1 and abs(phrase.centre_x - page.width / 2) < 15
+    is_move_in_label = normalize_text(phrase.text) == "entree" and "sortie" in line.text.lower()
+    return bool(parse_room_name(phrase.text)) and not is_centred_title and not is_move_in_label
 
 
-def _find_gutter(lines: list[Line], heading: TextBox, min_gutter: float) -> float | None:
-    """The x before the item names that are listed under `heading`."""
+
+def _find_gutter(lines: list[Line], start: TextBox, min_gutter: float) -> float | None:
+    """The x before the item names that are listed in the column of `start`."""
     names = [
-        phrase
-        for line in lines[1 : _LOOKAHEAD_LINE_COUNT + 1]
+        (phrase, item)
+        for line in lines
         for phrase in line.phrases
-        if max(min_gutter, heading.left - 170) < phrase.left < heading.right + 20
-        and find_leading_item(phrase.text.lstrip("•-– "))
+        if max(min_gutter, start.left - 170) < phrase.left < min(start.right + 20, start.left + 90)
+        and (item := find_leading_item(phrase.text))
     ]
-    if len(names) < 2:
+    if not names:
         return None
-    typical_left = median(name.left for name in names)
-    aligned = [name.left for name in names if abs(name.left - typical_left) < 40]
-    return min(heading.left, *aligned) - 3 if len(aligned) >= 2 else None
+    typical_left = median(name.left for name, _ in names)
+    aligned = [(name, item) for name, item in names if abs(name.left - typical_left) < 40]
+    # A column of remarks also starts with item names, but hardly with several different ones.
+    if len({item.key for _, item in aligned}) < (2 if parse_room_name(start.text) else 4):
+        return None
+    return min(start.left, *(name.left for name, _ in aligned)) - 3
+
 
 
 def _split_at_gutter(block: Block, heading_index: int, gutter: float) -> list[Block] | None:
@@ -99,8 +110,10 @@ def _split_at_gutter(block: Block, heading_index: int, gutter: float) -> list[Bl
         for index in range(heading_index, end)
         if starts_entry(get_side(lines[index], True)) or index == heading_index
     )
+    is_flowing = not parse_room_name(get_side(lines[start], is_right=True)[0].text)
     for index in range(last_right_index + 1, end):
-        if find_section_kind(lines[index].text) or parse_room_name(lines[index].text):
+        text = lines[index].text
+        if find_section_kind(text) or (parse_room_name(text) and not is_flowing):
             end = index
             break
 
@@ -108,7 +121,7 @@ def _split_at_gutter(block: Block, heading_index: int, gutter: float) -> list[Bl
         [Line(phrases) for line in lines[start:end] if (phrases := get_side(line, is_right))]
         for is_right in (False, True)
     )
-    if sum(starts_entry(line.phrases) for line in left) < 2:
+    if sum(bool(find_leading_item(line.phrases[0].text)) for line in left) < 2:
         return None
     return [
         Block(block.page, lines[:start], block.is_beside_another),

@@ -8,7 +8,7 @@ from functools import lru_cache
 from rapidfuzz import fuzz, process
 
 from palier.analysis.pdf_import.interpretation.vocabulary import SEPARATORS, fold_text
-from palier.catalog.lookup import find_condition, normalize_text
+from palier.catalog.lookup import find_condition, get_item_index, normalize_text
 from palier.reports.models import Condition
 
 
@@ -49,7 +49,7 @@ _GROUPS = [f"(?P<rating{index}>{pattern})" for index, (_, pattern) in enumerate(
 _LABEL = (
     r"(?:(?:en |dans un |a l')?etat (?:general )?|en |in )?"
     rf"(?:{'|'.join(_GROUPS)})"
-    r"(?: etat| condition)?(?: general| apparent| d'entretien| de (?:fonctionnement|marche))?"
+    r"(?: ?etat| condition)?(?: general| apparent| d'entretien| de (?:fonctionnement|marche))?"
 )
 CONDITION_LABEL = re.compile(rf"(?<![\w'])(?:{_LABEL})(?![\w'])")
 
@@ -158,6 +158,7 @@ def parse_legend(line_texts: Iterable[str]) -> Legend:
         is_table_row = any(code.isdigit() for code in codes) and len(codes) < 3
         if (len(codes) >= 2 and not is_table_row) or is_single_definition:
             for code, label in pairs:
-                if not CONDITION_LABEL.fullmatch(normalize_text(code[1])):
+                is_name = normalize_text(code[1]) in get_item_index() or code[1] in ("SDB", "SDE")
+                if not is_name and not CONDITION_LABEL.fullmatch(normalize_text(code[1])):
                     defined.setdefault(normalize_code(code[1]), get_match_rating(label))
     return defined

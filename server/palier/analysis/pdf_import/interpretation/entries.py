@@ -38,6 +38,7 @@ class Entry:
 
     def add_detail(self, text: str) -> None:
         text = re.sub(f"[{CHECKED_BOX}{EMPTY_BOX}]", "", text).strip(SEPARATORS)
+        text = re.sub(r"^\(([^()]*)\)$", r"\1", text)
         if any(character.isalnum() for character in text):
             self.details.append(text)
 
@@ -59,6 +60,21 @@ def create_entry(label: str) -> Entry:
         quantity = int(next(group for group in match.groups() if group))
         return Entry(name.replace(match[0], "", 1).strip(SEPARATORS), quantity=quantity)
     return Entry(name)
+
+
+def join_split_entries(entries: list[Entry]) -> list[Entry]:
+    """Give each entry without a name to the neighbour from which a page break separated it."""
+    for index, part in enumerate(entries):
+        if part.name:
+            continue
+        before = [entry for entry in entries[:index] if entry.name][-1:]
+        after = [entry for entry in entries[index + 1 :] if entry.name][:1]
+        candidates = [e for e in before + after if e.rating is None] if part.rating else before
+        for entry in candidates[:1]:
+            entry.rating = entry.rating or part.rating
+            entry.quantity = entry.quantity if part.quantity is None else part.quantity
+            entry.details += part.details
+    return [entry for entry in entries if entry.name]
 
 
 def parse_count(text: str) -> int | None:

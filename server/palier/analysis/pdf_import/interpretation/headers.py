@@ -85,6 +85,9 @@ def _has_only_labels(line: Line, legend: Legend) -> bool:
         and not set(normalize_text(phrase.text).split()) <= _LABEL_FRAGMENTS
     ]
     first = line.phrases[0]
+    rating_count = sum(parse_rating(phrase.text, legend) is not None for phrase in line.phrases)
+    if (rating_count == 1 or (rating_count == 2 and " " in first.text)) and find_leading_item(first.text):
+        return False
     if first in unknown and len(line.phrases) > 1:
         is_title = parse_room_name(first.text) or (is_category(first.text) and first.is_bold)
         if find_leading_item(first.text) and not is_title and not first.is_rotated:
@@ -187,7 +190,10 @@ def _is_table(columns: list[Column], has_title: bool) -> bool:
     roles = [column.role for column in columns if column.label.text]
     ratings = {column.rating for column in columns if column.role == "tick"}
     if ratings:
-        return len(ratings) >= 3 or (len(ratings) == 2 and not has_title and "name" in roles)
+        labels = [column.label for column in columns if column.role == "tick"]
+        is_one_row = max(label.top for label in labels) < min(label.bottom for label in labels)
+        is_labelled = not has_title and "name" in roles
+        return is_one_row and len(ratings) >= (2 if is_labelled else 3)
     is_labelled = not has_title and ("name" in roles or "room" in roles)
     value_count = sum(role in ("condition", "description", "quantity") for role in roles)
     return len(roles) >= 2 and value_count >= 1 and (is_labelled or "condition" in roles)

@@ -38,7 +38,8 @@ class HeadingClassifier:
             and parse_room_name(title.text)
             and not find_leading_item(clean_room_name(title.text))
             and self._is_emphasised(title)
-        ]
+ and not title.text[0].islower()
+ ]
 
     def classify(self, line: Line, precedes_table: bool, is_in_room: bool) -> Heading | None:
         title = _get_title(line)
@@ -56,16 +57,18 @@ class HeadingClassifier:
                     ("room", room_name) if is_room or precedes_table or is_plain_heading else None
                 )
             is_wrapped_text = title.text[0].islower() or title.text.endswith(".")
-            if is_emphasised or precedes_table or not (self._room_headings or is_wrapped_text):
-                return "room", room_name
-            return None
+            if is_wrapped_text:
+                is_room = title.height > 1.14 * self._body_height
+            else:
+                is_room = is_emphasised or precedes_table or not self._room_headings
+            return ("room", room_name) if is_room else None
         if kind := find_section_kind(title.text):
             is_rated = extract_rating(title.text, {})[0]
             return None if is_rated or title.text[0].islower() else (kind, None)
 
         name = clean_room_name(title.text)
         is_short = 0 < len(name.split()) <= 6 and not re.search(r"[:=]", name)
-        if not is_short or is_report_title(name) or sum(map(str.isalpha, name)) < 3:
+        if not is_short or name[0].islower() or is_report_title(name) or sum(map(str.isalpha, name)) < 3:
             return None
         if has_room_style and (precedes_table or not find_leading_item(name)):
             return "room", name
@@ -87,6 +90,7 @@ class HeadingClassifier:
         return any(
             abs(title.height - other.height) < 0.08 * other.height
             and title.is_bold == other.is_bold
+            and (abs(title.left - other.left) < 12 or abs(title.centre_x - other.centre_x) < 12)
             and (
                 title.text.isupper() == other.text.isupper()
                 or len(remove_numbering(title.text)) <= 5

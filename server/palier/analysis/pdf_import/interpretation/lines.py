@@ -15,6 +15,7 @@ from palier.analysis.pdf_import.page import Page, TextBox, merge_boxes
 
 _PHRASE_GAP = 0.62
 """In line heights. A wider gap between two words separates two cells."""
+_MAX_ROTATED_LINE_WIDTH = 18
 _MARGIN_RATIO = 0.085
 _PAGE_NUMBER = re.compile(r"\bpage \d+|^\W*\d+\s*(?:(?:/|sur|of)\s*\d+)?\W*$|^paraphes?\b")
 
@@ -84,6 +85,10 @@ def _build_rotated_lines(words: list[TextBox], page: Page) -> list[Line]:
             phrases[-1] = merge_boxes([phrases[-1], word])
         else:
             phrases.append(word)
+
+    for phrase in phrases:
+        # A diagonal label belongs to the column in which it starts.
+        phrase.right = min(phrase.right, phrase.left + _MAX_ROTATED_LINE_WIDTH)
 
     lines: list[Line] = []
     bands: list[list[TextBox]] = []

@@ -33,7 +33,7 @@ _NUMBER = re.compile(
     r"|(?=[a-z-]*\d)[a-z\d-]{6,})(?=\s?(?:kwh|mwh|m3|m³)|(?![\w/-]))"
 )
 _NOT_A_READING = re.compile(
-    rf"{DATE.pattern}|(?:\d\d[ .]){{4}}\d\d|\d+ ?(?:kva|l\b|litres|m²|m2|€)"
+    rf"{DATE.pattern}|(?:\d\d[ .]){{4}}\d\d|\d+h\d*(?:-\d+h\d*)?\b|\d+ ?(?:kva|l\b|litres|m²|m2|€)"
 )
 _UNIT = re.compile(r"\s?(?:kwh|mwh|m3|m³)")
 _MAX_LABEL_DISTANCE = 95
@@ -89,8 +89,10 @@ def _find_field(
 def _set_field(meter: ImportedMeter, field: Field, text: str) -> None:
     """A later number replaces an earlier one, since move-out columns follow move-in columns."""
     digits = re.sub(r"\s|\.(?=\d{3}(?:\D|$).*,|\d{3}\.)", "", text).replace(",", ".")
-    if field == "meter_number" or not re.fullmatch(r"[0-9]{1,9}(?:\.[0-9]+)?", digits):
+    if field == "meter_number" or re.fullmatch(r"[0-9]{10,}", digits):
         meter.meter_number = meter.meter_number or text
+    elif not re.fullmatch(r"[0-9]{1,9}(?:\.[0-9]+)?", digits):
+        return
     elif field == "off_peak":
         meter.off_peak_value = float(digits)
     else:

@@ -17,7 +17,7 @@ from palier.analysis.pdf_import.interpretation.vocabulary import (
 from palier.catalog.lookup import build_lookup_key, get_item_index
 
 _SENTENCE_END = re.compile(r"(?<=[^\W\d]{2}|\w\)|\s\d)[.!]\s+|\s*;\s*")
-_CLAUSE_SEPARATOR = re.compile(r"(,\s+(?:et\s+|mais\s+)?|\s+(?:et|and|ainsi que|tandis que)\s+)")
+_CLAUSE_SEPARATOR = re.compile(r"(,\s+(?:et\s+|mais\s+)?|\s+(?:et|and|ainsi que|tandis que)\s+(?!interrupteur|switch))")
 _ROOM_INTRODUCTION = re.compile(r"(?:dans |in the )([^,:]{2,40})[,:]\s*")
 _INTRODUCTION = re.compile(
     r"(?:(?:je|nous|on) (?:constat|not|relev|observ)\w+ (?:que |qu')?|presence (?:de |d')"
@@ -27,6 +27,8 @@ _INTRODUCTION = re.compile(
 _PREDICATE = re.compile(
     r"\s(?:est|sont|is|are|en|presenten?t?|fonctionnen?t?|avec|a l'etat|dans un)\s|\s*[,(:]"
 )
+_QUALIFIER = re.compile(r"(?: (?!en )[\w'-]+){1,2}(?= (?:est|sont) )")
+_SURFACES = ("floor", "walls", "ceiling")
 _FLOOR_COVERING = re.compile(r"parquet|moquette|lino(?:leum)?|stratifie")
 
 
@@ -94,7 +96,11 @@ def _parse_subject(
         if build_lookup_key(name) in get_item_index() and not re.search(r"[,:(]", name):
             if _FLOOR_COVERING.fullmatch(fold_text(name)):
                 return Entry("Sol", is_structured=False), clause
-            return Entry(name, quantity=quantity, is_structured=False), clause[word.end() :]
+            # "Patère murale est…" has a longer name, while "Murs blancs sont…" has a description.
+            qualifier = _QUALIFIER.match(fold_text(clause), word.end())
+            is_surface = get_item_index()[build_lookup_key(name)].category in _SURFACES
+            end = qualifier.end() if qualifier and not is_surface else word.end()
+            return Entry(clause[:end], quantity=quantity, is_structured=False), clause[end:]
 
     folded = fold_text(clause)
     ends = [m.start() for m in (_PREDICATE.search(folded), CONDITION_LABEL.search(folded)) if m]

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from palier.analysis.pdf_import.interpretation.entries import Entry
+from palier.analysis.pdf_import.interpretation.entries import Entry, join_split_entries
 from palier.analysis.pdf_import.interpretation.sections import Section
 from palier.analysis.pdf_import.interpretation.vocabulary import (
     find_leading_item,
@@ -49,7 +49,7 @@ def build_rooms(
 def _split_by_room_name(section: Section) -> list[_Room]:
     rooms: dict[str | None, _Room] = {}
     name = section.name
-    for entry in section.entries:
+    for entry in join_split_entries(section.entries):
         name = entry.room_name or name
         rooms.setdefault(name, _Room(name, [])).entries.append(entry)
     return list(rooms.values())

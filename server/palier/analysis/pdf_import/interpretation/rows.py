@@ -17,7 +17,7 @@ _UNFINISHED_NAME = re.compile(r"(?:[/,(&+-]|\b(?:de|du|des|et|ou|à|au|aux|en|of
 @dataclass
 class Row:
     names: list[TextBox] = field(default_factory=list)
-    """The lines of the name cell. Empty for the end of a row from the previous page."""
+    """The lines of the name cell. Empty for the part of a row whose name is on another page."""
     cells: list[tuple[Column, TextBox]] = field(default_factory=list)
     top_rule: float | None = None
     bottom_rule: float | None = None
@@ -79,7 +79,11 @@ def group_rows(lines: list[Line], columns: list[Column], page: Page, legend: Leg
     last_index, last_name = named[-1]
     rules_below = find_rules(last_name.centre_y, table_lines[-1].box.bottom + 25)
     rows[-1].bottom_rule = rules_below[0] if rules_below else None
+    is_last_row_complete = table_lines[last_index].has_value
     for above, line in pairwise(table_lines[last_index:]):
+        if line.has_value and is_last_row_complete and line is table_lines[-1]:
+            # The page break fell between this row's values and its name.
+            return [*rows, Row(cells=line.cells)]
         is_far = line.box.top - above.box.bottom > line.box.height
         if line.box.centre_y > rules_below[0] if rules_below else is_far:
             break
@@ -148,6 +152,7 @@ def _is_wrapped_name(
     starts_in_lower_case = name.text[0].islower() or name.text[0] == "("
     return bool(
         is_ruled
+        or (names[0].is_bold and not name.is_bold and span[0].has_value)
         or _UNFINISHED_NAME.search(names[-1].text)
         or (starts_in_lower_case and names[0].text[0].isupper())
         or (gap < 0.35 * name.height and gap < row_gap - 2.5)

@@ -59,7 +59,7 @@ def infer_columns(lines: list[Line], legend: Legend) -> list[Column] | None:
 def read_table(
     lines: list[Line], columns: list[Column], page: Page, legend: Legend, previous: Entry | None
 ) -> list[Entry]:
-    """`previous` receives the end of its row, when a page break has split it."""
+    """The part of a row that a page break separated from its name is an entry without a name."""
     rows = group_rows(lines, columns, page, legend)
     roles = {column.role for column in columns}
     if roles & {"room_cell", "item_cell"}:
@@ -70,6 +70,9 @@ def read_table(
     for row in rows:
         name = join_wrapped_text([box.text for box in row.names])
         attribute = ATTRIBUTE_LABEL.match(fold_text(name))
+        if not name and row.cells:
+            entries.append(_read_row(row, columns, page, legend))
+            continue
         if not name or attribute:
             if target := entries[-1] if entries else previous:
                 texts = [phrase.text for column, phrase in row.cells if column.role != "room"]
@@ -124,7 +127,7 @@ def _read_row(row: Row, columns: list[Column], page: Page, legend: Legend) -> En
     name_lines = [box.text for box in row.names if box.is_bold or not row.names[0].is_bold]
     entry = create_entry(join_wrapped_text(name_lines))
     entry.add_detail(join_wrapped_text([box.text for box in row.names[len(name_lines) :]]))
-    ratings = _read_ticks(row, columns, page)
+    ratings = _read_ticks(row, columns, page) if row.names else []
     remarks: list[tuple[int, str]] = []
     for column in columns:
         phrases = row.get_phrases(column)
@@ -144,8 +147,7 @@ def _read_row(row: Row, columns: list[Column], page: Page, legend: Legend) -> En
         elif column.role == "tick":
             remarks += [(0, text)] if len(text) > 3 else []
         elif column.role == "condition":
-            cell = Entry("")
-            cell.add_text(text, legend)
+            cell = _read_condition_cell(phrases, legend)
             ratings += [(column.phase, cell.rating)] if cell.rating else []
             if not _UNCHANGED.fullmatch(fold_text(text)):
                 remarks += [(column.phase, detail) for detail in cell.details]
@@ -164,27 +166,47 @@ def _read_row(row: Row, columns: list[Column], page: Page, legend: Legend) -> En
     return entry
 
 
+def _read_condition_cell(phrases: list[TextBox], legend: Legend) -> Entry:
+    """The rating may have the first or the last lines of the cell, and a remark the others."""
+    texts = [phrase.text for phrase in phrases]
+    splits = [(texts[:count], texts[count:]) for count in (3, 2, 1)]
+    splits += [(texts[-count:], texts[:-count]) for count in (2, 1)]
+    cell = Entry("")
+    for label_lines, remark_lines in splits:
+        if rating := parse_rating(join_wrapped_text(label_lines), legend):
+            cell.rating, texts = rating, remark_lines
+            break
+    cell.add_text(join_wrapped_text(texts), legend)
+    return cell
+
+
 def _label_value(column: Column, text: str) -> str:
     return f"{column.label.text} : {text}" if fold_text(text) in ("non", "no") else text
 
 
 def _read_mixed_cells(entry: Entry, phrases: list[TextBox], legend: Legend) -> list[Rating]:
     """Store the quantity and the description in `entry`, and return the ratings."""
-    if wrapped_rating := parse_rating(" ".join(phrase.text for phrase in phrases), legend):
-        return [wrapped_rating]
-    ratings, texts = [], []
-    for phrase in sorted(phrases, key=lambda phrase: round(phrase.left / 15)):
-        if rating := parse_rating(phrase.text, legend):
-            ratings.append(rating)
-        elif phrase.text.isdigit() and entry.quantity is None:
-            entry.quantity = parse_count(phrase.text)
+    cells: list[list[TextBox]] = []
+    for phrase in phrases:
+        above = (cell for cell in cells if phrase.measure_overlap(cell[-1].left, cell[-1].right) > 0)
+        if cell := next(above, None):
+            cell.append(phrase)
         else:
-            texts.append(phrase.text)
-    if ratings:
-        entry.add_detail(join_wrapped_text(texts))
-        return ratings
-    entry.add_text(join_wrapped_text(texts), legend)
-    return [entry.rating] if entry.rating else []
+            cells.append([phrase])
+    labelled_ratings, quoted_ratings = [], []
+    for cell in sorted(cells, key=lambda cell: cell[0].left):
+        text = join_wrapped_text([phrase.text for phrase in cell])
+        if rating := parse_rating(text, legend):
+            labelled_ratings.append(rating)
+        elif text.isdigit() and entry.quantity is None:
+            entry.quantity = parse_count(text)
+        else:
+            content = _read_condition_cell(cell, legend)
+            is_only_rating = content.rating is not None and not labelled_ratings
+            quoted_ratings += [content.rating] if content.rating else []
+            entry.add_detail(" ".join(content.details) if is_only_rating else text)
+    return labelled_ratings or quoted_ratings[:1]
+
 
 
 def _read_ticks(row: Row, columns: list[Column], page: Page) -> list[tuple[int, Rating]]:
@@ -196,10 +218,13 @@ def _read_ticks(row: Row, columns: list[Column], page: Page) -> list[tuple[int, 
         ticked = [index for index, text in enumerate(texts) if is_tick(text) or text.isdigit()]
         if len(ticked) == 1 and not page.is_scanned:
             index: int | None = ticked[0]
-        elif any(len(text) > 4 for text in texts) and not page.is_scanned:
-            index = None
         else:
-            index = find_inked_region(page, _get_tick_regions(row, group))
+            regions = _get_tick_regions(row, group)
+            is_overwritten = not page.is_scanned and any(
+                len(phrase.text) > 4 and phrase.measure_overlap(regions[0].left, regions[-1].right) > 1
+                for phrase in [*row.names, *(phrase for _, phrase in row.cells)]
+            )
+            index = None if is_overwritten else find_inked_region(page, regions)
         if index is not None and (rating := group[index].rating):
             ratings.append((phase, rating))
     return ratings

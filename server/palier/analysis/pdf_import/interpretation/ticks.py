@@ -25,27 +25,55 @@ def is_tick(text: str) -> bool:
     return bool(_TICK.fullmatch(text))
 
 
-def find_inked_region(page: Page, regions: list[TextBox]) -> int | None:
-    """The index of the only region with clearly more ink than the others, such as empty boxes."""
-    crops = [page.crop(box.left, box.top, box.right, box.bottom) for box in regions]
-    if len(crops) < 2 or any(min(crop.shape) < 3 for crop in crops):
-        return None
-    backgrounds = [float(np.percentile(crop, 75)) for crop in crops]
-    areas = []
-    for crop, background in zip(crops, backgrounds, strict=True):
-        darkness = (background - crop).clip(0)
-        darkness[darkness < (45 if page.is_scanned else 15)] = 0
+def _measure_ink(page: Page, region: TextBox, ignores_lines: bool = True) -> tuple[float, float]:
+    """The area of ink in `region`, in square units of full black, and its background level."""
+    crop = page.crop(region.left, region.top, region.right, region.bottom)
+    if min(crop.shape) < 2:
+        return 0, 255
+    background = float(np.percentile(crop, 75))
+    darkness = (background - crop).clip(0)
+    darkness[darkness < (45 if page.is_scanned else 15)] = 0
+    if ignores_lines:
         is_dark = darkness > 0
-        # A line across the whole region is a ruling line.
         darkness[is_dark.mean(axis=1) > 0.9] = 0
         darkness[:, is_dark.mean(axis=0) > 0.95] = 0
-        areas.append(float(darkness.sum()) / 255 / page.pixels_per_unit**2)
+    return float(darkness.sum()) / 255 / page.pixels_per_unit**2, background
+
+
+def find_inked_region(page: Page, regions: list[TextBox]) -> int | None:
+    """The index of the only region with clearly more ink than the others, such as empty boxes."""
+    if len(regions) < 2:
+        return None
+    areas, backgrounds = zip(*(_measure_ink(page, region) for region in regions), strict=True)
     best = int(np.argmax(areas))
     others = areas[:best] + areas[best + 1 :]
     if areas[best] - max(others) > max(_MIN_TICK_AREA, 0.2 * median(others)):
         return best
     shaded = [index for index, level in enumerate(backgrounds) if level < max(backgrounds) - 25]
     return shaded[0] if len(shaded) == 1 and len(regions) >= 3 else None
+
+
+def _find_marked_label(page: Page, labels: list[TextBox]) -> int | None:
+    """The index of the label that has a ticked box before it, or that is circled."""
+    gap = min([13, *(b.left - a.right for a, b in pairwise(labels) if b.left > a.right)])
+
+    def get_margin(label: TextBox, left: float, right: float) -> TextBox:
+        return TextBox("", left, label.top - 1.5, right, label.bottom + 1.5)
+
+    boxes = [get_margin(label, label.left - gap, label.left - 0.5) for label in labels]
+    if gap > 8 and all(_measure_ink(page, box)[0] > _MIN_TICK_AREA for box in boxes):
+        return find_inked_region(page, boxes)
+    width = min(gap - 1, 8)
+    circled = [
+        index
+        for index, label in enumerate(labels)
+        if all(
+            _measure_ink(page, get_margin(label, left, left + width), ignores_lines=False)[0] > 2
+            for left in (label.left - 0.7 - width, label.right + 0.7)
+        )
+    ]
+    return circled[0] if len(circled) == 1 else None
+
 
 
 def read_options(
@@ -89,13 +117,8 @@ def read_options(
     ]
     if not chosen and not has_boxes:
         labels = [merge_boxes(words[start:end]) for _, start, end in options]
-        gap = min([13, *(b.left - a.right for a, b in pairwise(labels) if b.left > a.right)])
-        boxes = [
-            TextBox("", label.left - gap, label.top - 1.5, label.left - 0.5, label.bottom + 1.5)
-            for label in labels
-        ]
-        inked_index = find_inked_region(page, boxes) if gap > 8 else None
-        chosen = [] if inked_index is None else [options[inked_index][0]]
+        marked_index = _find_marked_label(page, labels)
+        chosen = [] if marked_index is None else [options[marked_index][0]]
     rest = [
         word
         for index, word in enumerate(words)
