@@ -110,10 +110,11 @@ def _estimate_font(word: TextBox) -> tuple[float, float]:
     """The font size and the baseline, from the ascenders and descenders that `word` has."""
     has_ascender = re.search(r"[^acegmnopqrsuvwxyz.,:;-]", word.text)
     ascent = 0.93 if re.search("[ÀÂÉÈÊÎÔ]", word.text) else 0.75 if has_ascender else 0.55
-    descent = 0.2 if re.search("[gjpqyç]", word.text) else 0.12 if re.search("[,;()Q]", word.text) else 0
+    descent = (
+        0.2 if re.search("[gjpqyç]", word.text) else 0.12 if re.search("[,;()Q]", word.text) else 0
+    )
     font_size = word.height / (ascent + descent)
     return font_size, word.bottom - descent * font_size
-
 
 
 def _recognize_rotated_headers(page: Page, text_image: Image.Image, pixels_per_unit: float) -> None:

@@ -6,13 +6,14 @@ from PIL import Image, ImageFilter
 
 from palier.analysis.pdf_import.page import Pixels
 
-INK_THRESHOLD = 185
+_INK_LEVEL = 185
+_DARK_BAND_LEVEL = 170
 _MAX_SKEW_DEGREES = 5
 
 
 def flatten_background(image: Image.Image) -> Image.Image:
     """Divide by the local paper brightness, which removes shadows and tinted paper."""
-    paper = image.reduce(16).filter(ImageFilter.MaxFilter(5)).filter(ImageFilter.BoxBlur(2))
+    paper = image.reduce(48).filter(ImageFilter.MaxFilter(5)).filter(ImageFilter.BoxBlur(1))
     paper_pixels = np.asarray(paper.resize(image.size, Image.Resampling.BILINEAR), np.float32)
     pixels = np.asarray(image, np.float32) * 255 / np.maximum(paper_pixels, 120)
     return Image.fromarray(pixels.clip(0, 255).astype(np.uint8))
@@ -20,7 +21,7 @@ def flatten_background(image: Image.Image) -> Image.Image:
 
 def deskew_image(image: Image.Image) -> Image.Image:
     """Rotate by the angle at which the ink concentrates most in rows."""
-    rows, columns = np.nonzero(np.asarray(image.reduce(2)) < INK_THRESHOLD)
+    rows, columns = np.nonzero(np.asarray(image.reduce(2)) < _INK_LEVEL)
     if rows.size == 0:
         return image
     step = max(1, rows.size // 60_000)
@@ -58,13 +59,13 @@ def _invert_dark_bands(pixels: Pixels, pixels_per_unit: float) -> Pixels:
     """Turn light text on a dark band, as in table headers, into dark text on a light one."""
     image = Image.fromarray(pixels)
     small = image.reduce(max(1, round(pixels_per_unit)))
-    is_dark = np.asarray(small) < 165
+    is_dark = np.asarray(small) < _DARK_BAND_LEVEL
     is_solid = _keep_long_runs(is_dark, 14)
     has_text_gaps_closed = ~_keep_long_runs(~is_solid.T, 13).T
     is_band = _keep_long_runs(_keep_long_runs(has_text_gaps_closed.T, 10).T, 14)
     is_band &= np.asarray(small.filter(ImageFilter.BoxBlur(5))) < 200
     mask = np.asarray(Image.fromarray(is_band).resize(image.size))
-    if not mask.any() or (band_level := float(np.median(pixels[mask]))) >= 165:
+    if not mask.any() or (band_level := float(np.median(pixels[mask]))) >= _DARK_BAND_LEVEL:
         return pixels
     inverted = (255 - pixels.astype(np.float32)) * 255 / (255 - band_level)
     return np.where(mask, inverted.clip(0, 255), pixels).astype(np.uint8)

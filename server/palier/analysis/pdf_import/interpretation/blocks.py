@@ -39,12 +39,13 @@ def split_into_blocks(block: Block) -> list[Block]:
         for phrase in line.phrases:
             if phrase.left < min_gutter or not _may_start_column(phrase, line, block.page):
                 continue
-            nearby_lines = block.lines[max(0, index - _NEARBY_LINE_COUNT) : index + _NEARBY_LINE_COUNT]
+            nearby_lines = block.lines[
+                max(0, index - _NEARBY_LINE_COUNT) : index + _NEARBY_LINE_COUNT
+            ]
             gutter = _find_gutter(nearby_lines, phrase, min_gutter)
             if gutter and (parts := _split_at_gutter(block, index, gutter)):
                 return [result for part in parts for result in split_into_blocks(part)]
     return [block]
-
 
 
 def _may_start_column(phrase: TextBox, line: Line, page: Page) -> bool:
@@ -53,7 +54,6 @@ def _may_start_column(phrase: TextBox, line: Line, page: Page) -> bool:
     is_centred_title = len(line.phrases) == 1 and abs(phrase.centre_x - page.width / 2) < 15
     is_move_in_label = normalize_text(phrase.text) == "entree" and "sortie" in line.text.lower()
     return bool(parse_room_name(phrase.text)) and not is_centred_title and not is_move_in_label
-
 
 
 def _find_gutter(lines: list[Line], start: TextBox, min_gutter: float) -> float | None:
@@ -73,7 +73,6 @@ def _find_gutter(lines: list[Line], start: TextBox, min_gutter: float) -> float 
     if len({item.key for _, item in aligned}) < (2 if parse_room_name(start.text) else 4):
         return None
     return min(start.left, *(name.left for name, _ in aligned)) - 3
-
 
 
 def _split_at_gutter(block: Block, heading_index: int, gutter: float) -> list[Block] | None:

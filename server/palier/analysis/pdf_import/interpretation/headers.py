@@ -86,7 +86,9 @@ def _has_only_labels(line: Line, legend: Legend) -> bool:
     ]
     first = line.phrases[0]
     rating_count = sum(parse_rating(phrase.text, legend) is not None for phrase in line.phrases)
-    if (rating_count == 1 or (rating_count == 2 and " " in first.text)) and find_leading_item(first.text):
+    if (rating_count == 1 or (rating_count == 2 and " " in first.text)) and find_leading_item(
+        first.text
+    ):
         return False
     if first in unknown and len(line.phrases) > 1:
         is_title = parse_room_name(first.text) or (is_category(first.text) and first.is_bold)

@@ -38,15 +38,13 @@ class HeadingClassifier:
             and parse_room_name(title.text)
             and not find_leading_item(clean_room_name(title.text))
             and self._is_emphasised(title)
- and not title.text[0].islower()
- ]
+            and not title.text[0].islower()
+        ]
 
     def classify(self, line: Line, precedes_table: bool, is_in_room: bool) -> Heading | None:
         title = _get_title(line)
         if title is None:
-            kind = find_section_kind(line.phrases[0].text)
-            is_rated = extract_rating(line.text, DEFAULT_LEGEND)[0]
-            return (kind, None) if kind and not is_rated else None
+            return self._classify_section(line, is_in_room)
         is_emphasised = self._is_emphasised(title)
         has_room_style = is_emphasised and self._has_room_style(title)
         if room_name := parse_room_name(title.text):
@@ -58,17 +56,21 @@ class HeadingClassifier:
                 )
             is_wrapped_text = title.text[0].islower() or title.text.endswith(".")
             if is_wrapped_text:
-                is_room = title.height > 1.14 * self._body_height
+                is_room = has_room_style or (precedes_table and not self._room_headings)
             else:
                 is_room = is_emphasised or precedes_table or not self._room_headings
             return ("room", room_name) if is_room else None
-        if kind := find_section_kind(title.text):
-            is_rated = extract_rating(title.text, {})[0]
-            return None if is_rated or title.text[0].islower() else (kind, None)
+        if find_section_kind(title.text):
+            return self._classify_section(line, is_in_room)
 
         name = clean_room_name(title.text)
         is_short = 0 < len(name.split()) <= 6 and not re.search(r"[:=]", name)
-        if not is_short or name[0].islower() or is_report_title(name) or sum(map(str.isalpha, name)) < 3:
+        if (
+            not is_short
+            or name[0].islower()
+            or is_report_title(name)
+            or sum(map(str.isalpha, name)) < 3
+        ):
             return None
         if has_room_style and (precedes_table or not find_leading_item(name)):
             return "room", name
@@ -78,6 +80,15 @@ class HeadingClassifier:
         if precedes_table and is_emphasised and not is_in_room:
             return "room", name
         return None
+
+    def _classify_section(self, line: Line, is_in_room: bool) -> Heading | None:
+        label = line.phrases[0]
+        kind = find_section_kind(label.text)
+        if kind is None or label.text[0].islower() or extract_rating(line.text, DEFAULT_LEGEND)[0]:
+            return None
+        # "Clés" may be a row in the table of the entrance.
+        is_row = is_in_room and self._room_headings and not self._is_emphasised(label)
+        return None if is_row and kind != "other" and ":" not in label.text else (kind, None)
 
     def _is_emphasised(self, title: TextBox) -> bool:
         return (

@@ -16,8 +16,8 @@ from palier.analysis.pdf_import.page import Page, TextBox, merge_boxes
 _PHRASE_GAP = 0.62
 """In line heights. A wider gap between two words separates two cells."""
 _MAX_ROTATED_LINE_WIDTH = 18
-_MARGIN_RATIO = 0.085
-_PAGE_NUMBER = re.compile(r"\bpage \d+|^\W*\d+\s*(?:(?:/|sur|of)\s*\d+)?\W*$|^paraphes?\b")
+_MARGIN_RATIO = 0.12
+_PAGE_NUMBER = re.compile(r"\bpage \d+|^\W*\d+\s*(?:/|sur|of)\s*\d+\W*$|^paraphes?\b")
 
 
 @dataclass(eq=False)
@@ -159,7 +159,11 @@ def remove_running_lines(pages: list[Page], lines_by_page: list[list[Line]]) -> 
                 r"\betat\b(?! des lieux)|observation|commentaire|condition(?! rep)", key[0]
             )
         )
-        return page_counts[key] >= 2 and len(key[0]) > 12 and not is_content
+        return (
+            page_counts[key] >= 2
+            and (len(key[0]) > 12 or key[0].strip("- ") == "0")
+            and not is_content
+        )
 
     return [
         [line for line in lines if not is_running(line, keys.get(line))]

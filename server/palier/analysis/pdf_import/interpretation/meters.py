@@ -36,7 +36,9 @@ _NOT_A_READING = re.compile(
     rf"{DATE.pattern}|(?:\d\d[ .]){{4}}\d\d|\d+h\d*(?:-\d+h\d*)?\b|\d+ ?(?:kva|l\b|litres|m²|m2|€)"
 )
 _UNIT = re.compile(r"\s?(?:kwh|mwh|m3|m³)")
-_MAX_LABEL_DISTANCE = 95
+_MAX_LABEL_HEIGHT = 130
+_MAX_KIND_OFFSET = 140
+_MAX_FIELD_OFFSET = 12
 
 
 @dataclass
@@ -54,7 +56,7 @@ def read_meters(lines: list[Line]) -> list[ImportedMeter]:
     fields = _find_labels(lines, _FIELDS)
     meters: dict[MeterKind, ImportedMeter] = {}
     for number in _find_numbers(lines):
-        kind = _find_on_line(number, kinds) or _find_above(number, kinds, _MAX_LABEL_DISTANCE, 110)
+        kind = _find_on_line(number, kinds) or _find_above(number, kinds, _MAX_KIND_OFFSET)
         if kind is None:
             continue
         field = _find_field(number, fields, is_beside_kind=kind[0].line_index == number.line_index)
@@ -69,7 +71,7 @@ def _find_field(
     number: _Token, fields: list[tuple[_Token, Field]], is_beside_kind: bool
 ) -> Field | None:
     beside = _find_on_line(number, fields)
-    above = _find_above(number, fields, _MAX_LABEL_DISTANCE + 40, 12)
+    above = _find_above(number, fields, _MAX_FIELD_OFFSET)
     if (
         beside
         and number.box.left - beside[0].box.right < 45
@@ -140,7 +142,7 @@ def _find_on_line(
 
 
 def _find_above(
-    number: _Token, labels: list[tuple[_Token, LabelT]], max_height: float, max_offset: float
+    number: _Token, labels: list[tuple[_Token, LabelT]], max_offset: float
 ) -> tuple[_Token, LabelT] | None:
     def measure_offset(token: _Token) -> float:
         return max(0, -token.box.measure_overlap(number.box.left, number.box.right))
@@ -148,7 +150,7 @@ def _find_above(
     above = [
         label
         for label in labels
-        if 3 < number.box.centre_y - label[0].box.centre_y < max_height
+        if 3 < number.box.centre_y - label[0].box.centre_y < _MAX_LABEL_HEIGHT
         and measure_offset(label[0]) < max_offset
     ]
     return min(

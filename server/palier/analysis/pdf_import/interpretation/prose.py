@@ -17,7 +17,9 @@ from palier.analysis.pdf_import.interpretation.vocabulary import (
 from palier.catalog.lookup import build_lookup_key, get_item_index
 
 _SENTENCE_END = re.compile(r"(?<=[^\W\d]{2}|\w\)|\s\d)[.!]\s+|\s*;\s*")
-_CLAUSE_SEPARATOR = re.compile(r"(,\s+(?:et\s+|mais\s+)?|\s+(?:et|and|ainsi que|tandis que)\s+(?!interrupteur|switch))")
+_CLAUSE_SEPARATOR = re.compile(
+    r"(,\s+(?:et\s+|mais\s+)?|\s+(?:et|and|ainsi que|tandis que)\s+(?!interrupteur|switch))"
+)
 _ROOM_INTRODUCTION = re.compile(r"(?:dans |in the )([^,:]{2,40})[,:]\s*")
 _INTRODUCTION = re.compile(
     r"(?:(?:je|nous|on) (?:constat|not|relev|observ)\w+ (?:que |qu')?|presence (?:de |d')"

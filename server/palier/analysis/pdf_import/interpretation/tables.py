@@ -32,6 +32,7 @@ _MAX_NAME_WORD_COUNT = 10
 _REMARKS_LABEL = re.compile(
     r"(?:autres? )?(?:commentaires?|observations?|remarques?|comments?|photos?|total|legende)\b"
 )
+_MISREAD_CODES = {"0": "O", "8": "B", "T8": "TB"}
 _UNCHANGED = re.compile(r"idem|identique|inchange|conforme|same|=|\"")
 
 
@@ -129,6 +130,7 @@ def _read_row(row: Row, columns: list[Column], page: Page, legend: Legend) -> En
     entry.add_detail(join_wrapped_text([box.text for box in row.names[len(name_lines) :]]))
     ratings = _read_ticks(row, columns, page) if row.names else []
     remarks: list[tuple[int, str]] = []
+    latest_details: list[str] = []
     for column in columns:
         phrases = row.get_phrases(column)
         if column.role in ("condition", "mixed") and (
@@ -150,13 +152,14 @@ def _read_row(row: Row, columns: list[Column], page: Page, legend: Legend) -> En
             cell = _read_condition_cell(phrases, legend)
             ratings += [(column.phase, cell.rating)] if cell.rating else []
             if not _UNCHANGED.fullmatch(fold_text(text)):
-                remarks += [(column.phase, detail) for detail in cell.details]
+                latest_details = cell.details or latest_details
         elif column.role == "mixed":
             ratings += [(0, rating) for rating in _read_mixed_cells(entry, phrases, legend)]
         else:
             remarks.append((column.phase, text))
 
     entry.rating = max(reversed(ratings), key=lambda pair: pair[0])[1] if ratings else None
+    entry.details += latest_details
     has_rating_column = any(column.role in ("condition", "tick") for column in columns)
     for _, text in sorted(remarks, key=lambda pair: 0 if has_rating_column else -pair[0]):
         if has_rating_column and (entry.rating or not parse_rating(text, legend)):
@@ -169,6 +172,8 @@ def _read_row(row: Row, columns: list[Column], page: Page, legend: Legend) -> En
 def _read_condition_cell(phrases: list[TextBox], legend: Legend) -> Entry:
     """The rating may have the first or the last lines of the cell, and a remark the others."""
     texts = [phrase.text for phrase in phrases]
+    if len(texts) == 1 and texts[0] not in legend and _MISREAD_CODES.get(texts[0]) in legend:
+        texts = [_MISREAD_CODES[texts[0]]]
     splits = [(texts[:count], texts[count:]) for count in (3, 2, 1)]
     splits += [(texts[-count:], texts[:-count]) for count in (2, 1)]
     cell = Entry("")
@@ -188,7 +193,9 @@ def _read_mixed_cells(entry: Entry, phrases: list[TextBox], legend: Legend) -> l
     """Store the quantity and the description in `entry`, and return the ratings."""
     cells: list[list[TextBox]] = []
     for phrase in phrases:
-        above = (cell for cell in cells if phrase.measure_overlap(cell[-1].left, cell[-1].right) > 0)
+        above = (
+            cell for cell in cells if phrase.measure_overlap(cell[-1].left, cell[-1].right) > 0
+        )
         if cell := next(above, None):
             cell.append(phrase)
         else:
@@ -208,7 +215,6 @@ def _read_mixed_cells(entry: Entry, phrases: list[TextBox], legend: Legend) -> l
     return labelled_ratings or quoted_ratings[:1]
 
 
-
 def _read_ticks(row: Row, columns: list[Column], page: Page) -> list[tuple[int, Rating]]:
     ticks = [column for column in columns if column.role == "tick"]
     ratings = []
@@ -221,7 +227,8 @@ def _read_ticks(row: Row, columns: list[Column], page: Page) -> list[tuple[int, 
         else:
             regions = _get_tick_regions(row, group)
             is_overwritten = not page.is_scanned and any(
-                len(phrase.text) > 4 and phrase.measure_overlap(regions[0].left, regions[-1].right) > 1
+                len(phrase.text) > 4
+                and phrase.measure_overlap(regions[0].left, regions[-1].right) > 1
                 for phrase in [*row.names, *(phrase for _, phrase in row.cells)]
             )
             index = None if is_overwritten else find_inked_region(page, regions)

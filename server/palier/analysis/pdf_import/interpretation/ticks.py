@@ -75,7 +75,6 @@ def _find_marked_label(page: Page, labels: list[TextBox]) -> int | None:
     return circled[0] if len(circled) == 1 else None
 
 
-
 def read_options(
     phrases: list[TextBox], page: Page, legend: Legend
 ) -> tuple[Rating | None, list[TextBox]] | None:

@@ -25,11 +25,17 @@ _NUMBERING = re.compile(
     r"^\W*(?:(?:\d{1,2}(?:\.\d+)*|[IVX]{1,4}|[A-Z])\s?[.)/°–—-]+\s*|\d{1,2}\s+)"
 )
 _ROOM_LABEL = re.compile(
-    r"^(?:(?:piece|room|local|zone)\s*(?:n\W?\s*)?\d*\s*[:–—-]|(?:dans )?l(?:a |e |es |'))\s*"
+    r"^(?:(?:piece|room|local|zone)\s*(?:n\W?\s*)?\d*\s*[:–—-]"
+    r"|(?:etat|description|inventaire) (?:du |des )|(?:dans |(?:etat|description|inventaire) de )?"
+    r"l(?:a |e |es |'))\s*"
 )
 _ROOM_SUFFIX = re.compile(
     r"[\s(:,–—-]*(?:\(?\b(?:suite|continued|cont\.)\)?|(?:surface\W*)?\d+(?:[.,]\d+)?\s*m[²2]\)?"
     r"|\(si [^)]*\)|\(?\d+ (?:elements?|photos?)\)?)\s*$"
+)
+_ROOM_QUALIFIER = re.compile(
+    r"^(?:(?:grande?|petite?|premiere?|seconde?|deuxieme|troisieme|\d ?(?:ere?|eme|e)|rdc"
+    r"|rez de chaussee|etage(?: \d)?|niveau \d|coin|espace|front|rear|back|second) )+"
 )
 _OTHER_ROOM = re.compile(
     r"(?:piece (?:n )?\d|autre piece|mezzanine|veranda|atelier|debarras|remise$|lingerie|chaufferie"
@@ -91,7 +97,8 @@ def find_leading_item(text: str) -> CatalogItem | None:
 
 @lru_cache(maxsize=4096)
 def find_leading_room_type(text: str) -> str | None:
-    words = build_lookup_key(re.sub(r"(?<=[^\W\d])(?=\d)", " ", text)).split()
+    key = normalize_text(re.sub(r"(?<=[^\W\d])(?=\d)", " ", text))
+    words = build_lookup_key(_ROOM_QUALIFIER.sub("", key)).split()
     for word_count in range(min(len(words), _MAX_NAME_WORD_COUNT), 0, -1):
         if room_type := get_room_type_index().get(" ".join(words[:word_count])):
             return room_type.key

@@ -1,0 +1,181 @@
+from datetime import date
+
+import pytest
+
+from benchmarks.import_fixtures.rendering import RULED, build_table, render_html
+from palier.analysis.pdf_import.importer import import_pdf
+
+HEADER = ["Élément", "État", "Observations"]
+KITCHEN = "<h2>Cuisine</h2>" + build_table(HEADER, [["Sol", "Bon", ""], ["Murs", "Neuf", ""]])
+
+
+def import_html(body, **options):
+    return import_pdf(render_html(body, RULED, **options), "fr")
+
+
+def list_conditions(report):
+    return {
+        item.name: item.condition if item.condition_assessed else None
+        for room in report.rooms
+        for item in room.items
+    }
+
+
+def import_rows(rows, introduction=""):
+    return import_html(f"{introduction}<h2>Séjour</h2>{build_table(HEADER, rows)}")
+
+
+@pytest.mark.parametrize(
+    ("legend", "expected"),
+    [("M = Mauvais, B = Bon", "poor"), ("B : bon état - M : état moyen", "fair"), ("", None)],
+)
+def test_the_legend_decides_what_m_means(legend, expected):
+    report = import_rows([["Sol", "M", ""], ["Murs", "B", ""]], f"<p>{legend}</p>")
+
+    assert list_conditions(report)["Sol"] == expected
+
+
+def test_very_good_is_good_and_stays_in_the_description():
+    [item] = import_rows([["Sol", "TBE", "Parquet"]]).rooms[0].items
+
+    assert (item.condition, item.description) == ("good", "Très bon état. Parquet")
+
+
+def test_a_remark_about_a_part_does_not_rate_the_item():
+    report = import_rows([["Porte", "", "Poignée cassée"], ["Sol", "Bon", ""]])
+
+    assert list_conditions(report)["Porte"] is None
+
+
+def test_an_unknown_room_is_kept():
+    table = build_table(HEADER, [["Sol", "Usagé", ""]])
+
+    report = import_html(f"{KITCHEN}<h2>Fumoir</h2>{table}")
+
+    assert [(room.name, room.room_type) for room in report.rooms] == [
+        ("Cuisine", "kitchen"),
+        ("Fumoir", "other"),
+    ]
+
+
+def test_a_room_that_continues_on_the_next_page_is_one_room():
+    table = build_table(HEADER, [["Hotte", "Usagé", ""]])
+
+    report = import_html(f"{KITCHEN}<h2 style='break-before: page'>Cuisine (suite)</h2>{table}")
+
+    assert [len(room.items) for room in report.rooms] == [3]
+
+
+def test_a_row_about_keys_does_not_end_its_room():
+    report = import_rows([["Sol", "Bon", ""], ["Clés", "", ""], ["Murs", "Neuf", ""]])
+
+    assert list_conditions(report)["Murs"] == "new"
+
+
+@pytest.mark.parametrize("heading", ["RDC - Cuisine", "Petite cuisine", "2. État de la cuisine"])
+def test_a_qualified_heading_gives_its_room_type(heading):
+    assert import_html(KITCHEN.replace("Cuisine", heading)).rooms[0].room_type == "kitchen"
+
+
+def test_an_unused_room_of_a_filled_form_is_left_out():
+    table = build_table(HEADER, [["Sol", "", ""], ["Murs", "", ""]])
+
+    report = import_html(f"{KITCHEN}<h2>Chambre 4</h2>{table}")
+
+    assert [room.name for room in report.rooms] == ["Cuisine"]
+
+
+@pytest.mark.parametrize(
+    "options", ["☐ Bon ☐ Moyen ☐ Mauvais", "Bon / Moyen / Mauvais", "Bon / Mauvais"]
+)
+def test_printed_options_that_nobody_chose_give_no_condition(options):
+    report = import_rows([["Sol", options, ""], ["Murs", options, ""]])
+
+    assert list_conditions(report) == {"Sol": None, "Murs": None}
+
+
+def test_prose_shares_a_condition_between_subjects():
+    report = import_html(
+        "<p>Dans la cuisine, les murs et le plafond sont en bon état. Deux radiateurs en état "
+        "d'usage. La hotte est hors service.</p>"
+    )
+
+    assert list_conditions(report) == {
+        "Murs": "good",
+        "Plafond": "good",
+        "Radiateurs": "fair",
+        "Hotte": "broken",
+    }
+
+
+@pytest.mark.parametrize(
+    ("title", "body"),
+    [
+        (
+            "Devis",
+            "<h2>Cuisine</h2>"
+            + build_table(
+                ["Désignation", "Qté", "Prix"], [["Évier", 1, "120 €"], ["Four", 1, "300 €"]]
+            ),
+        ),
+        ("À louer", "<h2>Cuisine</h2><p>Four et hotte. Le parquet est en bon état.</p>"),
+        (
+            "Contrat de location",
+            "<p>Un état des lieux est joint. Le logement est en bon état.</p><h2>Cave</h2>Lot 4",
+        ),
+    ],
+)
+def test_a_document_that_is_not_a_report_gives_no_rooms(title, body):
+    assert import_html(body, title=title).rooms == []
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "<p>Bail signé le 20/06/2024. Date de l'état des lieux : 01/03/2024</p>",
+        "<p>Loi du 6 juillet 1989</p><p>Fait à Lyon, le 1er mars 2024</p>",
+        "<p>Date d'entrée : 12/03/2021 &nbsp; Date de sortie : 01.03.24</p>",
+    ],
+)
+def test_the_date_is_that_of_the_latest_inspection(body):
+    assert import_html(body + KITCHEN).inspection_date == date(2024, 3, 1)
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "<p>Électricité n° 0412345678 : HP 18 402 kWh, HC 9 117 kWh<br>Eau froide : 412,6 m³</p>",
+        build_table(
+            ["Compteur", "N°", "Index"],
+            [
+                ["Électricité heures pleines", "0412345678", "18402"],
+                ["Électricité heures creuses", "", "9117"],
+                ["Eau froide", "", "412.6"],
+                ["Gaz", "", ""],
+            ],
+        ),
+        "<h3>Électricité</h3><p>PDL : 0412345678<br>Heures pleines : 18402<br>Heures creuses : 9117"
+        "</p><h3>Eau froide</h3><p>Relevé : 412,6</p>",
+    ],
+)
+def test_meters_are_read_from_lines_and_tables(body):
+    meters = import_html(f"<h2>Relevé des compteurs</h2>{body}{KITCHEN}").meters
+
+    assert [(m.kind, m.value, m.off_peak_value, m.meter_number) for m in meters] == [
+        ("electricity", 18402, 9117, "0412345678"),
+        ("water_cold", 412.6, None, ""),
+    ]
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        build_table(["Type de clé", "Nombre"], [["Porte d'entrée", 3], ["Badge", 1], ["Cave", ""]]),
+        "<ul><li>Porte d'entrée : 3</li><li>Badge : un</li></ul>",
+        "<p>Clés remises : 3 porte d'entrée, 1 badge</p>",
+    ],
+)
+def test_keys_are_read_from_lines_and_tables(body):
+    report = import_html(f"{KITCHEN}<h2>Remise des clés</h2>{body}")
+
+    assert [(key.label, key.count) for key in report.keys] == [("Porte d'entrée", 3), ("Badge", 1)]

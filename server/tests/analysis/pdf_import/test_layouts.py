@@ -1,0 +1,51 @@
+import shutil
+
+import pytest
+
+from benchmarks.import_fixtures import held_out_layouts, layouts
+from benchmarks.import_fixtures.rendering import scan_pdf
+from benchmarks.import_fixtures.samples import create_rooms, score_import
+from palier.analysis.pdf_import.importer import import_pdf
+
+requires_tesseract = pytest.mark.skipif(
+    not shutil.which("tesseract"), reason="Tesseract is not installed."
+)
+
+
+@pytest.mark.parametrize("layout", layouts.LAYOUTS + held_out_layouts.LAYOUTS)
+def test_each_item_has_its_room_and_condition(layout):
+    rooms = create_rooms(seed=7, room_count=4)
+
+    score = score_import(import_pdf(layout(rooms), "fr"), rooms)
+
+    assert score.missed_items == []
+    assert score.proposed_count == score.expected_count
+
+
+def test_a_wrapped_cell_keeps_its_whole_text():
+    rooms = create_rooms(seed=1, room_count=3)
+
+    report = import_pdf(layouts.render_unruled_table(rooms), "fr")
+
+    assert [(i.name, i.quantity, i.description) for i in report.rooms[1].items] == [
+        (item.name, item.quantity, item.remark) for item in rooms[1].items
+    ]
+
+
+@requires_tesseract
+@pytest.mark.parametrize("layout", [layouts.render_ruled_table, layouts.render_rotated_tick_grid])
+def test_a_skewed_scan_is_read(layout):
+    rooms = create_rooms(seed=7, room_count=2)
+
+    score = score_import(import_pdf(scan_pdf(layout(rooms)), "fr"), rooms)
+
+    assert score.missed_items == []
+
+
+@requires_tesseract
+def test_a_page_scanned_sideways_is_read():
+    rooms = create_rooms(seed=7, room_count=1)
+
+    report = import_pdf(scan_pdf(layouts.render_ruled_table(rooms), skew_degrees=90), "fr")
+
+    assert score_import(report, rooms).missed_items == []
