@@ -16,7 +16,11 @@ def build_celery_configuration() -> dict[str, Any]:
     settings = get_settings()
     return {
         "broker_url": settings.redis_url,
-        "broker_transport_options": {"global_keyprefix": settings.redis_key_prefix},
+        # Without Redis, publishing fails at once, while workers keep trying to reconnect.
+        "broker_transport_options": {
+            "global_keyprefix": settings.redis_key_prefix,
+            "max_retries": 0,
+        },
         "broker_connection_max_retries": None,
         "task_default_queue": DEFAULT_QUEUE,
         "task_ignore_result": True,
