@@ -1,8 +1,11 @@
+import { create } from 'axios';
+
 import { insertContact } from '@/testing/factories';
 
 import { computeRetryDelay } from '../domain/backoff';
 import { SyncError } from '../domain/protocol';
 import { openHintSocket } from '../engine/hintSocket';
+import { createHttpTransport } from '../engine/httpTransport';
 import { POLL_INTERVAL_MS, SyncEngine } from '../engine/SyncEngine';
 import { createSharedDraft } from './devices';
 
@@ -68,6 +71,19 @@ test('a hint for a cursor that was already pulled sends no request', async () =>
   await jest.advanceTimersByTimeAsync(100);
 
   expect(pullChanges).not.toHaveBeenCalled();
+});
+
+test('a network change ends a request that hangs', async () => {
+  const { first } = await createSharedDraft();
+  const adapter = ({ signal }) =>
+    new Promise((_, reject) => signal.addEventListener('abort', reject));
+  const engine = new SyncEngine(first.database, createHttpTransport(create({ adapter })));
+  const result = engine.synchronize();
+  await jest.advanceTimersByTimeAsync(100);
+
+  engine.handleNetworkChange(true);
+
+  expect(await result).toBe(false);
 });
 
 test('a stopped engine sends nothing', async () => {

@@ -19,7 +19,10 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('expo-crypto', () => {
   const { randomUUID } = jest.requireActual('node:crypto');
-  return { randomUUID, AESEncryptionKey: { generate: async () => ({ encoded: () => randomUUID() }) } };
+  return {
+    randomUUID,
+    AESEncryptionKey: { generate: async () => ({ encoded: () => randomUUID() }) },
+  };
 });
 // Like SQLCipher, a file is readable only with the key under which it was first opened.
 jest.mock('expo-sqlite', () => ({

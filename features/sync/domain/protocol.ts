@@ -9,6 +9,8 @@ export type Change = ChangePage['changes'][number];
 export interface SyncTransport {
   pushOps(request: SyncRequest): Promise<SyncResponse>;
   pullChanges(since: number): Promise<ChangePage>;
+  /** Fails the requests in flight, instead of leaving them to time out. */
+  abortRequests?(): void;
 }
 
 export type SyncFailure = 'offline' | 'unauthorized' | 'epochChanged' | 'server' | 'device';

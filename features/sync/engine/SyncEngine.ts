@@ -79,8 +79,10 @@ export class SyncEngine {
     else this.scheduleCheck(0);
   }
 
-  handleDisconnection(): void {
-    this.activity.setState({ failure: 'offline' });
+  /** A request sent on the previous network would hang, and delay the next sync. */
+  handleNetworkChange(isConnected: boolean): void {
+    this.transport.abortRequests?.();
+    if (!isConnected) this.activity.setState({ failure: 'offline' });
   }
 
   handleMissingToken(): void {

@@ -16,9 +16,16 @@ export function createHttpTransport(
   client: AxiosInstance,
   requestOptions: AxiosRequestConfig = {},
 ): SyncTransport {
+  let controller = new AbortController();
+
   async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
     const { data } = await client
-      .request({ timeout: SYNC_TIMEOUT_MS, ...requestOptions, ...config })
+      .request({
+        timeout: SYNC_TIMEOUT_MS,
+        signal: controller.signal,
+        ...requestOptions,
+        ...config,
+      })
       .catch((error: unknown) => {
         throw new SyncError(classifyFailure(error), { cause: error });
       });
@@ -29,5 +36,9 @@ export function createHttpTransport(
   return {
     pushOps: (request) => sendRequest({ method: 'POST', url: '/sync', data: request }),
     pullChanges: (since) => sendRequest({ url: '/changes', params: { since } }),
+    abortRequests() {
+      controller.abort();
+      controller = new AbortController();
+    },
   };
 }

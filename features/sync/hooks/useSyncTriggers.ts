@@ -31,9 +31,14 @@ export function useSyncTriggers(): void {
   );
 
   useEffect(() => {
-    const subscription = addNetworkStateListener(({ isConnected }) => {
+    let previousNetwork: string | undefined;
+    const subscription = addNetworkStateListener(({ isConnected = true, type }) => {
+      // Android repeats the event whenever the quality of one network changes.
+      const network = isConnected ? type : 'none';
+      if (network === previousNetwork) return;
+      if (previousNetwork || !isConnected) engine.handleNetworkChange(isConnected);
+      previousNetwork = network;
       if (isConnected) setConnectionCount((count) => count + 1);
-      else engine.handleDisconnection();
     });
     return () => subscription.remove();
   }, [engine]);

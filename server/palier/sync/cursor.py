@@ -7,9 +7,9 @@ from sqlmodel import Session, col, select
 
 from palier.columns import get_current_time
 from palier.database import open_transaction
-from palier.sync.hints import publish_access_change, publish_cursor
+from palier.sync.hints import publish_cursor
 from palier.sync.rows import SyncedRow
-from palier.teams.models import Membership, Team
+from palier.teams.models import Team
 
 
 def read_team_cursor(team_id: UUID) -> int:
@@ -37,8 +37,6 @@ def lock_team(session: Session, team_id: UUID) -> int:
 
 def save_synced_row(session: Session, row: SyncedRow) -> None:
     """Store a row that the server created or changed, so that devices pull it."""
-    if isinstance(row, Membership):
-        publish_access_change(session, row.team_id)
     with session.no_autoflush:
         row.cursor = lock_team(session, row.team_id)
     row.version += 1

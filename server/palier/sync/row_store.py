@@ -56,7 +56,7 @@ class RowStore:
         self.cursor = cursor
         self._current_time = get_current_time()
         self._rows: dict[EntityName, dict[UUID, Row | None]] = defaultdict(dict)
-        self._foreign_ids: set[tuple[EntityName, UUID]] = set()
+        self._foreign_ids: dict[EntityName, set[UUID]] = defaultdict(set)
         self._files: dict[UUID, StoredFile | None] = {}
         self._loaded_lookups: set[tuple[EntityName, str, UUID]] = set()
         self._changed_rows: dict[Entity, set[Row]] = defaultdict(set)
@@ -69,9 +69,11 @@ class RowStore:
 
     def get_row(self, name: EntityName, row_id: UUID) -> Row | None:
         """Return the team's row, even a deleted one."""
-        if row_id not in self._rows[name]:
+        try:
+            return self._rows[name][row_id]
+        except KeyError:
             self.prefetch_rows(name, [row_id])
-        return self._rows[name][row_id]
+            return self._rows[name][row_id]
 
     def find_rows(self, name: EntityName, column: str, values: Iterable[UUID]) -> list[Row]:
         """Return the team's rows whose `column` is one of `values`, deleted rows included."""
@@ -82,7 +84,7 @@ class RowStore:
         return [row for row in rows if row and (name, column, row[column]) in lookups]
 
     def belongs_to_other_team(self, name: EntityName, row_id: UUID) -> bool:
-        return self.get_row(name, row_id) is None and (name, row_id) in self._foreign_ids
+        return self.get_row(name, row_id) is None and row_id in self._foreign_ids[name]
 
     def prefetch_files(self, file_ids: Iterable[UUID]) -> None:
         if missing_ids := set(file_ids) - self._files.keys():
@@ -130,9 +132,9 @@ class RowStore:
             _build_select(entity, column), {"values": values}
         )
         column_names = list(result.keys())
-        for record in result:
+        for record in result.all():
             row = Row(entity, dict(zip(column_names, record, strict=True)))
             if row["team_id"] == self.team_id:
                 self._rows[name].setdefault(row["id"], row)
             else:
-                self._foreign_ids.add((name, row["id"]))
+                self._foreign_ids[name].add(row["id"])

@@ -71,6 +71,13 @@ def test_the_socket_of_a_removed_member_is_closed(client, device, owner, member)
         assert wait_for_close_code(websocket) == 4401
 
 
+def test_the_socket_of_a_revoked_session_is_closed(client, owner):
+    with open_hint_socket(client, owner) as websocket:
+        client.post("/auth/sign-out", headers=owner.headers).raise_for_status()
+
+        assert wait_for_close_code(websocket) == 4401
+
+
 @pytest.mark.usefixtures("unreachable_redis")
 def test_sync_works_while_redis_is_down(owner):
     with TestClient(create_app()) as client:
