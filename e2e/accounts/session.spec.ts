@@ -93,10 +93,16 @@ test('deleting the account erases it from the server and the device', async ({
   account,
 }) => {
   await addProperty(page);
+  await expect(async () => expect(await readDeviceStorage(page)).toContain('rue des Lilas')).toPass(
+    { timeout: 20_000 },
+  );
 
   await new SettingsPage(page).deleteAccount(account.email);
 
   await expect(new SignInPage(page).emailField).toBeVisible();
   await expect(account.api.get('/account')).rejects.toThrow('401');
-  await expect.poll(() => readDeviceStorage(page)).not.toMatch(/rue des Lilas|workspace\//);
+  // A file is unreadable while it is being erased, so the read is retried too.
+  await expect(async () => {
+    expect(/rue des Lilas|workspace\//.exec(await readDeviceStorage(page))?.[0]).toBeUndefined();
+  }).toPass({ timeout: 20_000 });
 });

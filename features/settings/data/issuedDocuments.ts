@@ -1,14 +1,11 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, getTableColumns } from 'drizzle-orm';
 
 import { issuedDocuments, properties, type Queries, reports } from '@/services/database';
 
 export function listIssuedDocuments(queries: Queries) {
   return queries
     .select({
-      id: issuedDocuments.id,
-      fileId: issuedDocuments.pdfKey,
-      issuedAt: issuedDocuments.issuedAt,
-      byteCount: issuedDocuments.byteCount,
+      ...getTableColumns(issuedDocuments),
       reportType: reports.type,
       address: properties.addressLine1,
     })

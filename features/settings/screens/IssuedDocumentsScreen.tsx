@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { deburr, kebabCase } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,23 +13,20 @@ import {
   ScreenHeader,
   showToast,
 } from '@/components/ui';
-import { useFiles } from '@/features/media';
+import { useWorkspace } from '@/context';
+import { downloadIssuedPdf } from '@/features/issuing';
 import { useLiveQuery } from '@/hooks';
 import { formatByteCount, formatShortDate, joinDetails } from '@/utils/format';
 
 import { type IssuedDocumentRow, listIssuedDocuments } from '../data/issuedDocuments';
 
-function buildFileName({ address, issuedAt, id }: IssuedDocumentRow): string {
-  return `${kebabCase(deburr(address)).slice(0, 60)}-${issuedAt.slice(0, 10)}-${id.slice(0, 8)}.pdf`;
-}
-
 export function IssuedDocumentsScreen() {
   const { t } = useTranslation();
-  const files = useFiles();
+  const workspace = useWorkspace();
   const documents = useLiveQuery(['issuedDocumentList'], listIssuedDocuments);
   const [savedIds, setSavedIds] = useState<string[]>([]);
   const saving = useMutation({
-    mutationFn: (row: IssuedDocumentRow) => files.saveFile(row.fileId, buildFileName(row)),
+    mutationFn: (row: IssuedDocumentRow) => downloadIssuedPdf(workspace, row),
     onSuccess: (isSaved, row) => isSaved && setSavedIds((ids) => [...ids, row.id]),
     onError: () => showToast({ tone: 'danger', message: t('settings.documents.failed') }),
   });

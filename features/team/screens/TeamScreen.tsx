@@ -13,9 +13,11 @@ import {
   Typography,
 } from '@/components/ui';
 import { SessionExpiredBanner, useAccount } from '@/features/auth';
+import { useBalance } from '@/features/issuing';
 import { useIsOnline, useSynchronize } from '@/features/sync';
 import { usePermissions } from '@/hooks';
 import { useRootNavigation } from '@/services/navigation';
+import { formatPrice } from '@/utils/format';
 
 import { CompanyCard } from '../components/CompanyCard';
 import { InviteSheet } from '../components/InviteSheet';
@@ -29,6 +31,7 @@ function TeamContent() {
   const team = useTeam();
   const members = useMembers();
   const { membership, isOwner } = usePermissions();
+  const { balance } = useBalance();
   const isOnline = useIsOnline();
   const synchronize = useSynchronize();
   const [isInviting, setIsInviting] = useState(false);
@@ -43,7 +46,11 @@ function TeamContent() {
       <CompanyCard team={team} isOwner={isOwner} />
       <ListRow
         icon="wallet-outline"
-        title={t('team.balance.title')}
+        title={
+          balance
+            ? t('team.balance.amount', { amount: formatPrice(balance.balanceCents) })
+            : t('team.balance.title')
+        }
         subtitle={t('team.balance.subtitle')}
         onPress={() => navigation.navigate('Balance')}
       />

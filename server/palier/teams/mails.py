@@ -8,7 +8,8 @@ from palier.teams.queries import INVITATION_LIFETIME
 TEXTS = {
     "fr": {
         "subject": "Rejoignez {team} sur Palier",
-        "heading": "Une équipe vous attend",
+        "heading": "{team} vous attend",
+        "unnamed_team": "Une équipe",
         "body": "{owner} vous invite à rejoindre son équipe sur Palier.",
         "benefit": (
             "Vous y partagerez les biens, les contacts et les états des lieux, même sans réseau."
@@ -21,7 +22,8 @@ TEXTS = {
     },
     "en": {
         "subject": "Join {team} on Palier",
-        "heading": "A team is waiting for you",
+        "heading": "{team} is waiting for you",
+        "unnamed_team": "A team",
         "body": "{owner} invites you to join their team on Palier.",
         "benefit": "You will share properties, contacts and condition reports, even offline.",
         "action": "Join the team",
@@ -41,7 +43,7 @@ def build_invitation_mail(email: str, language: Language, team_name: str, owner_
         recipient=email,
         language=language,
         subject=texts["subject"].format(team=team_name or owner_name),
-        heading=texts["heading"],
+        heading=texts["heading"].format(team=team_name or texts["unnamed_team"]),
         paragraphs=[texts["body"].format(owner=owner_name), texts["benefit"]],
         action=MailAction(label=texts["action"], url=url),
         footnotes=[texts["footnote"].format(email=email, day_count=INVITATION_LIFETIME.days)],
