@@ -3,13 +3,14 @@
 import re
 from dataclasses import dataclass, replace
 from functools import lru_cache
+from itertools import pairwise
 from typing import Literal
 
 from rapidfuzz import fuzz, process
 
 from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, parse_rating
 from palier.analysis.pdf_import.interpretation.vocabulary import fold_text
-from palier.analysis.pdf_import.page import TextBox
+from palier.analysis.pdf_import.page import Page, TextBox
 from palier.catalog.lookup import normalize_text
 
 ColumnRole = Literal[
@@ -132,3 +133,23 @@ def find_column(phrase: TextBox, columns: list[Column]) -> Column:
         return alignment / 4 if overlap > 0 else alignment + 15
 
     return min(columns, key=measure_distance)
+
+
+def attach_rules(columns: list[Column], page: Page) -> None:
+    labels = [column.label for column in columns]
+    bottom = max(label.bottom for label in labels)
+    # Rules are looked for beside the labels, and then in the first row.
+    for top in (bottom - 11, bottom + 8):
+        rules = page.find_vertical_rules(0, top, page.width, top + 13)
+        boundaries = [
+            [x for x in rules if left.right - 2 < x < right.left + 2]
+            for left, right in pairwise(labels)
+        ]
+        if sum(map(bool, boundaries)) >= max(1, len(boundaries) - 1):
+            break
+    else:
+        return
+    columns[0].left_rule, columns[-1].right_rule = 0.1, page.width
+    for (left, right), positions in zip(pairwise(columns), boundaries, strict=True):
+        if positions:
+            left.right_rule, right.left_rule = positions[0], positions[-1]

@@ -1,8 +1,9 @@
 """Reads entries from lists, labelled cards and prose."""
 
 import re
+from itertools import takewhile
 
-from palier.analysis.pdf_import.interpretation.conditions import Legend, extract_rating
+from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, extract_rating
 from palier.analysis.pdf_import.interpretation.entries import (
     ATTRIBUTE_LABEL,
     Entry,
@@ -18,7 +19,7 @@ from palier.analysis.pdf_import.interpretation.vocabulary import (
     fold_text,
     parse_room_name,
 )
-from palier.analysis.pdf_import.page import Page
+from palier.analysis.pdf_import.page import Page, TextBox
 from palier.catalog.lookup import find_item
 
 _BULLET = re.compile(r"\s*(?:[•*·●■>–—-]|\d{1,2}[.)]\s|o\s)\s*")
@@ -38,21 +39,7 @@ def read_free_text(
         last = entries[-1] if entries else previous
         phrases = [phrase for line in paragraph for phrase in line.phrases]
         if options := read_options(phrases, page, legend):
-            rating, words = options
-            first_option_left = min(
-                (word.left for word in paragraph[0].box.words if word not in words), default=0
-            )
-            label = " ".join(
-                w.text
-                for w in words
-                if w.right <= first_option_left and w in paragraph[0].box.words
-            )
-            is_attribute = not label or ATTRIBUTE_LABEL.match(fold_text(label.rstrip(" :") + ":"))
-            entry = last if is_attribute else create_entry(label)
-            if entry:
-                entry.rating = rating or entry.rating
-                entry.add_detail(" ".join(word.text for word in words).removeprefix(label))
-                entries += [] if is_attribute else [entry]
+            entries += _read_option_line(paragraph[0], *options, last)
         elif ATTRIBUTE_LABEL.match(fold_text(text)) and not _is_entrance_paragraph(text):
             if last:
                 _add_attributes(last, text, legend)
@@ -61,6 +48,21 @@ def read_free_text(
         else:
             entries += _read_paragraph(text, legend, last)
     return entries
+
+
+def _read_option_line(
+    line: Line, rating: Rating | None, other_words: list[TextBox], previous: Entry | None
+) -> list[Entry]:
+    """The words before the options name an item, or are a label such as "État :"."""
+    label_words = list(takewhile(lambda word: word in other_words, line.box.words))
+    label = " ".join(word.text for word in label_words)
+    is_attribute = not label or ATTRIBUTE_LABEL.match(fold_text(label.rstrip(" :") + ":"))
+    entry = previous if is_attribute else create_entry(label)
+    if entry is None:
+        return []
+    entry.rating = rating or entry.rating
+    entry.add_detail(" ".join(word.text for word in other_words[len(label_words) :]))
+    return [] if is_attribute else [entry]
 
 
 def _is_entrance_paragraph(text: str) -> bool:

@@ -1,9 +1,14 @@
 """Detects table headers, which may wrap, be rotated, or group columns under a phase."""
 
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import combinations
 
-from palier.analysis.pdf_import.interpretation.columns import Column, ColumnRole, parse_column
+from palier.analysis.pdf_import.interpretation.columns import (
+    Column,
+    ColumnRole,
+    attach_rules,
+    parse_column,
+)
 from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, parse_rating
 from palier.analysis.pdf_import.interpretation.lines import Line
 from palier.analysis.pdf_import.interpretation.vocabulary import (
@@ -28,7 +33,7 @@ class Header:
 
 def detect_header(lines: list[Line], index: int, page: Page, legend: Legend) -> Header | None:
     if matrix := _detect_matrix_header(lines[index], legend):
-        _attach_rules(matrix.columns, page)
+        attach_rules(matrix.columns, page)
         return matrix
     band: list[Line] = []
     for line in lines[index : index + _MAX_HEADER_LINE_COUNT]:
@@ -52,8 +57,24 @@ def detect_header(lines: list[Line], index: int, page: Page, legend: Legend) -> 
     columns = _resolve_roles(columns)
     if not _is_table(columns, has_title=title is not None):
         return None
-    _attach_rules(columns, page)
+    has_name_label = title is None and columns[0].label.text and columns[0].role != "condition"
+    has_ticks = any(column.role == "tick" for column in columns)
+    if not (has_name_label or has_ticks) and _is_wrapped_rating(lines, index, legend):
+        return None
+    attach_rules(columns, page)
     return Header(columns, len(band), title)
+
+
+def _is_wrapped_rating(lines: list[Line], index: int, legend: Legend) -> bool:
+    """Whether the line's "État" is part of a cell that wraps, as in "État / d'usage"."""
+    phrases = [phrase for line in lines[max(0, index - 2) : index + 3] for phrase in line.phrases]
+    return any(
+        -2 < below.top - above.bottom < 0.3 * above.height
+        and below.measure_overlap(above.left, above.right) > 0
+        and parse_rating(f"{above.text} {below.text}", legend)
+        for above, below in combinations(phrases, 2)
+        if above in lines[index].phrases or below in lines[index].phrases
+    )
 
 
 def _split_labels(line: Line, legend: Legend) -> list[TextBox]:
@@ -77,6 +98,8 @@ def _split_labels(line: Line, legend: Legend) -> list[TextBox]:
 
 def _has_only_labels(line: Line, legend: Legend) -> bool:
     if CHECKED_BOX in line.text or EMPTY_BOX in line.text:
+        return False
+    if any(p.text.isdigit() and p.text not in legend for p in line.phrases):
         return False
     unknown = [
         phrase
@@ -228,23 +251,3 @@ def _parse_matrix_column(label: TextBox, role: ColumnRole, legend: Legend) -> Co
     column = parse_column(label, legend)
     is_remark = column is not None and column.role == "description"
     return Column("ignored" if is_remark and not find_leading_item(label.text) else role, label)
-
-
-def _attach_rules(columns: list[Column], page: Page) -> None:
-    labels = [column.label for column in columns]
-    bottom = max(label.bottom for label in labels)
-    # Rules are looked for beside the labels, and then in the first row.
-    for top in (bottom - 11, bottom + 8):
-        rules = page.find_vertical_rules(0, top, page.width, top + 13)
-        boundaries = [
-            [x for x in rules if left.right - 2 < x < right.left + 2]
-            for left, right in pairwise(labels)
-        ]
-        if sum(map(bool, boundaries)) >= max(1, len(boundaries) - 1):
-            break
-    else:
-        return
-    columns[0].left_rule, columns[-1].right_rule = 0.1, page.width
-    for (left, right), positions in zip(pairwise(columns), boundaries, strict=True):
-        if positions:
-            left.right_rule, right.left_rule = positions[0], positions[-1]

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from typing import Literal
 
 from palier.analysis.pdf_import.interpretation.blocks import Block
-from palier.analysis.pdf_import.interpretation.columns import Column
+from palier.analysis.pdf_import.interpretation.columns import Column, find_column
 from palier.analysis.pdf_import.interpretation.conditions import (
     Legend,
     extract_rating,
@@ -65,7 +65,7 @@ class SectionReader:
                 self._start_table(header, block.lines[index : index + header.line_count])
                 index += header.line_count
                 continue
-            if heading:
+            if heading and (next_header or heading[0] != "room" or not self._is_room_cell(line)):
                 self._read_body(body, block)
                 body = []
                 self._sections.append(Section(*heading, lines=[line]))
@@ -73,6 +73,10 @@ class SectionReader:
                 body.append(line)
             index += 1
         self._read_body(body, block)
+
+    def _is_room_cell(self, line: Line) -> bool:
+        """A cell that spans the rows of a room may be centred between two of them."""
+        return bool(self._columns and find_column(line.phrases[0], self._columns).role == "room")
 
     def _move_columns(self, block: Block) -> None:
         """A table that continues in another column of the page keeps its proportions."""
