@@ -7,6 +7,7 @@ from asn1crypto import keys, tsp
 from asn1crypto import x509 as asn1_x509
 from cryptography import x509
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
+from cryptography.x509.oid import ExtendedKeyUsageOID
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import FileResponse
 from pyhanko.sign.timestamps import DummyTimeStamper
@@ -23,7 +24,7 @@ SIGNER_LIFETIME = timedelta(days=3 * 365)
 def write_signer(data_directory: Path, stand_in_url: str, lifetime: timedelta) -> None:
     crl_location = x509.UniformResourceIdentifier(f"{stand_in_url}/timestamp/root.crl")
     extensions = (
-        x509.ExtendedKeyUsage([x509.ExtendedKeyUsageOID.TIME_STAMPING]),
+        x509.ExtendedKeyUsage([ExtendedKeyUsageOID.TIME_STAMPING]),
         x509.CRLDistributionPoints([x509.DistributionPoint([crl_location], None, None, None)]),
     )
     root = Credential.read(data_directory / ROOT_FILE_NAME)

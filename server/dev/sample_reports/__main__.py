@@ -77,7 +77,7 @@ def generate_sample_reports(
     directory: Path,
     port: Annotated[int, typer.Option(help="API port; the stand-ins use the next one.")] = 8000,
 ) -> None:
-    # npm starts this script in server/ and records the caller's directory in INIT_CWD.
+    # This script runs in server/. Under npm, INIT_CWD is the project's root.
     output_directory = Path(os.environ.get("INIT_CWD", ""), directory)
     output_directory.mkdir(parents=True, exist_ok=True)
     try:

@@ -3,6 +3,7 @@
 import json
 from collections.abc import Iterator
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import uuid4
 
 from pydantic import BaseModel
@@ -21,7 +22,7 @@ SIGNING_DURATION = timedelta(seconds=83)
 
 
 def build_create_op(
-    entity: str, fields: type[BaseModel], source: JsonObject, **overrides: object
+    entity: str, fields: type[BaseModel], source: JsonObject, **overrides: Any
 ) -> JsonObject:
     """Create a row from the raw values that a snapshot copies from it."""
     values = source | overrides

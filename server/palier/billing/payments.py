@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlmodel import Session, select
 
 from palier.billing.ledger import require_balance
-from palier.billing.models import LedgerEntry, Payment
+from palier.billing.models import LedgerEntry, Payment, PaymentFields
 from palier.documents.signed_report import get_report, get_signed_snapshot
 from palier.errors import ApiError
 from palier.reports.models import Report
@@ -34,11 +34,15 @@ def approve_payment(
     require_same_snapshot(session, report, snapshot_sha256)
     price_cents = get_settings().report_price_cents
     require_balance(session, team_id, price_cents)
-    payment = payment or Payment(team_id=team_id, report_id=report_id)
-    payment.provider_order_id = str(uuid4())
-    payment.snapshot_sha256 = snapshot_sha256
-    payment.amount_cents = price_cents
-    payment.status = "approved"
+    order = PaymentFields(
+        report_id=report_id,
+        snapshot_sha256=snapshot_sha256,
+        provider_order_id=str(uuid4()),
+        amount_cents=price_cents,
+        status="approved",
+    )
+    payment = payment or Payment(team_id=team_id, **order.model_dump())
+    payment.sqlmodel_update(order.model_dump())
     save_synced_row(session, payment)
     return payment
 

@@ -92,29 +92,29 @@ def run_attempt(session: Session, job: IssuingJob) -> None:
         report, seal, lambda file_id: files.read_print_jpeg(stored_files[file_id]), output
     )
     timestamps.add_document_timestamp(output, authority)
-    version = versions.build_version(output, authority)
-    if version.timestamp_level != seal.timestamp_level:
-        message = f"The PDF says {seal.timestamp_level}, but it is {version.timestamp_level}."
+    proof = versions.create_proof(output, authority)
+    if proof.timestamp_level != seal.timestamp_level:
+        message = f"The PDF says {seal.timestamp_level}, but it is {proof.timestamp_level}."
         raise timestamps.InvalidTimestampError(message)
 
-    version.document_id, version.number = document_id, 1
-    version.retain_until = compute_retention_date(version.timestamped_at)
-    version.file_id = versions.store_pdf(session, job.team_id, output, version.retain_until)
+    retain_until = compute_retention_date(proof.timestamped_at)
+    file_id = versions.store_pdf(session, job.team_id, output, retain_until)
     document = IssuedDocument(
         id=document_id,
         team_id=job.team_id,
         report_id=job.report_id,
-        pdf_key=str(version.file_id),
-        sha256=version.sha256,
-        timestamp_token=base64.b64encode(version.timestamp_token).decode(),
-        timestamp_level=version.timestamp_level,
-        issued_at=version.timestamped_at,
-        retain_until=version.retain_until,
+        pdf_key=str(file_id),
+        sha256=proof.sha256,
+        timestamp_token=base64.b64encode(proof.timestamp_token).decode(),
+        timestamp_level=proof.timestamp_level,
+        issued_at=proof.timestamped_at,
+        retain_until=retain_until,
         page_count=page_count,
         photo_count=sum(not media.is_video for media in list_media(report.snapshot)),
         byte_count=output.getbuffer().nbytes,
         recipient_count=len(delivery.list_recipients(report)),
     )
+    version = versions.build_version(document, 1, file_id, proof)
     record_document(session, document, version, seal.videos)
     delivery.queue_document_mails(session, report, document, seal.videos)
     session.delete(job)

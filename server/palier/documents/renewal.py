@@ -54,8 +54,6 @@ def renew_document(session: Session, document_id: UUID) -> None:
         return
     pdf = BytesIO(files.read_file(files.get_file(session, document.team_id, previous.file_id)))
     timestamps.renew_document_timestamp(pdf, authority)
-    version = versions.build_version(pdf, authority)
-    version.document_id, version.number = document_id, previous.number + 1
-    version.retain_until = document.retain_until
-    version.file_id = versions.store_pdf(session, document.team_id, pdf, document.retain_until)
-    session.add(version)
+    proof = versions.create_proof(pdf, authority)
+    file_id = versions.store_pdf(session, document.team_id, pdf, document.retain_until)
+    session.add(versions.build_version(document, previous.number + 1, file_id, proof))

@@ -11,10 +11,11 @@ from asn1crypto import cms
 from pyhanko.keys import load_certs_from_pemder
 from pyhanko.pdf_utils.incremental_writer import IncrementalPdfFileWriter
 from pyhanko.pdf_utils.reader import PdfFileReader
+from pyhanko.sign.diff_analysis import ModificationLevel
 from pyhanko.sign.signers import PdfTimeStamper
 from pyhanko.sign.validation import DocumentSecurityStore, validate_pdf_timestamp
 from pyhanko.sign.validation.generic_cms import validate_tst_signed_data
-from pyhanko.sign.validation.status import ModificationLevel, TimestampSignatureStatus
+from pyhanko.sign.validation.status import TimestampSignatureStatus
 from pyhanko_certvalidator import ValidationContext
 from pyhanko_certvalidator.fetchers.requests_fetchers import RequestsFetcherBackend
 
@@ -76,7 +77,8 @@ def check_token(
 
 def is_token_intact(token: bytes, digest: bytes) -> bool:
     """Check the imprint and the signature, but not the certificate, which may have expired."""
-    options = build_validation_options() | {"revocation_mode": "soft-fail"}
+    options = build_validation_options()
+    options["revocation_mode"] = "soft-fail"
     status = check_token(token, digest, ValidationContext(**options))
     return status.intact and status.valid
 

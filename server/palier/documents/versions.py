@@ -1,7 +1,8 @@
 """Validates, hashes and stores a timestamped PDF, at issuing and at each renewal."""
 
 import hashlib
-from datetime import date
+from dataclasses import asdict, dataclass
+from datetime import date, datetime
 from functools import partial
 from io import BytesIO
 from uuid import UUID
@@ -10,9 +11,32 @@ from sqlmodel import Session
 
 from palier.documents import timestamps
 from palier.documents.authority import TimestampAuthority
-from palier.documents.models import DocumentVersion
+from palier.documents.models import DocumentVersion, IssuedDocument, TimestampLevel
 from palier.media import files
 from palier.media.segments import SEGMENT_BYTE_COUNT
+
+
+@dataclass(frozen=True)
+class Proof:
+    """The checksum and the detached token of a finished file."""
+
+    sha256: str
+    timestamp_token: bytes
+    timestamp_level: TimestampLevel
+    timestamped_at: datetime
+    certificate_expires_at: datetime
+
+
+def create_proof(pdf: BytesIO, authority: TimestampAuthority) -> Proof:
+    embedded = timestamps.validate_document_timestamp(pdf)
+    digest = hashlib.sha256(pdf.getbuffer()).digest()
+    token, detached = timestamps.request_detached_token(digest, authority)
+    if detached.level != embedded.level:
+        message = f"The PDF's timestamp is {embedded.level}, but the token is {detached.level}."
+        raise timestamps.InvalidTimestampError(message)
+    return Proof(
+        digest.hex(), token, embedded.level, detached.time, embedded.certificate_expires_at
+    )
 
 
 def store_pdf(session: Session, team_id: UUID, pdf: BytesIO, retain_until: date) -> UUID:
@@ -24,18 +48,13 @@ def store_pdf(session: Session, team_id: UUID, pdf: BytesIO, retain_until: date)
     return file.id
 
 
-def build_version(pdf: BytesIO, authority: TimestampAuthority) -> DocumentVersion:
-    """Return the proof of the finished file. The caller sets the `ArchiveRow` fields."""
-    embedded = timestamps.validate_document_timestamp(pdf)
-    digest = hashlib.sha256(pdf.getbuffer()).digest()
-    token, detached = timestamps.request_detached_token(digest, authority)
-    if detached.level != embedded.level:
-        message = f"The PDF's timestamp is {embedded.level}, but the token is {detached.level}."
-        raise timestamps.InvalidTimestampError(message)
+def build_version(
+    document: IssuedDocument, number: int, file_id: UUID, proof: Proof
+) -> DocumentVersion:
     return DocumentVersion(
-        sha256=digest.hex(),
-        timestamp_token=token,
-        timestamp_level=embedded.level,
-        timestamped_at=detached.time,
-        certificate_expires_at=embedded.certificate_expires_at,
+        document_id=document.id,
+        number=number,
+        file_id=file_id,
+        retain_until=document.retain_until,
+        **asdict(proof),
     )

@@ -76,9 +76,9 @@ def test_a_revoked_authority_is_refused(authority_directory, request):
 def test_a_pdf_above_100_mb_gets_valid_timestamps(tmp_path):
     pdf = build_timestamped_pdf(os.urandom(101 * 2**20))
 
-    version = versions.build_version(pdf, TimestampAuthority())
+    proof = versions.create_proof(pdf, TimestampAuthority())
 
-    output = run_openssl_verification(tmp_path, pdf.getvalue(), version.timestamp_token)
+    output = run_openssl_verification(tmp_path, pdf.getvalue(), proof.timestamp_token)
     assert "Verification: OK" in output
 
 

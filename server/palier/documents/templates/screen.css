@@ -16,6 +16,8 @@
   .room h2 { padding: 10px 12px; border-radius: 10px; font-size: 1.13em; }
   .room tr:first-child { border-top: 0; }
   .company { font-size: 0.87em; }
+  .logo { width: 40%; }
+  .team-name { font-size: 1.15em; }
   .hero { padding: 20px; }
   .eyebrow, .property-summary { font-size: 0.87em; }
   .street { font-size: 1.25em; }
@@ -41,10 +43,11 @@
   .change-mark { display: inline; margin-left: 0.6em; }
   .comparison td.state::before { content: attr(data-label); display: inline-block; width: 70px; color: #5b6472; font-size: 0.87em; }
   .comparison td.observations { box-sizing: border-box; padding-left: 70px; }
-  .meters td { font-size: 0.87em; }
+  .meters tr { column-gap: 6px; }
+  .meters td { font-size: 0.8em; }
   .meters td:first-child { font-size: 1em; }
-  .meters td:nth-child(2) { flex: 1; align-self: flex-end; }
-  .meters td.number:has(p:not(:empty))::before { content: attr(data-label); color: #5b6472; font-size: 0.92em; }
+  .meters td:nth-child(2) { flex: 1; align-self: flex-end; white-space: nowrap; }
+  .meters td.number:has(p:not(:empty))::before { content: attr(data-label); color: #5b6472; }
 
   .signature { display: flex; flex-direction: column-reverse; gap: 8px; }
   .signer { min-height: 0; margin-right: 0; }
