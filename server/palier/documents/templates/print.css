@@ -30,4 +30,6 @@
   .hero { margin: 7mm -16mm 0; padding: 11mm 16mm 10mm; }
   .cover-photo { height: 52mm; margin: 0 -16mm; overflow: hidden; }
   .frame { height: 42.6mm; }
+  .large figure { width: 47.9%; }
+  .large .frame { height: 65.2mm; }
 }

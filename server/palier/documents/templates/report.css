@@ -31,6 +31,7 @@ h1 { margin: 0.2em 0 0.65em; font-size: 3.7em; font-weight: 700; line-height: 1.
 .facts p { width: 33.3%; padding: 0 1em 0.7em 0; font-weight: 600; }
 .cover-facts { padding: 2.4em 0 0.8em; border-bottom: 0.5pt solid #d7dde7; }
 .cover-facts p { width: 50%; font-size: 1.25em; }
+.cover-facts p.full-width { width: 100%; }
 .cover-facts .label { font-size: 0.75em; }
 .totals { margin: 2em 0 1.6em; }
 .totals p { width: 25%; color: #5b6472; }
