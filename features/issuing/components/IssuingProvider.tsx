@@ -3,12 +3,14 @@ import { type ReactNode, useEffect } from 'react';
 
 import { useWorkspace } from '@/context';
 import { useReportMediaStatus } from '@/features/media';
+import { useOfflineLogo } from '@/features/signing';
 import { useIsOnline, useSynchronize } from '@/features/sync';
 import { useLiveQuery, useRecord, useWrite } from '@/hooks';
 import { type IssueRequest, issueRequests } from '@/services/database/schema/issuing';
 
 import { findIssuedDocument } from '../data/issuedPdf';
 import { deleteIssueRequest, sendIssueRequest } from '../data/issueRequests';
+import { useBalance } from '../hooks/useBalance';
 import { useIssuedPdf } from '../hooks/useIssuedPdf';
 
 const RETRY_INTERVAL_MS = 5_000;
@@ -51,8 +53,10 @@ function IssueRequestRunner({ request }: { request: IssueRequest }) {
   return null;
 }
 
-/** Runs the stored requests on any screen, and again after a restart. */
+/** Runs the stored requests, also after a restart, and keeps the balance and logo for offline use. */
 export function IssuingProvider({ children }: { children: ReactNode }) {
+  useBalance();
+  useOfflineLogo();
   const requests = useLiveQuery(['issueRequests'], (queries) =>
     queries.select().from(issueRequests),
   );

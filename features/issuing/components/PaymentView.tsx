@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, Card, ListRow, Typography } from '@/components/ui';
+import { Banner, Button, Card, IconTile, ListRow, Typography } from '@/components/ui';
 import { SessionExpiredBanner } from '@/features/auth';
 import { UploadList, useReportMediaStatus } from '@/features/media';
 import { type FinalisedDocument, ShareCopyButton } from '@/features/signing';
@@ -97,7 +97,9 @@ export function PaymentView({ document, refusalCode }: Props) {
       </Card>
       {balance && (
         <ListRow
-          icon={isBalanceLow(balance) ? 'warning-outline' : 'wallet-outline'}
+          leading={
+            <IconTile icon="wallet-outline" tone={isBalanceLow(balance) ? 'warning' : 'accent'} />
+          }
           title={t('issuing.payment.balance', { balance: formatPrice(balance.balanceCents) })}
           subtitle={
             isBalanceLow(balance)

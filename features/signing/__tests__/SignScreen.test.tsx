@@ -93,6 +93,20 @@ test('gives the next signer an empty pad and an unticked consent', async () => {
   expect(screen.queryByRole('button', { name: 'Clear' })).toBeNull();
 });
 
+test('stores one signature on a double tap', async () => {
+  const report = await createReadyReport();
+  await renderSign(report);
+  drawLine();
+  await act(async () => fireEvent.press(screen.getByRole('checkbox')));
+  const signButton = screen.getByRole('button', { name: 'Sign' });
+
+  fireEvent.press(signButton);
+  fireEvent.press(signButton);
+
+  await screen.findByRole('heading', { name: 'Dominique Martin' });
+  expect(await readTable(report.workspace, signatures)).toHaveLength(1);
+});
+
 test('refuses an empty pad', async () => {
   await renderSign(await createReadyReport());
 

@@ -1,3 +1,5 @@
+import { getMediaServices } from '@/features/media';
+
 import { buildPreviewHtml } from '../data/buildPreviewHtml';
 import { buildFileName, renderHtml, renderPlainTextCopy } from '../domain/renderDocument';
 import {
@@ -8,35 +10,34 @@ import {
   readDocument,
 } from './factories';
 
-const availableFiles = { readDataUri: async (fileId) => `data:image/jpeg;base64,${fileId}` };
-
-async function createDocumentWithPhotos(count) {
+async function previewPhotos(photoCount, readDataUri) {
   const draft = await createCompleteDraft();
-  await insertPhotos(draft.workspace, count, { reportId: draft.reportId, roomId: draft.roomId });
-  return readDocument(draft);
+  const { workspace, reportId, roomId } = draft;
+  await insertPhotos(workspace, photoCount, { reportId, roomId });
+  jest.spyOn(getMediaServices(workspace).files, 'readDataUri').mockImplementation(readDataUri);
+  const document = await readDocument(draft);
+  const preview = await buildPreviewHtml(workspace, document, 'whole');
+  return { ...preview, photos: document.snapshot.rooms[0].media };
 }
 
 test('inlines the thumbnail of each of 100 photos', async () => {
-  const document = await createDocumentWithPhotos(100);
+  const { html, photos } = await previewPhotos(100, async (fileId) => `data:${fileId}`);
 
-  const { html } = await buildPreviewHtml(document, 'whole', availableFiles);
-
-  const sources = [...html.matchAll(/<img src="([^"]+)"/g)].map((match) => match[1]);
+  const sources = [...html.matchAll(/<figure>.*?<img src="([^"]+)"/g)].map((match) => match[1]);
   expect(sources).toHaveLength(100);
-  expect(sources).toEqual(
-    document.snapshot.rooms[0].media.map(
-      ({ thumbnail }) => `data:image/jpeg;base64,${thumbnail.fileId}`,
-    ),
-  );
+  expect(sources).toEqual(photos.map(({ thumbnail }) => `data:${thumbnail.fileId}`));
 });
 
-test('counts the images that cannot be read', async () => {
-  const document = await createDocumentWithPhotos(2);
-  const files = { readDataUri: () => Promise.reject(new Error('Offline.')) };
-
-  const preview = await buildPreviewHtml(document, 'whole', files);
+test('counts the images that cannot be downloaded', async () => {
+  const preview = await previewPhotos(2, () => Promise.reject(new Error('Offline.')));
 
   expect(preview.missingImageCount).toBe(2);
+});
+
+test('shows the text when a download never ends', async () => {
+  const preview = await previewPhotos(1, () => new Promise(() => undefined));
+
+  expect(preview).toMatchObject({ html: expect.stringContaining('Kitchen'), missingImageCount: 1 });
 });
 
 test('prints markup in a remark as text', async () => {

@@ -139,10 +139,13 @@ test('stores the hash of the exact text at Finalise', async () => {
   expect(sha256).toBe(createHash('sha256').update(content).digest('hex'));
 });
 
-test('builds the snapshot once', async () => {
-  const { workspace, reportId } = await createReadyReport();
+test('stores one snapshot on a double tap', async () => {
+  const { workspace, reportId } = await createCompleteDraft();
 
-  await finaliseDraft(workspace.database, reportId);
+  await Promise.all([
+    finaliseDraft(workspace.database, reportId),
+    finaliseDraft(workspace.database, reportId),
+  ]);
 
   expect(await readTable(workspace, snapshots)).toHaveLength(1);
 });

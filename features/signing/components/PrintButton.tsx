@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, showToast } from '@/components/ui';
-import { useFiles } from '@/features/media';
+import { useWorkspace } from '@/context';
 
 import { buildPreviewHtml } from '../data/buildPreviewHtml';
 import { printHtml } from '../data/printHtml';
@@ -11,10 +11,10 @@ import type { ReportDocument } from '../domain/renderDocument';
 /** Prints the document without signatures: the signed PDF is the issued one. */
 export function PrintButton({ document }: { document: ReportDocument }) {
   const { t } = useTranslation();
-  const files = useFiles();
+  const workspace = useWorkspace();
   const printing = useMutation({
     mutationFn: async () => {
-      const { html } = await buildPreviewHtml({ ...document, signatures: [] }, 'whole', files);
+      const { html } = await buildPreviewHtml(workspace, { ...document, signatures: [] }, 'whole');
       await printHtml(html);
     },
     onError: () => showToast({ message: t('signing.review.printFailed'), tone: 'danger' }),

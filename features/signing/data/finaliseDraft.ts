@@ -28,6 +28,12 @@ export async function finaliseDraft(
   const bytes = new TextEncoder().encode(content);
   if (bytes.length > MAX_SNAPSHOT_BYTE_COUNT) return { outcome: 'tooLarge' };
   const sha256 = await computeDigest(bytes);
-  await database.write((transaction) => finaliseReport(transaction, reportId, { content, sha256 }));
-  return { outcome: 'finalised' };
+  const isStored = await database.write(async (transaction) => {
+    // A sync or a second tap may have changed the report while the text was hashed.
+    const current = await loadDocument(transaction, reportId);
+    if (current?.snapshotRecord || JSON.stringify(current?.snapshot) !== content) return false;
+    await finaliseReport(transaction, reportId, { content, sha256 });
+    return true;
+  });
+  return isStored ? { outcome: 'finalised' } : finaliseDraft(database, reportId);
 }

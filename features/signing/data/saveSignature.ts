@@ -1,5 +1,5 @@
 import type { FileStore } from '@/features/media';
-import { addSignature } from '@/features/sync';
+import { addSignature, listSignatures } from '@/features/sync';
 import type { LocalDatabase } from '@/services/database';
 import type { Bytes } from '@/services/encryption';
 
@@ -16,6 +16,7 @@ type SignatureInput = {
   png: Bytes | null;
 };
 
+/** Has no effect for a signer who has already signed, as after a double tap. */
 export async function saveSignature(
   database: LocalDatabase,
   files: FileStore,
@@ -23,8 +24,13 @@ export async function saveSignature(
 ): Promise<void> {
   const { reportId, language } = document.snapshot;
   const image = png && (await files.storeBytes(png, 'image/png', { reportId }));
-  await database.write((transaction) =>
-    addSignature(transaction, {
+  await database.write(async (transaction) => {
+    const signatures = await listSignatures(transaction, document.snapshotRecord.id);
+    if (
+      signatures.some(({ partyId, outcome }) => partyId === signer.party.id && outcome === 'signed')
+    )
+      return;
+    await addSignature(transaction, {
       snapshotId: document.snapshotRecord.id,
       partyId: signer.party.id,
       outcome: image ? 'signed' : 'refused',
@@ -37,6 +43,6 @@ export async function saveSignature(
       timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
       imageFileId: image?.fileId ?? null,
       imageSha256: image?.sha256 ?? null,
-    }),
-  );
+    });
+  });
 }

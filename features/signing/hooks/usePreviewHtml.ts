@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useFiles } from '@/features/media';
+import { useWorkspace } from '@/context';
 
 import { buildPreviewHtml, type PreviewHtml } from '../data/buildPreviewHtml';
 import type { ReportDocument } from '../domain/renderDocument';
@@ -10,16 +10,16 @@ export function usePreviewHtml(
   document: ReportDocument,
   extent: 'cover' | 'whole',
 ): PreviewHtml | undefined {
-  const files = useFiles();
+  const workspace = useWorkspace();
   const [preview, setPreview] = useState<PreviewHtml>();
   useEffect(() => {
     let isCurrent = true;
-    void buildPreviewHtml(document, extent, files).then(
+    void buildPreviewHtml(workspace, document, extent).then(
       (result) => isCurrent && setPreview(result),
     );
     return () => {
       isCurrent = false;
     };
-  }, [document, extent, files]);
+  }, [workspace, document, extent]);
   return preview;
 }
