@@ -105,6 +105,17 @@ test('shows the move-in photo of a changed item before the new one', async () =>
   });
 });
 
+test('does not describe a missing item as working', async () => {
+  const draft = await createCompleteDraft({ type: 'move_out' });
+  const fields = { condition: 'good', workingOrder: 'working', moveIn: moveInState };
+  await insertItem(draft.workspace, draft.roomId, { name: 'Oven', isMissing: true, ...fields });
+
+  expect(findItem(await readSnapshot(draft), 'Oven')).toMatchObject({
+    conditionText: 'Missing',
+    detailsText: '',
+  });
+});
+
 test('marks no item as changed when no move-in report exists', async () => {
   const draft = await createCompleteDraft({ type: 'move_out', hasNoMoveInReport: true });
 

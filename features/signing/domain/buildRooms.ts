@@ -48,13 +48,17 @@ export function buildRooms(source: SnapshotSource, layout: MediaLayout): Snapsho
   const mediaByItemId = groupBy(source.media, (media) => media.itemId ?? '');
   const isComparable = type === 'move_out' && hasMoveInBaseline(source.items);
 
+  // What was entered about a missing item, such as its working order, no longer holds.
+  const missingState = {
+    condition: null,
+    conditionText: getDocumentLabels(language).value.missing,
+    detailsText: '',
+    defectsText: '',
+  };
+
   function buildItem(item: Item, roomName: string): SnapshotItem {
     const mediaIds = (mediaByItemId[item.id] ?? []).map((media) => media.id);
     const isChanged = isComparable && isItemChanged(item);
-    const missingState = {
-      condition: null,
-      conditionText: getDocumentLabels(language).value.missing,
-    };
     return {
       id: item.id,
       name: item.name,
