@@ -53,6 +53,10 @@ def test_any_text_prints_as_text(unusual_pdf, expected_text):
     assert expected_text in read_pdf_text(unusual_pdf)
 
 
+def test_the_summary_lists_a_key_that_was_not_returned(unusual_pdf):
+    assert "Badge: 2 → 1" in read_pdf_text(unusual_pdf)
+
+
 def test_a_long_word_wraps_without_losing_letters(unusual_pdf):
     assert LONG_WORD in read_pdf_text(unusual_pdf).replace(" ", "")
 

@@ -28,6 +28,7 @@
   .illustrated { break-before: page; }
   .cover + section, .illustrated { margin-top: 0; }
   .hero { margin: 7mm -16mm 0; padding: 11mm 16mm 10mm; }
+  .hero:has(+ .cover-facts) { padding: 38mm 16mm 35mm; }
   .cover-photo { height: 52mm; margin: 0 -16mm; overflow: hidden; }
   .frame { height: 42.6mm; }
   .large figure { width: 47.9%; }

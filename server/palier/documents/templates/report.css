@@ -14,7 +14,7 @@ h2 { margin-bottom: 0.6em; color: #14284b; font-size: 1.6em; font-weight: 700; l
 .hash { font-size: 0.9em; word-break: break-all; }
 
 .letterhead { display: table; width: 100%; table-layout: fixed; }
-.logo, .company { display: table-cell; height: 6em; vertical-align: middle; }
+.logo, .company { display: table-cell; vertical-align: middle; }
 .logo img { display: block; width: 70%; height: 6em; object-fit: contain; object-position: left center; }
 .company { color: #5b6472; }
 .logo + .company { text-align: right; }
@@ -77,7 +77,7 @@ td.number { padding-left: 0; }
 .badge.good { color: #126b33; background: #dff5e5; }
 .badge.fair { color: #854d0e; background: #fdefc3; }
 .badge.poor { color: #9a3412; background: #ffdfc8; }
-.badge.broken { color: #fff; background: #b91c1c; }
+.badge.broken, .badge.missing { color: #fff; background: #b91c1c; }
 
 .gallery { margin-right: -2%; orphans: 1; widows: 1; }
 figure { width: 31.3%; margin: 1.2em 2% 0 0; }
@@ -87,6 +87,7 @@ figure { width: 31.3%; margin: 1.2em 2% 0 0; }
 figcaption { margin-top: 0.45em; color: #5b6472; font-size: 0.85em; line-height: 1.3; }
 figcaption b { color: #204079; }
 
+.key-change { margin-top: 0.8em; }
 .video, .notices p { margin-bottom: 0.6em; }
 .signature { padding: 1em 0; border-top: 0.5pt solid #d7dde7; }
 .pad { float: right; width: 17em; height: 7.5em; border: 0.5pt solid #d7dde7; border-radius: 0.6em; background: #fff; }

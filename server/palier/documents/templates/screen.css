@@ -11,8 +11,7 @@
   section { margin-top: 2em; }
   h1 { margin-bottom: 0.6em; font-size: 1.75em; }
   h2 { font-size: 1.3em; }
-  .logo, .company, .logo img { height: 4em; }
-  .logo img { width: 90%; }
+  .logo img { width: 90%; height: 4em; }
   .room h2 { padding: 10px 12px; border-radius: 10px; font-size: 1.13em; }
   .room tr:first-child { border-top: 0; }
   .company { font-size: 0.87em; }
