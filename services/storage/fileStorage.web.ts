@@ -18,8 +18,10 @@ export function createFileStorage(owner: StorageOwner): FileStorage {
     async moveIn(sourceUri, path) {
       // Asks the browser not to evict unsent photos. A refusal changes nothing else.
       void navigator.storage.persist();
-      const source = await (await fetch(sourceUri)).blob();
-      await writeFile(resolvePath(path), (output) => output.write(source));
+      const { body } = await fetch(sourceUri);
+      await writeFile(resolvePath(path), (output) =>
+        body!.pipeTo(output, { preventClose: true, preventAbort: true }),
+      );
       URL.revokeObjectURL(sourceUri);
     },
     async open(path) {

@@ -86,7 +86,7 @@ describe('the viewer', () => {
   test('Undo brings a deleted photo back', async () => {
     openViewer([await capturePhoto(device), await capturePhoto(device)]);
     await press('Delete');
-    await waitFor(() => expect(screen.queryByText('1 of 2')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('1 of 2')).not.toBeOnTheScreen());
 
     await press('Undo');
 
@@ -124,7 +124,7 @@ describe('the viewer', () => {
     );
 
     await waitFor(() =>
-      expect(screen.queryAllByRole('button', { name: /Annotate|Move|Delete/ })).toHaveLength(0),
+      expect(screen.queryAllByRole('button', { name: /Annotate|Move|Delete/ }).length).toBe(0),
     );
   });
 
@@ -139,7 +139,7 @@ describe('the viewer', () => {
     openViewer([mediaId]);
 
     await screen.findByRole('button', { name: 'Annotate' });
-    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
   });
 
   test('deletes the plaintext copy of a video after playback', async () => {
@@ -187,6 +187,6 @@ test('the upload list gives the cause of a failure, and Retry empties it', async
 
   await press('Retry');
 
-  await waitFor(() => expect(screen.queryByText('1 file to send')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('1 file to send')).not.toBeOnTheScreen());
   expect(server.files.size).toBe(2);
 });

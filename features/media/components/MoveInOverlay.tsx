@@ -28,7 +28,7 @@ export function MoveInOverlay({ mediaIds }: { mediaIds: string[] }) {
           <FileImage uri={uri} fit="contain" />
         </View>
       )}
-      <View className="absolute bottom-3 flex-row items-center self-center rounded-full bg-black/75">
+      <View className="absolute bottom-3 flex-row items-center self-center rounded-full border border-border bg-black/75">
         <Touchable
           role="switch"
           aria-checked={isVisible}

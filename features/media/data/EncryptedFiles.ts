@@ -18,6 +18,7 @@ import {
 } from '@/services/encryption';
 import type { ChunkSource, FileStorage } from '@/services/storage';
 
+import { deleteArchivedCopies } from './archivedCopies';
 import type { FileHeader, MediaApi } from './MediaApi';
 
 const DIRECTORY_NAME = 'files';
@@ -70,11 +71,12 @@ export class EncryptedFiles {
     private readonly server: MediaApi,
   ) {}
 
-  /** Runs once, before the first write, and frees what a kill left half written. */
-  private readonly removeIncompleteFiles = once(async () => {
-    const rows = await this.database.read((queries) =>
-      queries.select({ id: localFiles.id }).from(localFiles),
-    );
+  /** Runs once, before the first write, and frees archived copies and half-written files. */
+  private readonly freeSpace = once(async () => {
+    const rows = await this.database.write(async (transaction) => {
+      await deleteArchivedCopies(transaction, new Date());
+      return transaction.select({ id: localFiles.id }).from(localFiles);
+    });
     const completeIds = rows.map((row) => row.id);
     const storedIds = await this.storage.list(DIRECTORY_NAME);
     await Promise.allSettled(difference(storedIds, completeIds).map((id) => this.remove(id)));
@@ -151,7 +153,7 @@ export class EncryptedFiles {
   }
 
   private async writeFile<Result>(fileId: string, write: () => Promise<Result>): Promise<Result> {
-    await this.removeIncompleteFiles();
+    await this.freeSpace();
     try {
       return await write();
     } catch (error) {

@@ -14,6 +14,7 @@ import { LatestCapture } from '../components/LatestCapture';
 import { MoveInOverlay } from '../components/MoveInOverlay';
 import { RecordingTimer } from '../components/RecordingTimer';
 import { ShutterButton } from '../components/ShutterButton';
+import { ViewfinderFrame } from '../components/ViewfinderFrame';
 import { Viewfinder } from '../device/Viewfinder';
 import type { CameraMode, ViewfinderHandle } from '../device/viewfinderTypes';
 import { parseIdList } from '../domain/routeParameters';
@@ -125,27 +126,25 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
 
   return (
     <DarkScreen header={<ScreenHeader title={title} trailing={tools} />} footer={controls}>
-      <View className="flex-1 justify-center overflow-hidden">
-        <View className="aspect-[3/4] max-h-full w-full self-center">
-          <Animated.View style={{ flex: 1, opacity: previewOpacity }}>
-            {access === 'granted' && isFocused && (
-              <Viewfinder
-                key={mode}
-                ref={viewfinder}
-                mode={mode}
-                hasSound={hasSound}
-                isTorchOn={isTorchOn}
-                onReady={setCapabilities}
-                onError={() => setHasFailed(true)}
-              />
-            )}
-          </Animated.View>
-          {mode === 'photo' && <MoveInOverlay mediaIds={parseIdList(overlayMediaIds)} />}
-          {actions.recordingStartTime !== null && (
-            <RecordingTimer startTime={actions.recordingStartTime} />
+      <ViewfinderFrame>
+        <Animated.View style={{ flex: 1, opacity: previewOpacity }}>
+          {access === 'granted' && isFocused && (
+            <Viewfinder
+              key={mode}
+              ref={viewfinder}
+              mode={mode}
+              hasSound={hasSound}
+              isTorchOn={isTorchOn}
+              onReady={setCapabilities}
+              onError={() => setHasFailed(true)}
+            />
           )}
-        </View>
-      </View>
+        </Animated.View>
+        {mode === 'photo' && <MoveInOverlay mediaIds={parseIdList(overlayMediaIds)} />}
+        {actions.recordingStartTime !== null && (
+          <RecordingTimer startTime={actions.recordingStartTime} />
+        )}
+      </ViewfinderFrame>
     </DarkScreen>
   );
 }
