@@ -2,13 +2,12 @@ import { View } from 'react-native';
 
 import { type AutosavedTextFieldProps, useAutosavedText } from '@/components/autosave';
 import { TextField } from '@/components/ui';
-import type { Language } from '@/config/i18n';
 import { DictateTextButton } from '@/features/analysis';
 
-type Props = Omit<AutosavedTextFieldProps, 'isRequired'> & { language: Language };
+type Props = Omit<AutosavedTextFieldProps, 'isRequired'>;
 
-/** Free text that can also be dictated, in `language`. */
-export function NotesField({ language, reference, storedValue, ...props }: Props) {
+/** Free text that can also be dictated. */
+export function NotesField({ reference, storedValue, ...props }: Props) {
   const fieldProps = useAutosavedText(reference, storedValue);
   const appendText = (text: string) =>
     fieldProps.onChangeText(`${fieldProps.value.trimEnd()} ${text}`.trimStart());
@@ -19,7 +18,7 @@ export function NotesField({ language, reference, storedValue, ...props }: Props
       {...fieldProps}
       suffix={
         <View className="-mr-3 self-end">
-          <DictateTextButton language={language} onText={appendText} />
+          <DictateTextButton onText={appendText} />
         </View>
       }
     />

@@ -43,7 +43,6 @@ export function RemarksView({ report, variant, onOpenStep }: StepViewProps) {
           isLabelHidden
           label={t('inspection.remarks.general')}
           placeholder={t('inspection.remarks.placeholder')}
-          language={report.language}
           reference={{ entity: 'report', id: report.id, field: 'generalRemarks' }}
           storedValue={report.generalRemarks}
           style={remarksStyle}

@@ -34,6 +34,12 @@ export function ReportLinks({ report, selectedStep, onOpenStep }: EditorSectionP
           onPress={() => onOpenStep({ type: 'changes' })}
         />
       )}
+      <ListRow
+        icon="images-outline"
+        title={t('media.gallery.title')}
+        subtitle={t('inspection.editor.galleryHint')}
+        onPress={() => navigation.navigate('Gallery', { reportId: report.id })}
+      />
       {report.status === 'draft' && (
         <ListRow
           icon="people-outline"

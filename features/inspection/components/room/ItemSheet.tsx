@@ -57,7 +57,6 @@ export function ItemSheet({ report, item, onClose }: Props) {
             isLabelHidden
             label={t('inspection.item.description')}
             placeholder={t('inspection.item.descriptionPlaceholder')}
-            language={report.language}
             reference={{ entity: 'item', id: item.id, field: 'description' }}
             storedValue={item.description}
           />

@@ -5,6 +5,7 @@ import { Button, type MenuAction, MenuSheet, Sheet, showToast } from '@/componen
 import { saveRoomAsTemplate } from '@/features/templates';
 import { useDeleteWithUndo, usePermissions, useRecord, useWrite } from '@/hooks';
 import type { Room, Transaction } from '@/services/database';
+import { useRootNavigation } from '@/services/navigation';
 import { AutosavedTextField } from '@/components/autosave';
 
 import { duplicateRoom } from '../../data/roomEdits';
@@ -18,6 +19,7 @@ type Props = {
 
 export function RoomMenu({ roomId, isOpen, onClose, onDeleted }: Props) {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const write = useWrite();
   const deleteWithUndo = useDeleteWithUndo();
   const { isOwner } = usePermissions();
@@ -44,6 +46,11 @@ export function RoomMenu({ roomId, isOpen, onClose, onDeleted }: Props) {
       label: t('inspection.room.duplicate'),
       icon: 'copy-outline',
       onPress: () => saveWithToast(duplicateRoom, t('inspection.room.duplicated')),
+    },
+    {
+      label: t('media.gallery.title'),
+      icon: 'images-outline',
+      onPress: () => navigation.navigate('Gallery', { reportId: room.reportId, roomId: room.id }),
     },
     isOwner && {
       label: t('inspection.room.saveAsTemplate'),
