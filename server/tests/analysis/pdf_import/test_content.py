@@ -94,6 +94,25 @@ def test_printed_options_that_nobody_chose_give_no_condition(options):
     assert list_conditions(report) == {"Sol": None, "Murs": None}
 
 
+@pytest.mark.parametrize(
+    "body",
+    [
+        "<p>Au sol, le carrelage est à l'état d'usage. La peinture du plafond est neuve.</p>",
+        "<p>Sol : moquette usagée, tachée.</p><p>Plafond – Neuf – Blanc</p>",
+        "<h4>Sol</h4><p>Peinture grise, usage normal.</p><h4>Plafond</h4><p>Neuf</p>",
+        build_table(
+            ["Catégorie", "Élément", "État"],
+            [["Surfaces", "Sol", "Moyen"], ["", "Plafond", "Peinture N"]],
+        ),
+    ],
+)
+def test_a_covering_describes_its_surface(body):
+    assert list_conditions(import_html(f"<h2>Séjour</h2>{body}")) == {
+        "Sol": "fair",
+        "Plafond": "new",
+    }
+
+
 def test_prose_shares_a_condition_between_subjects():
     report = import_html(
         "<p>Dans la cuisine, les murs et le plafond sont en bon état. Deux radiateurs en état "

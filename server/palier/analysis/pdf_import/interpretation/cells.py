@@ -80,6 +80,9 @@ def _read_condition_cell(phrases: list[TextBox], legend: Legend) -> Entry:
         texts = [_MISREAD_CODES[texts[0]]]
     splits = [(texts[:count], texts[count:]) for count in (3, 2, 1)]
     splits += [(texts[-count:], texts[:-count]) for count in (2, 1)]
+    *remark_words, last_word = " ".join(texts).split(" ")
+    if last_word in legend and not last_word.isdigit():
+        splits.append(([last_word], remark_words))
     cell = Entry("")
     for label_lines, remark_lines in splits:
         if rating := parse_rating(join_wrapped_text(label_lines), legend):

@@ -57,7 +57,7 @@ _ROLE_PATTERNS: dict[ColumnRole, str] = {
     ),
     "ignored": (
         r"photos?(?: \w+)?|n|no|ref\w*|numero|(?:valeur|prix|montant|total|cout|date)(?: \w+)*"
-        r"|n a|na|sans objet|so|evolution|ecart"
+        r"|n a|na|sans objet|so|evolution|ecart|categories?|category|familles?|lots?"
     ),
 }
 _COMMON_LABELS = ["element", "designation", "observations", "commentaires", "description"]

@@ -29,7 +29,7 @@ _PATTERNS: list[tuple[Rating, str]] = [
     (Rating("good", "Very good"), r"very good"),
     (
         Rating("fair"),
-        rf"(?:bon etat )?d'? ?usage(?: normal)?|usag{_ENDING}|usagees?|moyen(?:ne)?s?|passables?"
+        rf"(?:bon etat )?d'? ?usage(?: normal)?|usage normal|usagee?s?|moyen(?:ne)?s?|passables?"
         rf"|use{_ENDING}|usure(?: normale)?|defraichi{_ENDING}|assez bon|acceptable|fair|average"
         r"|worn|used",
     ),
@@ -55,7 +55,8 @@ CONDITION_LABEL = re.compile(rf"(?<![\w'])(?:{_LABEL})(?![\w'])")
 
 _UNAMBIGUOUS_LABEL = re.compile(r"etat|condition|hors|a neuf|a remplacer|en panne")
 _CLAUSE_START = re.compile(
-    r"(?:^|[,;:.(|–—→>]|\s-|\b(?:est|sont|is|are|et|mais|etat)(?: \w+ment)?)\s*$"
+    r"(?:^|[,;:.(|–—→>]|\s-|\b(?:est|sont|is|are|et|mais|etat)(?: \w+ment)?"
+    r"|^(?:moquette|peinture|parquet|carrelage|lino|papier peint|tapisserie|faience))\s*$"
 )
 _CLAUSE_END = re.compile(r"\s*(?:$|[,;:.()|–—→-]|(?:et|avec|mais|sauf|with|and|but)\b)")
 _NEGATION = re.compile(r"\b(?:pas|plus|non|not|ni|sans|aucune?|traces?|marques?|signes?)\s*$")

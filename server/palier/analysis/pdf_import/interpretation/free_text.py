@@ -17,6 +17,7 @@ from palier.analysis.pdf_import.interpretation.ticks import read_options
 from palier.analysis.pdf_import.interpretation.vocabulary import (
     find_leading_item,
     fold_text,
+    is_category,
     parse_room_name,
 )
 from palier.analysis.pdf_import.page import Page, TextBox
@@ -35,16 +36,21 @@ def read_free_text(
     paragraphs = _group_paragraphs(lines)
     texts = [join_wrapped_text([line.text for line in paragraph]) for paragraph in paragraphs]
     entries: list[Entry] = []
+    bold_title: Entry | None = None
     for paragraph, text, next_text in zip(paragraphs, texts, [*texts[1:], ""], strict=False):
         last = entries[-1] if entries else previous
+        is_under_bold_title = last is bold_title and not paragraph[0].box.is_bold
         phrases = [phrase for line in paragraph for phrase in line.phrases]
         if options := read_options(phrases, page, legend):
             entries += _read_option_line(paragraph[0], *options, last)
         elif ATTRIBUTE_LABEL.match(fold_text(text)) and not _is_entrance_paragraph(text):
             if last:
                 _add_attributes(last, text, legend)
-        elif _is_card_title(text, next_text):
+        elif is_under_bold_title and last and not _LABELLED.match(text):
+            last.add_text(text, legend)
+        elif _is_card_title(paragraph[0], text, next_text):
             entries.append(create_entry(text))
+            bold_title = entries[-1] if paragraph[0].box.is_bold else None
         else:
             entries += _read_paragraph(text, legend, last)
     return entries
@@ -95,13 +101,18 @@ def _group_paragraphs(lines: list[Line]) -> list[list[Line]]:
     return paragraphs
 
 
-def _is_card_title(text: str, next_text: str) -> bool:
+def _is_card_title(line: Line, text: str, next_text: str) -> bool:
     """Whether `text` is only the name of an item, which the following lines describe."""
     if len(text.split()) > _MAX_LABEL_WORD_COUNT or re.search(r"[:,]\s*\S|\.$", text):
         return False
     if extract_rating(text, {})[0]:
         return False
-    return bool(ATTRIBUTE_LABEL.match(fold_text(next_text)) or find_item(text))
+    if ATTRIBUTE_LABEL.match(fold_text(next_text)):
+        return True
+    if is_category(text) and (line.box.is_bold or text.endswith(":")):
+        return False
+    is_rated_below = extract_rating(next_text, {})[0] and not _BULLET.match(next_text)
+    return bool(find_item(text) or (line.box.is_bold and is_rated_below and ":" not in next_text))
 
 
 def _add_attributes(entry: Entry, text: str, legend: Legend) -> None:

@@ -81,7 +81,8 @@ def _split_labels(line: Line, legend: Legend) -> list[TextBox]:
     """Separate condition labels that are printed close together, as in "TB B M"."""
     labels = []
     for phrase in line.phrases:
-        words, parts = list(phrase.words), []
+        words = list(phrase.words)
+        parts: list[TextBox] = []
         while words and not phrase.is_rotated:
             for count in range(min(3, len(words)), 0, -1):
                 column = parse_column(merge_boxes(words[:count]), legend)

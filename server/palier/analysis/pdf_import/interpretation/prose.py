@@ -23,13 +23,20 @@ _CLAUSE_SEPARATOR = re.compile(
 _ROOM_INTRODUCTION = re.compile(r"(?:dans |in the )([^,:]{2,40})[,:]\s*")
 _INTRODUCTION = re.compile(
     r"(?:(?:je|nous|on) (?:constat|not|relev|observ)\w+ (?:que |qu')?|presence (?:de |d')"
-    r"|il (?:y a|existe) |there (?:is|are) |(?:la piece |elle )(?:comporte|dispose d[e']) ?)?"
+    r"|on y accede par |il (?:y a|existe) |there (?:is|are) "
+    r"|(?:la piece |elle )(?:comporte|dispose d[e']) ?)?"
     r"(?P<article>l'|(?:les?|la|des|au|aux|the|an?) )?"
 )
 _PREDICATE = re.compile(
     r"\s(?:est|sont|is|are|en|presenten?t?|fonctionnen?t?|avec|a l'etat|dans un)\s|\s*[,(:]"
 )
 _QUALIFIER = re.compile(r"(?: (?!en )[\w'-]+){1,2}(?= (?:est|sont) )")
+_LOCATION = re.compile(r"\W*aux? ", re.IGNORECASE)
+_SURFACE_COVERING = re.compile(
+    r"(?P<covering>peinture|revêtement|papier peint|carrelage|enduit) (?:du|des|au|aux) "
+    r"(?P<surface>sols?|murs?|plafonds?)\b",
+    re.IGNORECASE,
+)
 _SURFACES = ("floor", "walls", "ceiling")
 _FLOOR_COVERING = re.compile(r"parquet|moquette|lino(?:leum)?|stratifie")
 
@@ -58,7 +65,9 @@ def _read_sentence(sentence: str, legend: Legend, is_list_item: bool) -> list[En
     subjects: list[tuple[Entry, str]] = []
     for separator, clause in zip(["", *parts[1::2]], parts[::2], strict=True):
         subject = _parse_subject(clause, sentence, legend, not separator, is_list_item)
-        if subject and subjects and not _starts_new_item(subjects[-1][1], clause, legend):
+        # In "Au sol, le carrelage est neuf", the second clause describes the first subject.
+        follows_location = len(subjects) == 1 and _LOCATION.match(sentence) and not subjects[0][1]
+        if subjects and (follows_location or not _starts_new_item(subjects[-1][1], clause, legend)):
             subject = None
         if subject:
             subjects.append(subject)
@@ -91,6 +100,10 @@ def _parse_subject(
     first_word, _, rest = clause.partition(" ")
     quantity = parse_count(first_word) if rest else None
     clause = rest if quantity is not None else clause
+
+    if covering := _SURFACE_COVERING.match(clause):
+        description = covering["covering"] + "," + clause[covering.end() :]
+        return Entry(covering["surface"], is_structured=False), description
 
     words = list(re.finditer(r"[^\s,:()]+", clause))[:5]
     for word in reversed(words):
