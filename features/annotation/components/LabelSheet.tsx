@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, TextField } from '@/components/ui';
@@ -10,8 +10,9 @@ type Props = { initialText: string; onFinish: (text: string) => void };
 /** Closing the sheet keeps the text, which Undo can then remove. */
 export function LabelSheet({ initialText, onFinish }: Props) {
   const { t } = useTranslation();
-  const [text, setText] = useState(initialText);
-  const finish = () => onFinish(text);
+  // The sheet's content re-renders a frame late, so state could miss the last keystroke.
+  const text = useRef(initialText);
+  const finish = () => onFinish(text.current);
   return (
     <Sheet isOpen title={t('annotation.label.title')} onClose={finish}>
       <TextField
@@ -21,7 +22,7 @@ export function LabelSheet({ initialText, onFinish }: Props) {
         defaultValue={initialText}
         maxLength={MAX_LABEL_LENGTH}
         returnKeyType="done"
-        onChangeText={setText}
+        onChangeText={(newText) => (text.current = newText)}
         onSubmitEditing={finish}
       />
       <Button label={t('common.done')} onPress={finish} />

@@ -187,6 +187,15 @@ def test_meters_are_read_from_lines_and_tables(body):
 
 
 @pytest.mark.parametrize(
+    "body", ["<h2>Clés</h2><p>Porte d'entrée : 2</p>", "<p>Radiateurs : 3</p>"]
+)
+def test_a_count_below_a_meter_is_not_its_reading(body):
+    report = import_html(f"<h2>Compteurs</h2><p>Eau froide, index : 412,6</p>{body}{KITCHEN}")
+
+    assert [meter.value for meter in report.meters] == [412.6]
+
+
+@pytest.mark.parametrize(
     "body",
     [
         build_table(["Type de clé", "Nombre"], [["Porte d'entrée", 3], ["Badge", 1], ["Cave", ""]]),

@@ -18,6 +18,7 @@ from palier.analysis.pdf_import.interpretation.vocabulary import (
     find_leading_item,
     fold_text,
     is_category,
+    is_report_title,
     parse_room_name,
 )
 from palier.analysis.pdf_import.page import Page, TextBox
@@ -105,14 +106,18 @@ def _is_card_title(line: Line, text: str, next_text: str) -> bool:
     """Whether `text` is only the name of an item, which the following lines describe."""
     if len(text.split()) > _MAX_LABEL_WORD_COUNT or re.search(r"[:,]\s*\S|\.$", text):
         return False
-    if extract_rating(text, {})[0]:
+    if extract_rating(text, {})[0] or is_report_title(text):
         return False
     if ATTRIBUTE_LABEL.match(fold_text(next_text)):
         return True
     if is_category(text) and (line.box.is_bold or text.endswith(":")):
         return False
-    is_rated_below = extract_rating(next_text, {})[0] and not _BULLET.match(next_text)
-    return bool(find_item(text) or (line.box.is_bold and is_rated_below and ":" not in next_text))
+    if find_item(text):
+        return True
+    is_described_below = extract_rating(next_text, {})[0] and not (
+        _BULLET.match(next_text) or ":" in next_text or len(read_prose(next_text, {}, None)) > 1
+    )
+    return bool(line.box.is_bold and is_described_below)
 
 
 def _add_attributes(entry: Entry, text: str, legend: Legend) -> None:

@@ -17,7 +17,9 @@ _KEY_WORD = re.compile(
 )
 _LIST_LABEL = re.compile(r"[^:]*\b(?:clef?s|keys)\b[^:]*:\s*(?=\w+ [^\W\d])")
 _COUNT_LAST = re.compile(r"(.*[^\W\d].*?)\s*(?:[:(]\s*[x×]?|\s[x×]|\s[–—-])\s*(\w+)\b(.*)")
-_NOT_A_KEY = re.compile(r"total|page|fait |code|exemplaire|^nombre de cle|^clef?s remises$")
+_NOT_A_KEY = re.compile(
+    r"total|page|fait |code|exemplaire|^nombre de cle|^clef?s remises$|^(?:eau|gaz|electricite)\b"
+)
 
 
 def read_keys(lines: list[Line], is_key_section: bool, language: Language) -> list[ImportedKey]:

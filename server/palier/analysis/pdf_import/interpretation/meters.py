@@ -25,7 +25,7 @@ _FIELDS: dict[Field, str] = {
     "meter_number": r"\bn ?[°ºo](?!\w)|numero|matricule|\b(?:pdl|prm|pce)\b|serie|serial|number",
     "off_peak": r"\bhc\b|creuses?|\bnuit\b|off.peak",
     "peak": r"\bhp\b|pleines?|\bjour\b|(?<!off.)\bpeak",
-    "value": r"\bindex\b|\breleves?\b|reading|\bbase\b|valeur|\bentree\b|\bsortie\b",
+    "value": r"\bindex\b|\breleves?\b|reading|\bbase\b|valeur|^(?:a l')?entree\b|\bsortie\b",
     "unrelated": r"contact|\btel\b|puissance|surface|etage|adresse|nombre|annee|capacite|\bdate\b",
 }
 _NUMBER = re.compile(
@@ -46,6 +46,8 @@ class _Token:
     box: TextBox
     line_index: int
     has_unit: bool = False
+    prefix: str = ""
+    """The text before a number in its cell."""
 
 
 def read_meters(lines: list[Line]) -> list[ImportedMeter]:
@@ -78,6 +80,9 @@ def _find_field(
         and not (number.has_unit and beside[1] == "meter_number")
     ):
         return beside[1]
+    has_other_label = re.search("[a-z]{3}", number.prefix) and not is_beside_kind
+    if has_other_label and not (beside or number.has_unit):
+        return None
     if above and above[1] in ("meter_number", "unrelated") and not number.has_unit:
         return above[1]
     if beside and beside[1] in ("peak", "off_peak"):
@@ -123,7 +128,12 @@ def _find_numbers(lines: list[Line]) -> list[_Token]:
         for phrase in line.phrases:
             text = _NOT_A_READING.sub(lambda match: "#" * len(match[0]), fold_text(phrase.text))
             numbers += [
-                _Token(_locate(phrase, *match.span()), index, bool(_UNIT.match(text, match.end())))
+                _Token(
+                    _locate(phrase, *match.span()),
+                    index,
+                    bool(_UNIT.match(text, match.end())),
+                    text[: match.start()],
+                )
                 for match in _NUMBER.finditer(text)
             ]
     return numbers

@@ -34,10 +34,16 @@ def interpret_pages(pages: list[Page], language: Language) -> ImportedReport:
         return ImportedReport()
 
     general_sections = [section for section in sections if not _describes_room(section)]
+    meter_lines = {
+        line
+        for section in general_sections
+        for line in section.lines
+        if section.kind != "keys" or not read_keys([line], is_key_section=True, language=language)
+    }
     return ImportedReport(
         rooms=rooms,
         inspection_date=find_inspection_date(line_texts),
-        meters=_read_all_meters(blocks, {line for s in general_sections for line in s.lines}),
+        meters=_read_all_meters(blocks, meter_lines),
         keys=[
             key
             for section in general_sections
