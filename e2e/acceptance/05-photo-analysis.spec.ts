@@ -22,6 +22,7 @@ test('a kitchen photo gives proposals, and nothing is saved until one is accepte
   await new HomePage(page).startFirstReport();
   const room = await new ReportEditorPage(page).openRoom('Kitchen');
   const analysis = new AnalysisPage(page);
+  await expect(room.getItemRow('Floor')).toBeVisible();
   const progress = page.getByText(/^\d+ of \d+ items/).last();
   const initialProgress = await progress.innerText();
 
@@ -32,8 +33,10 @@ test('a kitchen photo gives proposals, and nothing is saved until one is accepte
   await expect(analysis.getProposal('Cabinets')).toContainText('Completes the existing item');
   await expect(progress).toHaveText(initialProgress);
 
-  await refrigerator.getByRole('button', { name: 'to confirm' }).click();
-  await refrigerator.getByRole('radio', { name: 'Fair' }).click();
+  await refrigerator.getByRole('button', { name: 'Edit Refrigerator' }).click();
+  await expect(analysis.sheet.getByRole('status')).toHaveText('1');
+  await analysis.sheet.getByRole('radio', { name: 'Fair' }).click();
+  await analysis.sheet.getByRole('button', { name: 'Done' }).click();
   await analysis.acceptProposal('Refrigerator');
   await expect(refrigerator).toBeHidden();
   await analysis.sheet.getByRole('button', { name: 'Discard all' }).click();

@@ -21,7 +21,7 @@ async function openProposals(room, fields = {}) {
 }
 
 async function expectItems(room, expected) {
-  await waitFor(() => expect(screen.queryByText('Results ready')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Results ready')).not.toBeOnTheScreen());
   expect(await room.readItems()).toMatchObject(expected);
 }
 
@@ -182,7 +182,7 @@ describe('a request', () => {
 
     await pressButton('Save as a remark');
 
-    await waitFor(() => expect(screen.queryByText('1 analysis waiting')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('1 analysis waiting')).not.toBeOnTheScreen());
     const report = await readRecord(room.workspace, 'report', room.reportId);
     expect(report.generalRemarks).toBe('Kitchen — two radiators');
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
 import { useCapturePhoto, useReportMedia } from '@/features/media';
-import { useLanguage, useRecord, useWrite } from '@/hooks';
+import { useRecord, useWrite } from '@/hooks';
 import type { Room } from '@/services/database';
 
 import { enqueueRequest } from '../data/requests';
@@ -60,7 +60,7 @@ function AnalyzeButton({ room }: { room: Room }) {
 
 function DictateButton({ room }: { room: Room }) {
   const { t } = useTranslation();
-  const { dictation, isOpen, openSheet, closeSheet } = useDictationSheet(useLanguage());
+  const { dictation, isOpen, openSheet, closeSheet } = useDictationSheet();
 
   return (
     <>

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, Sheet } from '@/components/ui';
-import type { Language } from '@/config/i18n';
 
 import { useDictationSheet } from '../hooks/useDictationSheet';
 import { TranscriptInput } from './TranscriptInput';
 
-type Props = { language: Language; onText: (text: string) => void };
+type Props = { onText: (text: string) => void };
 
 /** Dictates free text for a field. It needs no connection. */
-export function DictateTextButton({ language, onText }: Props) {
+export function DictateTextButton({ onText }: Props) {
   const { t } = useTranslation();
-  const { dictation, isOpen, openSheet, closeSheet } = useDictationSheet(language);
+  const { dictation, isOpen, openSheet, closeSheet } = useDictationSheet();
 
   function insertText() {
     onText(dictation.text.trim());

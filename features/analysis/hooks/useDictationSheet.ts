@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import type { Language } from '@/config/i18n';
+import { useLanguage } from '@/hooks';
 
 import { useDictation } from './useDictation';
 
 /** Listens from the moment the sheet opens. Closing it keeps the text for the next opening. */
-export function useDictationSheet(language: Language) {
-  const dictation = useDictation(language);
+export function useDictationSheet() {
+  const dictation = useDictation(useLanguage());
   const [isOpen, setIsOpen] = useState(false);
   return {
     dictation,

@@ -70,5 +70,5 @@ def encrypt_outcome(job_id: str, outcome: JobOutcome) -> bytes:
     return create_cipher(job_id).encrypt(outcome.model_dump_json().encode())
 
 
-def decrypt_outcome(job_id: str, ciphertext: bytes) -> JobOutcome:
+def decrypt_outcome(job_id: str, ciphertext: bytes | str) -> JobOutcome:
     return JobOutcome.model_validate_json(create_cipher(job_id).decrypt(ciphertext))

@@ -14,6 +14,7 @@ from palier.analysis.dictation.phrases import (
     get_phrase,
     skip_kinds,
 )
+from palier.catalog.lookup import normalize_text
 from palier.schemas import Language
 
 MODIFIERS: dict[Language, set[Kind]] = {
@@ -32,6 +33,8 @@ def is_own_article(before: Sequence[Phrase], index: int, noun: Phrase) -> bool:
     if index == len(before) - 1:
         is_room_number = find_previous(before, index).kind == Kind.ROOM and not noun.is_plural
         return not is_room_number or article.number == 1
+    if normalize_text(article.text) in {"a", "an"}:
+        return not noun.is_plural
     disagrees = article.number is not None and (article.number > 1) != noun.is_plural
     return not disagrees and find_previous(before, index).kind not in {*LOCATIONS, Kind.SUBSET}
 

@@ -12,6 +12,7 @@ from PIL import Image
 THREAD_COUNT = 2
 MIN_SEGMENT_AREA_RATIO = 0.006
 MIN_DETECTION_SCORE = 0.4
+MIN_ADDITIONAL_DETECTION_SCORE = 0.55
 MIN_CLASSIFICATION_SCORE = 0.2
 MAX_BOX_OVERLAP_RATIO = 0.6
 
@@ -44,7 +45,9 @@ class Sighting:
 
 class Network:
     def __init__(self, path: Path) -> None:
-        self._interpreter = Interpreter(str(path), num_threads=THREAD_COUNT)
+        self._interpreter: Any = Interpreter(  # type: ignore[no-untyped-call]
+            str(path), num_threads=THREAD_COUNT
+        )
         self._interpreter.allocate_tensors()
         self._input = self._interpreter.get_input_details()[0]
         self.input_size = (int(self._input["shape"][2]), int(self._input["shape"][1]))
@@ -94,7 +97,9 @@ def detect_objects(detector: Network, image: Image.Image) -> list[Sighting]:
     for class_index, item_key in ITEM_KEYS_BY_COCO_CLASS.items():
         is_match = (classes == class_index) & (scores >= MIN_DETECTION_SCORE)
         distinct_boxes: list[NDArray[Any]] = []
-        for box in boxes[is_match]:
+        for box, box_score in zip(boxes[is_match], scores[is_match], strict=True):
+            if distinct_boxes and box_score < MIN_ADDITIONAL_DETECTION_SCORE:
+                break  # Boxes come by decreasing score, and weak ones inflate the count.
             if all(
                 compute_overlap_ratio(box, kept) < MAX_BOX_OVERLAP_RATIO for kept in distinct_boxes
             ):
