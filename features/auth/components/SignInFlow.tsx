@@ -29,6 +29,14 @@ type Props = {
   onSignedIn?: () => void;
 };
 
+const linkTargets: Record<Step['name'], FormName[]> = {
+  email: ['password'],
+  code: ['password'],
+  password: ['reset', 'signUp', 'email'],
+  signUp: ['password'],
+  reset: ['password'],
+};
+
 export function SignInFlow({
   initialEmail,
   initialForm = 'email',
@@ -38,25 +46,29 @@ export function SignInFlow({
   const { t } = useTranslation();
   const [step, setStep] = useState<Step>({ name: initialForm, email: initialEmail });
   const getFieldProps = useFieldOrder(['email', 'password']);
+  const emailField = getFieldProps('email');
+  const passwordField = getFieldProps('password');
   const { name } = step;
 
-  function renderLinks(targets: FormName[], email: string) {
+  function renderLinks(email: string) {
+    const targets = linkTargets[name].filter((target) => !(isEmailFixed && target === 'signUp'));
     return (
       <View>
-        {targets
-          .filter((target) => !(isEmailFixed && target === 'signUp'))
-          .map((target) => (
-            <Button
-              key={target}
-              variant="text"
-              label={t(
-                name === 'code' && target === 'email'
-                  ? 'auth.code.changeEmail'
-                  : `auth.forms.${target}.link`,
-              )}
-              onPress={() => setStep({ name: target, email })}
-            />
-          ))}
+        {targets.map((target) => (
+          <Button
+            key={target}
+            variant="text"
+            label={t(`auth.forms.${target}.link`)}
+            onPress={() => setStep({ name: target, email })}
+          />
+        ))}
+        {name === 'code' && !isEmailFixed && (
+          <Button
+            variant="text"
+            label={t('auth.code.changeEmail')}
+            onPress={() => setStep({ name: 'email', email })}
+          />
+        )}
       </View>
     );
   }
@@ -65,7 +77,7 @@ export function SignInFlow({
     return (
       <>
         <CodeStep email={step.email} newPassword={step.newPassword} onSignedIn={onSignedIn} />
-        {renderLinks(isEmailFixed ? ['password'] : ['password', 'email'], step.email)}
+        {renderLinks(step.email)}
       </>
     );
   }
@@ -94,20 +106,15 @@ export function SignInFlow({
             {!(isEmailFixed && name === 'email') && (
               <Typography variant="metadata">{t(`auth.forms.${name}.message`)}</Typography>
             )}
-            <EmailField readOnly={isEmailFixed} {...(name !== 'email' && getFieldProps('email'))} />
-            {name !== 'email' && (
-              <PasswordField isNew={name !== 'password'} {...getFieldProps('password')} />
-            )}
+            <EmailField readOnly={isEmailFixed} {...(name !== 'email' && emailField)} />
+            {name !== 'email' && <PasswordField isNew={name !== 'password'} {...passwordField} />}
             <RequestError />
             <FormButton
               label={t(name === 'password' ? 'auth.signIn' : 'auth.requestCode')}
               trailingIcon="arrow-forward"
             />
           </SignInCard>
-          {renderLinks(
-            name === 'password' ? ['reset', 'signUp', 'email'] : ['password'],
-            values.email,
-          )}
+          {renderLinks(values.email)}
         </>
       )}
     </RequestForm>

@@ -22,6 +22,8 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
   const { t } = useTranslation();
   const query = useAccount();
   const getFieldProps = useFieldOrder(['currentPassword', 'newPassword']);
+  const currentPasswordField = getFieldProps('currentPassword');
+  const newPasswordField = getFieldProps('newPassword');
   const hasPassword = query.data?.hasPassword;
 
   async function save(values: Schemas['PasswordUpdate']) {
@@ -47,12 +49,9 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
               {t(hasPassword ? 'settings.password.change' : 'settings.password.create')}
             </Typography>
             {hasPassword && (
-              <PasswordField
-                {...getFieldProps('currentPassword')}
-                label={t('settings.password.current')}
-              />
+              <PasswordField {...currentPasswordField} label={t('settings.password.current')} />
             )}
-            <PasswordField {...getFieldProps('newPassword')} isNew />
+            <PasswordField {...newPasswordField} isNew />
             <RequestError />
             {hasPassword && (
               <Button

@@ -60,6 +60,8 @@ function CompanyForm({ logoFileId, isSaved }: { logoFileId: string | null; isSav
   const navigation = useRootNavigation();
   const { membership, isOwner } = usePermissions();
   const getFieldProps = useFieldOrder(['name', 'address']);
+  const nameField = getFieldProps('name');
+  const addressField = getFieldProps('address');
   useDiscardConfirmation(useFormikContext().dirty && !isSaved);
   // Leaves after the render that has lifted the discard confirmation.
   useEffect(() => {
@@ -83,14 +85,14 @@ function CompanyForm({ logoFileId, isSaved }: { logoFileId: string | null; isSav
       {membership && !isOwner && <Banner message={t('team.company.ownerOnly')} />}
       <LogoEditor fileId={logoFileId} isOwner={isOwner} />
       <FormTextField
-        {...getFieldProps('name')}
+        {...nameField}
         label={t('team.company.name')}
         autoComplete="organization"
         maxLength={MAX_NAME_LENGTH}
         readOnly={!isOwner}
       />
       <FormTextField
-        {...getFieldProps('address')}
+        {...addressField}
         label={t('team.company.address')}
         autoComplete="street-address"
         multiline

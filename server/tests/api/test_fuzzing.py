@@ -33,6 +33,11 @@ schemathesis.serializer.alias("application/pdf", "application/octet-stream")
 schema = schemathesis.openapi.from_dict(OPENAPI)
 
 
+@pytest.fixture(autouse=True)
+def prevent_model_download(override_settings, tmp_path):
+    override_settings(model_directory=tmp_path)
+
+
 @pytest.fixture(scope="module")
 def team(client):
     return PopulatedTeam(client, create_member())
