@@ -43,11 +43,13 @@ class Sighting:
     """RGB rows that belong to the item, when the model outlines it."""
 
 
+def create_interpreter(path: Path) -> Any:
+    return Interpreter(str(path), num_threads=THREAD_COUNT)  # type: ignore[no-untyped-call]
+
+
 class Network:
     def __init__(self, path: Path) -> None:
-        self._interpreter: Any = Interpreter(  # type: ignore[no-untyped-call]
-            str(path), num_threads=THREAD_COUNT
-        )
+        self._interpreter = create_interpreter(path)
         self._interpreter.allocate_tensors()
         self._input = self._interpreter.get_input_details()[0]
         self.input_size = (int(self._input["shape"][2]), int(self._input["shape"][1]))
