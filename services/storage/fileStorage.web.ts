@@ -18,10 +18,9 @@ export function createFileStorage(owner: StorageOwner): FileStorage {
     async moveIn(sourceUri, path) {
       // Asks the browser not to evict unsent photos. A refusal changes nothing else.
       void navigator.storage.persist();
-      const { body } = await fetch(sourceUri);
-      await writeFile(resolvePath(path), (output) =>
-        body!.pipeTo(output, { preventClose: true, preventAbort: true }),
-      );
+      // The browser copies a blob from disk to disk, whereas a stream passes through the page.
+      const source = await (await fetch(sourceUri)).blob();
+      await writeFile(resolvePath(path), (output) => output.write(source));
       URL.revokeObjectURL(sourceUri);
     },
     async open(path) {

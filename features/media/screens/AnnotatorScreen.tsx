@@ -1,4 +1,4 @@
-import { LoadingState, MissingRecordScreen } from '@/components/ui';
+import { MissingRecordScreen } from '@/components/ui';
 import { type Annotation, Annotator } from '@/features/annotation';
 import { useRecord, useWrite } from '@/hooks';
 import { updateRecord } from '@/services/database';
@@ -11,8 +11,8 @@ export function AnnotatorScreen({ route }: ScreenProps<'Annotator'>) {
   const write = useWrite();
   const media = useRecord('media', mediaId);
   const image = useFileUri(media?.kind === 'photo' ? mediaId : null);
-  if (media === undefined) return <LoadingState />;
-  if (media?.kind !== 'photo') return <MissingRecordScreen />;
+  if (!media) return <MissingRecordScreen record={media} />;
+  if (media.kind !== 'photo') return <MissingRecordScreen record={null} />;
 
   async function save(annotations: Annotation[]) {
     const { isSaved } = await write((transaction) =>
