@@ -38,14 +38,11 @@ export function readPdfText(pdf: Buffer): string {
   return execFileSync('pdftotext', ['-', '-'], { input: pdf }).toString().replace(/\s+/g, ' ');
 }
 
-/** Requires poppler-utils. */
-export function listPdfImages(pdf: Buffer) {
+/** Width over height of each image, in page order. Requires poppler-utils. */
+export function listImageAspectRatios(pdf: Buffer): number[] {
   const lines = execFileSync('pdfimages', ['-list', '-'], { input: pdf }).toString().split('\n');
   return lines
     .map((line) => line.trim().split(/\s+/))
     .filter((columns) => columns[2] === 'image')
-    .map((columns) => ({
-      aspectRatio: Math.round((Number(columns[3]) / Number(columns[4])) * 10) / 10,
-      isJpeg: columns[8] === 'jpeg',
-    }));
+    .map((columns) => Number(columns[3]) / Number(columns[4]));
 }
