@@ -25,7 +25,9 @@ export class ImportPage {
     return this.page.getByRole('checkbox', { name, exact: true });
   }
 
-  acceptProposals(): Promise<void> {
-    return this.page.getByRole('button', { name: /^Accept \d+ item/ }).click();
+  async acceptProposals(): Promise<void> {
+    const button = this.page.getByRole('button', { name: /^Accept \d+ item/ });
+    await button.click();
+    await button.waitFor({ state: 'hidden' });
   }
 }

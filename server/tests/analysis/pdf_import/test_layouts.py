@@ -1,6 +1,9 @@
+import io
 import shutil
 
 import pytest
+from pypdf import PdfReader, PdfWriter
+from reportlab.pdfgen.canvas import Canvas
 
 from benchmarks.import_fixtures import held_out_layouts, layouts
 from benchmarks.import_fixtures.rendering import scan_pdf
@@ -40,6 +43,20 @@ def test_a_skewed_scan_is_read(layout):
     score = score_import(import_pdf(scan_pdf(layout(rooms)), "fr"), rooms)
 
     assert score.missed_items == []
+
+
+@requires_tesseract
+def test_the_hidden_text_of_a_scanner_is_ignored():
+    rooms = create_rooms(seed=7, room_count=1)
+    writer = PdfWriter(clone_from=io.BytesIO(scan_pdf(layouts.render_ruled_table(rooms))))
+    hidden_text, output = io.BytesIO(), io.BytesIO()
+    canvas = Canvas(hidden_text)
+    canvas.drawString(50, 700, "lI1 " * 40, mode=3)
+    canvas.save()
+    writer.pages[0].merge_page(PdfReader(hidden_text).pages[0])
+    writer.write(output)
+
+    assert score_import(import_pdf(output.getvalue(), "fr"), rooms).missed_items == []
 
 
 @requires_tesseract

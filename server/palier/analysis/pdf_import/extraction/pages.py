@@ -63,7 +63,7 @@ def _extract_words(document: pdfium.PdfDocument, index: int) -> list[TextBox]:
 
 
 def _is_scanned(page: pdfium.PdfPage, words: list[TextBox]) -> bool:
-    if len(words) > _MAX_STAMP_WORD_COUNT:
+    if len(words) > _MAX_STAMP_WORD_COUNT and not _has_only_invisible_text(page):
         return False
     if not words:
         # Text converted to outlines needs recognition too. An empty page does not.
@@ -73,12 +73,22 @@ def _is_scanned(page: pdfium.PdfPage, words: list[TextBox]) -> bool:
     return bool(image_area > 0.8 * page.get_width() * page.get_height())
 
 
-def _render_page(page: pdfium.PdfPage, pixels_per_unit: float) -> tuple[Image.Image, float]:
+def _has_only_invisible_text(page: pdfium.PdfPage) -> bool:
+    """A scanner's own recognition is ignored: it is not deskewed, and it garbles tick grids."""
+    return all(
+        pdfium_c.FPDFTextObj_GetTextRenderMode(text) == pdfium_c.FPDF_TEXTRENDERMODE_INVISIBLE
+        for text in page.get_objects([pdfium_c.FPDF_PAGEOBJ_TEXT])
+    )
+
+
+def _render_page(
+    page: pdfium.PdfPage, pixels_per_unit: float, draws_forms: bool = False
+) -> tuple[Image.Image, float]:
     units_per_point = _get_units_per_point(page)
     area = max(1, page.get_width() * page.get_height() * units_per_point**2)
     pixels_per_unit = min(pixels_per_unit, (_MAX_PIXEL_COUNT / area) ** 0.5)
     bitmap = page.render(
-        scale=pixels_per_unit * units_per_point, grayscale=True, may_draw_forms=False
+        scale=pixels_per_unit * units_per_point, grayscale=True, may_draw_forms=draws_forms
     )
     image = bitmap.to_pil().convert("L")
     page.close()
@@ -91,7 +101,9 @@ def _recognize_pages(document: pdfium.PdfDocument, indices: list[int]) -> dict[i
     running: deque[Future[Page]] = deque()
     with ThreadPoolExecutor(_OCR_THREAD_COUNT) as executor:
         for index in indices:
-            image, pixels_per_unit = _render_page(document[index], _SCAN_PIXELS_PER_UNIT)
+            image, pixels_per_unit = _render_page(
+                document[index], _SCAN_PIXELS_PER_UNIT, draws_forms=True
+            )
             if len(running) >= _OCR_THREAD_COUNT:
                 running.popleft().result()
             futures[index] = executor.submit(recognize_page, image, pixels_per_unit)

@@ -62,13 +62,15 @@ def _read_option_line(
 ) -> list[Entry]:
     """The words before the options name an item, or are a label such as "État :"."""
     label_words = list(takewhile(lambda word: word in other_words, line.box.words))
-    label = " ".join(word.text for word in label_words)
+    label, _, remark = " ".join(word.text for word in label_words).partition(":")
     is_attribute = not label or ATTRIBUTE_LABEL.match(fold_text(label.rstrip(" :") + ":"))
     entry = previous if is_attribute else create_entry(label)
     if entry is None:
         return []
     entry.rating = rating or entry.rating
-    entry.add_detail(" ".join(word.text for word in other_words[len(label_words) :]))
+    remark = " ".join([remark, *(word.text for word in other_words[len(label_words) :])])
+    # OCR turns a box into one or two stray characters.
+    entry.add_detail(remark if len(remark.strip()) > 2 else "")
     return [] if is_attribute else [entry]
 
 
