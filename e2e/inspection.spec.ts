@@ -50,3 +50,13 @@ test('an added item is scrolled into view', async ({ signedInPage: page }) => {
 
   await expect(room.getItemRow('Wine cooler')).toBeInViewport();
 });
+
+test('a tablet shows the open room beside the rooms', async ({ signedInPage: page }) => {
+  const editor = await openFirstReport(page);
+  await page.setViewportSize({ width: 1024, height: 768 });
+
+  const room = await editor.openRoom('Kitchen');
+  await room.answerRemainingItems();
+
+  await expect(editor.getRoomRow('Kitchen')).toHaveAccessibleName(/Complete$/);
+});
