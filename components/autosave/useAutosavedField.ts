@@ -28,39 +28,55 @@ export function useAutosavedField<Value>({
   const write = useWrite();
   const [draft, setDraft] = useState<Draft<Value> | null>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const [hasUnsavedText, setHasUnsavedText] = useState(false);
   const baseValue = useRef<Value | undefined>(undefined);
-  const hasUnsavedText = useRef(false);
+  const latestValue = useRef(storedValue);
+  const isWriteQueued = useRef(false);
+  if (draft && !draft.error && !isFocused && !hasUnsavedText) setDraft(null);
 
   function startDraft(): Draft<Value> {
     baseValue.current = storedValue;
     return { text: formatValue(storedValue), initialValue: storedValue };
   }
 
-  async function saveText(text: string): Promise<void> {
-    const { initialValue } = draft ?? startDraft();
-    const { value, error } = parseText(text, initialValue);
-    setDraft({ text, initialValue, error });
+  /** Keystrokes that arrive while a write waits for the database join that write. */
+  async function saveLatestValue(): Promise<void> {
+    if (isWriteQueued.current) return;
+    isWriteQueued.current = true;
     const { isSaved } = await write(async (transaction) => {
+      isWriteQueued.current = false;
+      const value = latestValue.current;
       await saveTypedValue(transaction, reference, value, baseValue.current);
       baseValue.current = value;
     });
-    hasUnsavedText.current = !isSaved;
-    if (!isSaved) baseValue.current = undefined;
-    else if (!isFocused && !error) setDraft(null);
+    if (!isSaved) {
+      isWriteQueued.current = false;
+      baseValue.current = undefined;
+    } else if (baseValue.current === latestValue.current) {
+      setHasUnsavedText(false);
+    }
+  }
+
+  function changeText(text: string): void {
+    const { initialValue } = draft ?? startDraft();
+    const { value, error } = parseText(text, initialValue);
+    setDraft({ text, initialValue, error });
+    setHasUnsavedText(true);
+    latestValue.current = value;
+    void saveLatestValue();
   }
 
   const fieldProps = {
     value: draft?.text ?? formatValue(storedValue),
     error: isFocused ? undefined : draft?.error,
-    onChangeText: (text: string) => void saveText(text),
+    onChangeText: changeText,
     onFocus: () => {
       setIsFocused(true);
       setDraft(draft ?? startDraft());
     },
     onBlur: () => {
       setIsFocused(false);
-      if (draft && hasUnsavedText.current) void saveText(draft.text);
-      else if (!draft?.error) setDraft(null);
+      if (hasUnsavedText) void saveLatestValue();
     },
   };
   return { fieldProps, isFocused };

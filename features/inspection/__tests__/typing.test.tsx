@@ -33,6 +33,16 @@ it('commits each keystroke, so that killing the app loses no text', async () => 
   expect(item.description).toBe('White, one cra');
 });
 
+it('saves keystrokes that outrun the database in one op', async () => {
+  const { workspace, field } = await focusDescription();
+  const opCount = (await readTable(workspace, syncOps)).length;
+
+  for (const text of ['White ', 'White p', 'White pa']) fireEvent.changeText(field, text);
+
+  const ops = await act(() => readTable(workspace, syncOps));
+  expect(ops.slice(opCount)).toMatchObject([{ payload: { description: 'White pa' } }]);
+});
+
 it('keeps the text of a focused field when a remote change arrives', async () => {
   const { workspace, itemId, field } = await focusDescription();
 
