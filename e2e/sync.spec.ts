@@ -1,7 +1,7 @@
 import { expect, test } from './fixtures';
 import { HomePage } from './pages/HomePage';
 import { SyncPage } from './pages/SyncPage';
-import { ADDRESS, openKitchen, returnToHome, storeDraft } from './syncFixtures';
+import { ADDRESS, openKitchen, leaveKitchen, storeDraft } from './syncFixtures';
 
 test('a second tab explains itself, and takes over when the first closes', async ({
   signedInPage: firstTab,
@@ -58,7 +58,7 @@ test('editing continues with an expired token, and the edit is kept', async ({
 
   await room.setCondition('Walls', 'Good');
   await room.describeItem('Walls', 'Two holes');
-  await returnToHome(page);
+  await leaveKitchen(page);
   await new SyncPage(page).badge.click();
 
   await expect(page.getByText('Sign in again to sync')).toBeVisible();

@@ -40,9 +40,11 @@ export async function openKitchen(page: Page) {
   return new ReportEditorPage(page).openRoom('Kitchen');
 }
 
-/** Returns to Home with the browser's history, which works from any screen. */
-export async function returnToHome(page: Page): Promise<void> {
-  while (new URL(page.url()).pathname !== '/') await page.goBack();
+export async function leaveKitchen(page: Page): Promise<void> {
+  const editor = new ReportEditorPage(page);
+  await editor.goBack();
+  await editor.getRoomRow('Kitchen').waitFor();
+  await editor.goBack();
 }
 
 /** Goes offline with one property, then signs a report of 2 rooms and 5 photos. Ends on Home. */

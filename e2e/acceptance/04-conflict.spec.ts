@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
 import { SyncPage } from '../pages/SyncPage';
-import { openKitchen, returnToHome, storeDraft } from '../syncFixtures';
+import { openKitchen, leaveKitchen, storeDraft } from '../syncFixtures';
 
 const FIRST_TEXT = 'White paint. Grease marks.';
 const SECOND_TEXT = 'White paint. Two plug holes.';
@@ -11,14 +11,13 @@ async function describeWallsOffline(page: Page, description: string): Promise<vo
   const room = await openKitchen(page);
   await page.context().setOffline(true);
   await room.describeItem('Walls', description);
-  await returnToHome(page);
+  await leaveKitchen(page);
 }
 
 test('the resolver shows both descriptions, and the chosen one persists on both devices', async ({
   account,
   openDevice,
 }) => {
-  test.slow();
   await storeDraft(account);
   const [first, second] = [await openDevice(account), await openDevice(account)];
   await describeWallsOffline(first, FIRST_TEXT);
