@@ -86,6 +86,17 @@ test('a network change ends a request that hangs', async () => {
   expect(await result).toBe(false);
 });
 
+test('the offline state ends with the first answer, before the sync completes', async () => {
+  const { first, engine, pullChanges } = await startEngine();
+  engine.handleNetworkChange(false);
+  pullChanges.mockReturnValue(new Promise(() => undefined));
+
+  await insertContact(first);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(engine.activity.getState()).toMatchObject({ isSyncing: true, failure: null });
+});
+
 test('a stopped engine sends nothing', async () => {
   const { first, engine, pushOps } = await startEngine();
 

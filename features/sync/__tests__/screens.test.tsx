@@ -21,7 +21,7 @@ test('the resolver shows both values and keeps the chosen one', async () => {
   expect(await second.read('item', itemId)).toMatchObject({ description: 'Grease marks' });
 });
 
-test('the resolver names conditions in the words of the user', async () => {
+test('the resolver names option values in the words of the user', async () => {
   const { first, second, itemId } = await createSharedDraft();
   await first.update('item', itemId, { workingOrder: 'not_working' });
   await second.update('item', itemId, { workingOrder: 'not_testable' });
@@ -49,7 +49,7 @@ test('reopening a signed report from the resolver needs a confirmation', async (
   );
 });
 
-test('the detail screen lists a waiting edit with its place and field', async () => {
+test('the detail screen lists a waiting edit with its address and field', async () => {
   const { first, itemId } = await createSharedDraft();
   await first.update('item', itemId, { condition: 'good' });
 

@@ -112,7 +112,11 @@ export class SyncEngine {
     clearTimeout(this.pollTimer);
     this.hintedCursor = 0;
     this.activity.setState({ isSyncing: true });
-    const outcome = await runSync(this.database, this.transport, (progress) =>
+    const transport: SyncTransport = {
+      pushOps: (request) => this.transport.pushOps(request).then(this.markReachable),
+      pullChanges: (since) => this.transport.pullChanges(since).then(this.markReachable),
+    };
+    const outcome = await runSync(this.database, transport, (progress) =>
       this.activity.setState({ progress }),
     ).then(
       () => ({ failure: null, lastSyncedAt: new Date().toISOString() }),
@@ -123,6 +127,12 @@ export class SyncEngine {
     this.scheduleNextRun();
     return !outcome.failure;
   }
+
+  /** The first answer ends the offline state, since a long catch-up may follow. */
+  private readonly markReachable = <Body>(body: Body): Body => {
+    if (this.activity.getState().failure === 'offline') this.activity.setState({ failure: null });
+    return body;
+  };
 
   private classifyError(error: unknown): SyncFailure {
     if (error instanceof SyncError) return error.failure;
