@@ -23,6 +23,8 @@ test('text being typed survives an offline reload', async ({ signedInPage: page,
   await page.context().setOffline(true);
   await room.openItem('Walls');
   await room.descriptionField.pressSequentially('Two holes', { delay: 100 });
+  // The row behind the sheet shows what SQLite holds. The field still has the focus.
+  await expect(page.getByText('Two holes').and(page.locator('div'))).toBeAttached();
 
   await page.goto('/');
 
@@ -61,6 +63,6 @@ test('editing continues with an expired token, and the edit is kept', async ({
   await leaveKitchen(page);
   await new SyncPage(page).badge.click();
 
-  await expect(page.getByText('Sign in again to sync')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Sign in again to sync' })).toBeVisible();
   await expect(page.getByText('Kitchen · Walls')).toBeVisible();
 });

@@ -59,9 +59,12 @@ export async function signReportOffline(page: Page): Promise<void> {
   const newReport = await home.openNewReport();
   await newReport.pickProperty();
   await newReport.createParties();
-  const removeButton = page.getByRole('button', { name: /^Remove: (?!Camille|Dominique)/ });
+  const removeButton = page.getByRole('button', {
+    name: /^Remove: (?!Camille|Dominique)/,
+  });
   while ((await removeButton.count()) > 0) await removeButton.first().click();
   await newReport.startVisit();
+  await page.getByText('No rooms yet').waitFor();
 
   const editor = new ReportEditorPage(page);
   for (const [roomName, photoCount] of [

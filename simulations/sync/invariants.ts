@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { keyBy, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import type { Change } from '@/features/sync/domain/protocol';
 import { convertChangeToRow } from '@/features/sync/domain/rebase';
@@ -24,8 +24,12 @@ export async function checkInvariants(
   changes: Change[],
   history: History,
 ): Promise<void> {
-  const rows = changes.map((change) => ({ ...convertChangeToRow(change), entity: change.entity }));
-  const serverRows: ServerRows = keyBy(rows, (row: FieldValues) => row.id as string);
+  const serverRows: ServerRows = Object.fromEntries(
+    changes.map((change) => [
+      change.entityId,
+      { ...convertChangeToRow(change), entity: change.entity },
+    ]),
+  );
   for (const device of devices) {
     await checkConvergence(device, serverRows);
     await checkEdits(device, serverRows, history);
