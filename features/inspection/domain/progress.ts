@@ -52,6 +52,10 @@ export function countKeys(keys: KeyEntry[]): number {
   return sumBy(keys, (key) => key.count);
 }
 
+export function countMoveInKeys(keys: KeyEntry[]): number {
+  return sumBy(keys, (key) => key.previousCount ?? 0);
+}
+
 function getKeysState(keys: KeyEntry[]): StepState {
   if (keys.some((key) => key.purpose.trim() === '')) return 'blocking';
   return countKeys(keys) === 0 ? 'advised' : 'finished';

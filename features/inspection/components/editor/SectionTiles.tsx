@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName, type TextColor, Touchable, Typography } from '@/components/ui';
 
 import { countMeters } from '../../domain/meters';
-import { countKeys } from '../../domain/progress';
+import { countKeys, countMoveInKeys } from '../../domain/progress';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { EditorSectionProps } from './types';
 
@@ -20,6 +20,12 @@ export function SectionTiles({ report, progress, selectedStep, onOpenStep }: Edi
   const isNarrow = useIsNarrowLayout();
   const meterCounts = countMeters(progress.meters);
   const keyCount = countKeys(progress.keys);
+  const moveInKeyCount = countMoveInKeys(progress.keys);
+  const areKeysMissing = keyCount < moveInKeyCount;
+  const keyTotal =
+    keyCount === 0
+      ? t('inspection.keys.none')
+      : t(`inspection.keys.total.${report.type}`, { count: keyCount });
   const hasRemarks = report.generalRemarks.trim() !== '';
   const tiles: Tile[] = [
     {
@@ -31,10 +37,10 @@ export function SectionTiles({ report, progress, selectedStep, onOpenStep }: Edi
     {
       type: 'keys',
       icon: 'key-outline',
-      status:
-        keyCount === 0
-          ? t('inspection.keys.none')
-          : t(`inspection.keys.total.${report.type}`, { count: keyCount }),
+      status: areKeysMissing
+        ? t('inspection.keys.progress', { keyCount, moveInKeyCount })
+        : keyTotal,
+      color: areKeysMissing ? 'warning' : undefined,
     },
     {
       type: 'remarks',

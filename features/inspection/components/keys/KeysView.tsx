@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +17,7 @@ import { useLanguage, useWrite } from '@/hooks';
 import type { KeyEntry } from '@/services/database';
 
 import { addKey, setKeyCounts } from '../../data/keyEdits';
-import { countKeys } from '../../domain/progress';
+import { countKeys, countMoveInKeys } from '../../domain/progress';
 import { useKeys } from '../../hooks/useReportProgress';
 import { ContinueButton } from '../step/ContinueButton';
 import { FinalisedBanner } from '../step/FinalisedBanner';
@@ -39,7 +38,7 @@ export function KeysView({ report, keyId, variant, onOpenStep }: Props) {
   const isDraft = report.status === 'draft';
   const keyCount = countKeys(keys);
   const openKey = keys.find((key) => key.id === openKeyId);
-  const expectedCount = sumBy(keys, (key) => key.previousCount ?? 0);
+  const expectedCount = countMoveInKeys(keys);
   const offersReturnAll = isDraft && keyCount === 0 && expectedCount > 0;
   const unusedKeyTypes = catalog.keyTypes.filter(
     (keyType) => !keys.some((key) => Object.values(keyType.name).includes(key.label)),
