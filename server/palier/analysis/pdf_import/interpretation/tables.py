@@ -5,7 +5,11 @@ from itertools import pairwise
 
 from palier.analysis.pdf_import.interpretation.cells import read_mixed_cells, read_row
 from palier.analysis.pdf_import.interpretation.columns import Column
-from palier.analysis.pdf_import.interpretation.conditions import Legend, parse_rating
+from palier.analysis.pdf_import.interpretation.conditions import (
+    CONDITION_LABEL,
+    Legend,
+    parse_rating,
+)
 from palier.analysis.pdf_import.interpretation.entries import (
     ATTRIBUTE_LABEL,
     Entry,
@@ -36,6 +40,7 @@ def infer_columns(lines: list[Line], legend: Legend) -> list[Column] | None:
         for line in lines
         if any(parse_rating(phrase.text, legend) for phrase in line.phrases[1:])
         and not ATTRIBUTE_LABEL.match(fold_text(line.phrases[0].text + " :"))
+        and not _is_option_line(line)
     ]
     if len(rows) < max(1, 0.2 * len(lines)):
         return None
@@ -48,6 +53,11 @@ def infer_columns(lines: list[Line], legend: Legend) -> list[Column] | None:
         Column("name", name_label, left_rule=0.1, right_rule=boundary),
         Column("mixed", cell_label, left_rule=boundary, right_rule=float("inf")),
     ]
+
+
+def _is_option_line(line: Line) -> bool:
+    """In "Sol : ☐ Bon ☐ Moyen ☐ Mauvais", the options start wherever the name ends."""
+    return ":" in line.phrases[0].text and len(CONDITION_LABEL.findall(fold_text(line.text))) >= 3
 
 
 def read_table(
