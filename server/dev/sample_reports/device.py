@@ -31,9 +31,12 @@ class Device:
         self.client = client
         self.headers = {"Authorization": f"Bearer {token}"}
 
-    def call(self, method: str, path: str, **options: Any) -> httpx.Response:
+    def send(self, method: str, path: str, **options: Any) -> httpx.Response:
         headers = self.headers | options.pop("headers", {})
-        response = self.client.request(method, path, headers=headers, **options)
+        return self.client.request(method, path, headers=headers, **options)
+
+    def call(self, method: str, path: str, **options: Any) -> httpx.Response:
+        response = self.send(method, path, **options)
         if response.is_error:
             raise RuntimeError(f"{method} {path} returned {response.status_code}: {response.text}")
         return response
@@ -43,6 +46,16 @@ class Device:
             result = self.call("POST", "/sync", json={"ops": ops[start : start + MAX_OP_COUNT]})
             if failures := result.json()["rejected"] + result.json()["conflicts"]:
                 raise RuntimeError(f"POST /sync did not apply every op: {failures}")
+
+    def pull(self, since: int) -> tuple[dict[str, JsonObject], int]:
+        """Return the changes after `since` by entity id, and the new cursor."""
+        changes: dict[str, JsonObject] = {}
+        has_more = True
+        while has_more:
+            page = self.call("GET", "/changes", params={"since": since}).json()
+            changes |= {change["entityId"]: change for change in page["changes"]}
+            since, has_more = page["cursor"], page["hasMore"]
+        return changes, since
 
     def upload(self, file_id: str, file: ExampleFile) -> None:
         segments = list(split_into_segments([file.content]))

@@ -1,0 +1,1 @@
+"""Simulations of outages and of a restore, against real server processes."""

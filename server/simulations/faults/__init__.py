@@ -1,0 +1,1 @@
+"""Kills each server process and fills the media volume while devices work."""
