@@ -26,7 +26,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly', URL: 'readonly' } },
   },
   {
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: { 'import/ignore': ['node_modules'], 'import/internal-regex': '^@/' },
     rules: {
       // tsc checks these, and ESLint would parse every dependency again to do so.
       'import/default': 'off',
@@ -39,11 +39,15 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
         },
       ],
     },
+  },
+  {
+    // These rules protect variables that Metro inlines, and Node scripts are not bundled.
+    files: ['e2e/**', 'benchmarks/**', 'simulations/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: appFiles,
@@ -67,6 +71,8 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          // Translation keys and field names are not text.
+          callees: { exclude: ['t', 'includes', 'get\\w+Props'] },
           'jsx-attributes': {
             include: [
               'label',
