@@ -11,6 +11,7 @@ import { ThemeScope } from '@/context';
 
 import {
   buildStrokesPath,
+  EXPORT_VIEW_SIZE,
   fitStrokes,
   getInkBounds,
   type Point,
@@ -108,7 +109,7 @@ export function SignaturePad({ strokes, onChange, isInvalid, exportRef }: Props)
     >
       {/* Covered instead of hidden, because Android exports only a view that it has drawn. */}
       <View aria-hidden className="absolute left-4 top-4">
-        <Svg ref={exportRef} width={150} height={60} viewBox={getExportViewBox(strokes)}>
+        <Svg ref={exportRef} {...EXPORT_VIEW_SIZE} viewBox={getExportViewBox(strokes)}>
           <Ink strokes={strokes} />
         </Svg>
       </View>

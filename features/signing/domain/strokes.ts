@@ -7,6 +7,9 @@ export type Size = { width: number; height: number };
 /** The samples between a touch and its release, in points from the pad's top left corner. */
 export type Stroke = Point[];
 
+/** In points. It has the proportions of the signature image. */
+export const EXPORT_VIEW_SIZE = { width: 250, height: 100 };
+
 const MIN_INK_LENGTH = 60;
 const MIN_INK_EXTENT = 24;
 const FIT_MARGIN = 8;
