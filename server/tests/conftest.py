@@ -15,6 +15,7 @@ from dev.app import create_development_app
 from dev.databases import create_temporary_database
 from dev.environment import StackAddresses, build_environment
 from dev.stand_ins import find_free_port, run_stand_ins
+from palier.auth.passwords import password_context
 from palier.database import get_engine
 from palier.settings import get_settings
 from palier.worker import celery_app
@@ -22,6 +23,8 @@ from tests.accounts import create_member
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+# The production cost would dominate the time of every test that sets a password.
+password_context.update(bcrypt_sha256__rounds=4)
 
 
 @pytest.fixture(scope="session", autouse=True)
