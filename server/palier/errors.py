@@ -15,7 +15,7 @@ from palier.schemas import ApiModel
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELD_COUNT = 10
-HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "request_too_large"}
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed"}
 
 
 class ErrorBody(ApiModel):
@@ -31,6 +31,14 @@ class ApiError(Exception):
         self.status = status
         self.code = code
         self.message = message
+
+
+class BodyTooLargeError(HTTPException):
+    """FastAPI turns any other exception raised while it reads a JSON body into a 400."""
+
+    def __init__(self, code: str, max_byte_count: int) -> None:
+        super().__init__(413, f"The body exceeds the limit of {max_byte_count} bytes.")
+        self.code = code
 
 
 def build_error_response(
@@ -59,6 +67,10 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
         code = HTTP_ERROR_CODES.get(error.status_code, "invalid_request")
         return build_error_response(error.status_code, code, error.detail, error.headers)
+
+    @app.exception_handler(BodyTooLargeError)
+    async def handle_oversized_body(_: Request, error: BodyTooLargeError) -> JSONResponse:
+        return build_error_response(error.status_code, error.code, error.detail)
 
     @app.exception_handler(ClientDisconnect)
     async def handle_disconnect(_: Request, __: ClientDisconnect) -> JSONResponse:

@@ -7,7 +7,8 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from palier.errors import add_error_handlers
 from palier.logs import configure_logging
-from palier.middleware import BodyLimitMiddleware, ResponseMiddleware
+from palier.middleware import ResponseMiddleware
+from palier.request_body import BodyLimitMiddleware
 from palier.routes import router
 from palier.settings import get_settings
 

@@ -1,6 +1,7 @@
 from typing import Literal
 
 from palier.auth.models import Account
+from palier.auth.schemas import InvitationSummary
 from palier.mail.schemas import Mail
 from palier.schemas import Language
 
@@ -9,7 +10,7 @@ TEXTS = {
         "code_subject": "{code} est votre code Palier",
         "code_heading": "Votre code de connexion",
         "code_body": "Saisissez ce code dans Palier. Il est valable 10 minutes.",
-        "code_invitation": "En vous connectant, vous acceptez l’invitation de {team}.",
+        "code_invitation": "En vous connectant, vous acceptez l’invitation de {inviter}.",
         "code_footnote": (
             "Ne le communiquez à personne. Si vous n’avez rien demandé, ignorez ce message."
         ),
@@ -26,7 +27,7 @@ TEXTS = {
         "code_subject": "{code} is your Palier code",
         "code_heading": "Your sign-in code",
         "code_body": "Enter this code in Palier. It is valid for 10 minutes.",
-        "code_invitation": "By signing in, you accept the invitation from {team}.",
+        "code_invitation": "By signing in, you accept the invitation from {inviter}.",
         "code_footnote": "Do not share it. If you did not ask for it, ignore this message.",
         "password_subject": "Your Palier password was changed",
         "password_body": "Your other devices have been signed out.",
@@ -38,11 +39,15 @@ TEXTS = {
 }
 
 
-def build_code_mail(email: str, language: Language, code: str, inviting_team: str | None) -> Mail:
+def build_code_mail(
+    email: str, language: Language, code: str, invitation: InvitationSummary | None
+) -> Mail:
     texts = TEXTS[language]
     paragraphs = [texts["code_body"]]
-    if inviting_team:
-        paragraphs.append(texts["code_invitation"].format(team=inviting_team))
+    if invitation:
+        # Anyone can choose a team's name, so the owner's proved address goes with it.
+        inviter = ", ".join(filter(None, [invitation.team_name, invitation.owner_name]))
+        paragraphs.append(texts["code_invitation"].format(inviter=inviter))
     return Mail(
         recipient=email,
         language=language,

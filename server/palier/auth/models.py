@@ -40,4 +40,6 @@ class SignInCode(SQLModel, table=True):
     email: str = Field(primary_key=True)
     code_hash: str
     attempt_count: int = 0
+    invitation_id: UUID | None = None
+    """The invitation that the code's mail announced, which a first sign-in accepts."""
     expires_at: datetime = timestamp_field()

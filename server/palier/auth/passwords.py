@@ -3,7 +3,7 @@ from hashlib import sha512
 
 from passlib.context import CryptContext
 
-from palier.auth.rate_limits import enforce_rate_limit, reset_rate_limit
+from palier.auth.rate_limits import AddressAttempt
 from palier.settings import get_settings
 
 password_context = CryptContext(schemes=["bcrypt_sha256"])
@@ -18,11 +18,11 @@ def hash_password(password: str) -> str:
     return password_context.hash(encode_password(password))
 
 
-def verify_password(email: str, password: str, password_hash: str | None) -> bool:
-    """Count a guess for `email` and check it. A missing hash takes as long as a real one."""
+def verify_password(attempt: AddressAttempt, password: str, password_hash: str | None) -> bool:
+    """Count a guess and check it. A missing hash takes as long as a real one."""
     guess_limit = get_settings().guess_rate_limit
-    enforce_rate_limit(guess_limit, "password_guess", email)
+    attempt.enforce_limit(guess_limit, "password_guess")
     is_valid = password_context.verify(encode_password(password), password_hash)
     if is_valid:
-        reset_rate_limit(guess_limit, "password_guess", email)
+        attempt.reset_limit(guess_limit, "password_guess")
     return is_valid

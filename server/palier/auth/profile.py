@@ -8,6 +8,7 @@ from palier.auth.dependencies import SignedInDevice
 from palier.auth.mails import build_notice_mail
 from palier.auth.models import Account
 from palier.auth.passwords import hash_password, verify_password
+from palier.auth.rate_limits import AddressAttempt
 from palier.auth.schemas import AccountProfile, PasswordUpdate, ProfileUpdate
 from palier.auth.sessions import revoke_other_sessions
 from palier.errors import ApiError
@@ -46,8 +47,9 @@ def replace_password(
 
 def change_password(session: Session, device: SignedInDevice, update: PasswordUpdate) -> None:
     account = device.account
+    attempt = AddressAttempt(account.email, str(device.device_session.id))
     if account.password_hash and not verify_password(
-        account.email, update.current_password, account.password_hash
+        attempt, update.current_password, account.password_hash
     ):
         raise ApiError(400, "wrong_password", "currentPassword is wrong.")
     replace_password(session, account, update.new_password, device.device_session.id)

@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
 from palier.auth import deletion, profile, sessions, sign_in
 from palier.auth.dependencies import CurrentDevice
-from palier.auth.rate_limits import enforce_client_rate_limit
+from palier.auth.rate_limits import LimitedClientId
 from palier.auth.schemas import (
     AccountProfile,
     CodeRequest,
@@ -20,23 +20,26 @@ from palier.auth.schemas import (
 from palier.database import DatabaseSession
 
 router = APIRouter(tags=["auth"])
-CLIENT_RATE_LIMIT = [Depends(enforce_client_rate_limit)]
 
 
-@router.post("/auth/code", status_code=204, dependencies=CLIENT_RATE_LIMIT)
-def request_code(body: CodeRequest, session: DatabaseSession) -> None:
-    sign_in.send_code(session, body)
+@router.post("/auth/code", status_code=204)
+def request_code(body: CodeRequest, client_id: LimitedClientId, session: DatabaseSession) -> None:
+    sign_in.send_code(session, body, client_id)
 
 
-@router.post("/auth/code/verify", dependencies=CLIENT_RATE_LIMIT)
-def sign_in_with_code(body: CodeSignIn, session: DatabaseSession) -> SessionGrant:
+@router.post("/auth/code/verify")
+def sign_in_with_code(
+    body: CodeSignIn, client_id: LimitedClientId, session: DatabaseSession
+) -> SessionGrant:
     """Sign in, creating the account and its team on first use."""
-    return sign_in.sign_in_with_code(session, body)
+    return sign_in.sign_in_with_code(session, body, client_id)
 
 
-@router.post("/auth/password", dependencies=CLIENT_RATE_LIMIT)
-def sign_in_with_password(body: PasswordSignIn, session: DatabaseSession) -> SessionGrant:
-    return sign_in.sign_in_with_password(session, body)
+@router.post("/auth/password")
+def sign_in_with_password(
+    body: PasswordSignIn, client_id: LimitedClientId, session: DatabaseSession
+) -> SessionGrant:
+    return sign_in.sign_in_with_password(session, body, client_id)
 
 
 @router.post("/auth/token")

@@ -8,6 +8,7 @@ from uuid import UUID
 
 import aiosmtplib
 from cryptography.fernet import Fernet, InvalidToken
+from email_validator import validate_email
 from sqlmodel import select
 
 from palier.auth.keys import derive_key
@@ -30,12 +31,18 @@ def create_outbox_cipher() -> Fernet:
     return Fernet(urlsafe_b64encode(derive_key("mail outbox")))
 
 
+def encode_address(address: str) -> str:
+    """Write an accented domain in ASCII, since many relays lack SMTPUTF8."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
+
+
 def send_over_smtp(mail: Mail) -> None:
     settings = get_settings()
+    recipient = encode_address(mail.recipient)
     asyncio.run(
         aiosmtplib.send(
-            build_message(mail),
-            recipients=[mail.recipient],
+            build_message(mail, recipient),
+            recipients=[recipient],
             hostname=settings.smtp_host,
             port=settings.smtp_port,
             start_tls=settings.smtp_start_tls,

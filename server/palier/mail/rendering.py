@@ -30,11 +30,11 @@ def render_html(mail: Mail) -> str:
     return str(chevron.render(HTML_TEMPLATE, context))
 
 
-def build_message(mail: Mail) -> EmailMessage:
+def build_message(mail: Mail, recipient: str) -> EmailMessage:
     sender = get_settings().mail_sender
     message = EmailMessage()
     message["From"] = sender
-    message["To"] = mail.recipient
+    message["To"] = recipient
     # A subject can quote user text. Assigning it would decode any RFC 2047 word in that text.
     subject = Header(" ".join(mail.subject.split()), "utf-8", header_name="Subject")
     message.set_raw("Subject", subject.encode(maxlinelen=MAX_HEADER_LINE_LENGTH))

@@ -17,6 +17,7 @@ from palier.errors import ApiError
 from palier.media.images import render_print_jpeg
 from palier.media.master_key import decrypt_with_master_key, encrypt_with_master_key
 from palier.media.models import StoredFile
+from palier.media.orphans import remove_erased_team_directory
 from palier.media.segments import (
     FileCipher,
     compute_digest,
@@ -178,8 +179,9 @@ def delete_file(session: Session, team_id: UUID, file_id: UUID) -> None:
 
 
 def delete_team_files(session: Session, team_id: UUID) -> None:
-    """Delete every file of the team that is not retained."""
+    """Delete every file of an erased team that is not retained."""
     delete_unretained_files(session, col(StoredFile.team_id) == team_id)
+    run_after_commit(session, partial(remove_erased_team_directory, team_id))
 
 
 def delete_unretained_files(session: Session, *conditions: ColumnElement[bool]) -> None:

@@ -1,5 +1,5 @@
 import base64
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 import aiofiles
@@ -13,14 +13,13 @@ from palier.media.models import StoredFile
 from palier.media.schemas import UploadMimeType, UploadStatus
 from palier.media.segments import OVERHEAD_BYTE_COUNT, SEGMENT_BYTE_COUNT, FileCipher
 from palier.media.volume import get_segment_path
-from palier.request_body import read_limited_body
+from palier.request_body import describe_raw_body, read_limited_body
 
 router = APIRouter(prefix="/media", tags=["media"])
 
 _SEGMENT_MEDIA_TYPE = "application/octet-stream"
-_SEGMENT_BODY: dict[str, Any] = {
-    "content": {_SEGMENT_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}
-}
+_SEGMENT_BODY = describe_raw_body(_SEGMENT_MEDIA_TYPE)
+_SEGMENT_RESPONSE = {"content": _SEGMENT_BODY["requestBody"]["content"]}
 
 
 def parse_segment_header(
@@ -51,7 +50,7 @@ def get_requested_file(
     return files.get_file(session, member.team_id, file_id)
 
 
-@router.put("/{file_id}", openapi_extra={"requestBody": _SEGMENT_BODY})
+@router.put("/{file_id}", openapi_extra=_SEGMENT_BODY)
 def upload_segment(
     member: CurrentMember,
     header: ValidHeader,
@@ -70,7 +69,7 @@ def get_upload_status(
     return uploads.get_upload_status(session, member.team_id, file_id)
 
 
-@router.get("/{file_id}", response_class=Response, responses={200: _SEGMENT_BODY})
+@router.get("/{file_id}", response_class=Response, responses={200: _SEGMENT_RESPONSE})
 async def download_segment(
     file: Annotated[StoredFile, Depends(get_requested_file, scope="function")],
     index: Annotated[int, Query(alias="segment", ge=0)] = 0,
@@ -84,7 +83,6 @@ async def download_segment(
     except FileNotFoundError as error:
         raise files.DamagedFileError(file) from error
     headers = {
-        "Cache-Control": "no-store",
         "X-Segment-Count": str(file.segment_count),
         "X-File-Key": base64.b64encode(files.create_cipher(file).key).decode(),
         "X-File-Type": file.mime_type,

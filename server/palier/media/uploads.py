@@ -48,8 +48,9 @@ def validate_header(header: SegmentHeader) -> None:
 
 def get_upload_status(session: Session, team_id: UUID, file_id: UUID) -> UploadStatus:
     file = session.get(StoredFile, file_id)
-    if file is None or file.team_id != team_id:
+    if file is None:
         return UploadStatus(received_segment_count=0, remote_key=None)
+    _refuse_other_team(file, team_id)
     return _build_status(file)
 
 
@@ -80,6 +81,11 @@ def store_segment(
     return _build_status(file)
 
 
+def _refuse_other_team(row: StoredFile | Media, team_id: UUID) -> None:
+    if row.team_id != team_id:
+        raise ApiError(404, "file_not_found", f"The team has no file {row.id}.")
+
+
 def _decrypt_segment(header: SegmentHeader, segment: bytes) -> bytes:
     try:
         plaintext = header.cipher.decrypt_segment(header.index, segment)
@@ -106,6 +112,9 @@ def _has_video_signature(first_segment: bytes, mime_type: str) -> bool:
 def _lock_file(session: Session, team_id: UUID, header: SegmentHeader) -> StoredFile:
     """Create the file's row if needed, and lock it so that concurrent retries take turns."""
     cipher = header.cipher
+    # A media row reserves its id, or a former member could take it before the upload starts.
+    if media := session.get(Media, cipher.file_id):
+        _refuse_other_team(media, team_id)
     new_file = StoredFile(
         id=cipher.file_id,
         team_id=team_id,
@@ -115,8 +124,7 @@ def _lock_file(session: Session, team_id: UUID, header: SegmentHeader) -> Stored
     )
     session.exec(insert(StoredFile).values(new_file.model_dump()).on_conflict_do_nothing())
     file = session.get_one(StoredFile, cipher.file_id, with_for_update=True)
-    if file.team_id != team_id:
-        raise ApiError(404, "file_not_found", f"The team has no file {file.id}.")
+    _refuse_other_team(file, team_id)
     has_same_key = hmac.compare_digest(create_cipher(file).key, cipher.key)
     if not has_same_key or (file.segment_count, file.mime_type) != (
         cipher.segment_count,
@@ -131,7 +139,7 @@ def _complete_file(session: Session, file: StoredFile) -> None:
     # so whichever commits second sees the other and sets `remote_key`.
     lock_team(session, file.team_id)
     file.completed_at = get_current_time()
-    media = session.get(Media, file.id)
+    media = session.get(Media, file.id, populate_existing=True)
     if media is not None and media.team_id == file.team_id:
         media.remote_key = file.remote_key
         save_synced_row(session, media)

@@ -4,15 +4,21 @@ import errno
 import os
 import shutil
 from pathlib import Path
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from palier.errors import ApiError
 from palier.media.models import StoredFile
 from palier.settings import get_settings
 
+TEMPORARY_SUFFIX = ".tmp"
+
+
+def get_team_directory(team_id: UUID) -> Path:
+    return get_settings().media_directory / str(team_id)
+
 
 def get_file_directory(file: StoredFile) -> Path:
-    return get_settings().media_directory / file.remote_key
+    return get_team_directory(file.team_id) / str(file.id)
 
 
 def get_segment_path(file: StoredFile, index: int) -> Path:
@@ -21,7 +27,7 @@ def get_segment_path(file: StoredFile, index: int) -> Path:
 
 def write_atomically(path: Path, content: bytes) -> None:
     """After a crash, `path` holds either its previous content or all of `content`."""
-    temporary_path = path.with_name(f"{uuid4().hex}.tmp")
+    temporary_path = path.with_name(uuid4().hex + TEMPORARY_SUFFIX)
     try:
         _create_directory(path.parent)
         with temporary_path.open("xb") as output:

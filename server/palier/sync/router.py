@@ -4,9 +4,10 @@ from typing import Annotated, Any
 from fastapi import APIRouter, Query, Request, Response, WebSocket
 from fastapi.routing import APIRoute
 
-from palier.auth.dependencies import CurrentMember
+from palier.auth.dependencies import CurrentMember, bearer_scheme, get_bearer_token
+from palier.auth.tokens import decode_token
 from palier.database import DatabaseSession
-from palier.request_body import read_limited_body
+from palier.request_body import set_body_limit
 from palier.sync.change_schemas import ChangePage
 from palier.sync.changes import DEFAULT_PAGE_SIZE, read_change_page
 from palier.sync.hint_hub import run_hint_hub
@@ -15,27 +16,22 @@ from palier.sync.schemas import MAX_REQUEST_BYTE_COUNT, SyncRequest, SyncRespons
 from palier.sync.service import push_ops
 
 
-class LimitedBodyRequest(Request):
-    async def body(self) -> bytes:
-        if not hasattr(self, "_body"):
-            self._body = await read_limited_body(self, MAX_REQUEST_BYTE_COUNT, "request_too_large")
-        return self._body
+class LargeBodyRoute(APIRoute):
+    """FastAPI reads a JSON body before any dependency, so the token is first checked here."""
 
-
-class LimitedBodyRoute(APIRoute):
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()
 
-        async def handle_limited_request(request: Request) -> Response:
-            limited_request = LimitedBodyRequest(request.scope, request.receive)
-            # FastAPI would turn the refusal into a 400 if it were the first to read the body.
-            await limited_request.body()
-            return await handle_request(limited_request)
+        async def handle_large_request(request: Request) -> Response:
+            if request.method == "POST":
+                decode_token(await get_bearer_token(await bearer_scheme(request)))
+                set_body_limit(request, MAX_REQUEST_BYTE_COUNT, "request_too_large")
+            return await handle_request(request)
 
-        return handle_limited_request
+        return handle_large_request
 
 
-router = APIRouter(tags=["sync"], lifespan=run_hint_hub, route_class=LimitedBodyRoute)
+router = APIRouter(tags=["sync"], lifespan=run_hint_hub, route_class=LargeBodyRoute)
 
 
 @router.post("/sync")

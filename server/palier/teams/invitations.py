@@ -6,7 +6,7 @@ from sqlmodel import Session
 
 from palier.auth.dependencies import Member
 from palier.auth.models import Account
-from palier.auth.rate_limits import enforce_rate_limit
+from palier.auth.rate_limits import AddressAttempt, enforce_rate_limit
 from palier.errors import ApiError
 from palier.mail.outbox import queue_mail
 from palier.settings import get_settings
@@ -28,7 +28,9 @@ def send_invitation(session: Session, owner: Member, email: str) -> None:
     """Invite `email`, or send its invitation again and restart the validity period."""
     settings = get_settings()
     enforce_rate_limit(settings.invitation_rate_limit, "invitation", str(owner.user_id))
-    enforce_rate_limit(settings.mail_rate_limit, "invitation_mail", email)
+    AddressAttempt(email, str(owner.user_id)).enforce_limit(
+        settings.mail_rate_limit, "invitation_mail"
+    )
     team = lock_team_as_owner(session, owner)
     invitation = session.exec(
         select_memberships().where(Membership.team_id == team.id, Membership.email == email)

@@ -7,12 +7,17 @@ from palier.auth.dependencies import CurrentDevice, CurrentMember, CurrentOwner
 from palier.auth.schemas import SessionGrant
 from palier.auth.sessions import renew_session
 from palier.database import DatabaseSession
-from palier.request_body import describe_raw_body, read_limited_body
+from palier.request_body import (
+    FORM_MIME_TYPE,
+    describe_raw_body,
+    read_limited_body,
+    read_limited_form_file,
+)
 from palier.teams import company, invitations, members
 from palier.teams.schemas import CompanyDetails, InvitationRequest, OwnershipTransfer
 
 router = APIRouter(tags=["teams"])
-LOGO_BODY = describe_raw_body("image/png", "image/jpeg")
+LOGO_BODY = describe_raw_body("image/png", "image/jpeg", accepts_form=True)
 
 
 @router.put("/team", status_code=204)
@@ -21,7 +26,9 @@ def update_company(body: CompanyDetails, owner: CurrentOwner, session: DatabaseS
 
 
 async def read_logo(request: Request, _: CurrentOwner) -> bytes:
-    return await read_limited_body(request, company.MAX_LOGO_BYTE_COUNT, "logo_too_large")
+    is_form = request.headers.get("content-type", "").lower().startswith(FORM_MIME_TYPE)
+    read_content = read_limited_form_file if is_form else read_limited_body
+    return await read_content(request, company.MAX_LOGO_BYTE_COUNT, "logo_too_large")
 
 
 @router.put("/team/logo", status_code=204, openapi_extra=LOGO_BODY)

@@ -4,7 +4,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy.exc import OperationalError
 
 from palier.main import create_app
-from palier.middleware import MAX_BODY_BYTE_COUNT
+from palier.request_body import DEFAULT_MAX_BODY_BYTE_COUNT
 from palier.settings import get_settings
 from tests.auth.steps import get_refusal
 
@@ -55,7 +55,7 @@ def test_database_outage_is_a_503():
 
 
 def test_declared_oversized_body_is_refused_unread(client, owner):
-    headers = {**owner.headers, "Content-Length": str(MAX_BODY_BYTE_COUNT + 1)}
+    headers = {**owner.headers, "Content-Length": str(DEFAULT_MAX_BODY_BYTE_COUNT + 1)}
 
     response = client.put("/team", content=b"{}", headers=headers)
 
@@ -63,9 +63,17 @@ def test_declared_oversized_body_is_refused_unread(client, owner):
 
 
 def test_chunked_oversized_body_is_refused(client):
-    response = client.post("/auth/password", content=iter([bytes(100_000)] * 3))
+    response = client.post(
+        "/auth/password", content=iter([bytes(DEFAULT_MAX_BODY_BYTE_COUNT), b" "])
+    )
 
     assert get_refusal(response) == (413, "request_too_large")
+
+
+def test_sync_body_is_not_read_without_a_token(client):
+    response = client.post("/sync", content=b"{", headers={"Content-Type": "application/json"})
+
+    assert get_refusal(response) == (401, "invalid_token")
 
 
 def test_unlisted_origin_gets_no_cors_permission(client):

@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
@@ -61,6 +62,15 @@ def test_code_allows_five_attempts(client, email, code, wrong_count, status):
         verify_code(client, email, build_wrong_code(code))
 
     assert verify_code(client, email, code).status_code == status
+
+
+def test_concurrent_wrong_codes_get_five_attempts(client, email, code):
+    with ThreadPoolExecutor(8) as pool:
+        responses = list(
+            pool.map(partial(verify_code, client, email), [build_wrong_code(code)] * 8)
+        )
+
+    assert [get_refusal(response) for response in responses].count((400, "invalid_code")) == 5
 
 
 def test_wrong_code_is_refused(client, email, code):

@@ -1,8 +1,8 @@
 import pytest
 
 from palier.database import open_transaction
+from palier.media.volume import get_team_directory
 from palier.reports.models import Report
-from palier.settings import get_settings
 from tests.api.database_search import find_tables_containing
 from tests.api.records import PopulatedTeam
 from tests.auth.steps import get_account, get_refusal, request_code, sign_in_by_code
@@ -18,8 +18,7 @@ def delete_account(client, user, email=None):
 
 
 def list_file_ids_on_disk(team_id):
-    team_directory = get_settings().media_directory / str(team_id)
-    return {path.parent.name for path in team_directory.rglob("*") if path.is_file()}
+    return {path.name for path in get_team_directory(team_id).iterdir()}
 
 
 def find_traces(*values):
@@ -38,7 +37,7 @@ def test_sole_owners_deletion_leaves_no_row_and_no_file(client, mail_sink, other
 
     record_ids = [row["id"] for row in team.rows.values()]
     assert find_traces(user.email, user.user_id, user.team_id, *record_ids) == set()
-    assert list_file_ids_on_disk(user.team_id) == set()
+    assert not get_team_directory(user.team_id).exists()
 
 
 def test_deletion_keeps_only_the_issued_pdf_and_its_record(client, mail_sink, owner):

@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+import pytest
 from fastapi.testclient import TestClient
 from redis import ConnectionError
 
@@ -15,17 +16,21 @@ from tests.auth.steps import (
 )
 
 
+def create_remote_client(client):
+    return TestClient(client.app, client=(uuid4().hex, 1))
+
+
 def request_codes(client, addresses):
     return [client.post("/auth/code", json={"email": email}).status_code for email in addresses]
 
 
-def test_an_address_receives_five_codes_per_window(client):
+def test_a_client_sends_an_address_five_codes_per_window(client):
     assert request_codes(client, [create_address()] * 6) == [204] * 5 + [429]
 
 
 def test_a_client_is_limited_across_addresses(client, override_settings):
     override_settings(client_rate_limit="2/minute")
-    new_client = TestClient(client.app, client=(uuid4().hex, 1))
+    new_client = create_remote_client(client)
 
     assert request_codes(new_client, [create_address() for _ in range(3)]) == [204, 204, 429]
 
@@ -75,3 +80,47 @@ def test_limits_hold_while_redis_is_down(client, monkeypatch):
     monkeypatch.setattr(rate_limits, "get_shared_limiter", fail_to_connect)
 
     assert request_codes(client, [create_address()] * 6) == [204] * 5 + [429]
+
+
+def test_a_stranger_cannot_block_sign_in_by_code(client, mail_sink, owner, override_settings):
+    override_settings(mail_rate_limit="1/hour", guess_rate_limit="1/hour")
+    stranger = create_remote_client(client)
+    for _ in range(4):
+        request_codes(stranger, [owner.email])
+        verify_code(stranger, owner.email, "000000")
+
+    assert sign_in_by_code(client, mail_sink, owner.email).user_id == owner.user_id
+
+
+def test_a_stranger_cannot_block_sign_in_by_password(client, mail_sink, override_settings):
+    override_settings(guess_rate_limit="1/hour")
+    user = sign_in_by_code(client, mail_sink, password=PASSWORD)
+    stranger = create_remote_client(client)
+    for _ in range(4):
+        submit_password(stranger, user.email, "wrong password")
+
+    assert submit_password(client, user.email, PASSWORD).status_code == 200
+
+
+def test_an_address_is_limited_across_clients(client, override_settings):
+    override_settings(guess_rate_limit="1/hour")
+    email = create_address()
+
+    responses = [verify_code(create_remote_client(client), email, "000000") for _ in range(4)]
+
+    assert [response.status_code for response in responses] == [400, 400, 400, 429]
+
+
+@pytest.mark.parametrize(
+    ("host", "other_host", "is_same_client"),
+    [
+        ("2001:db8:0:1::1", "2001:db8:0:1:ffff::2", True),
+        ("2001:db8:0:1::1", "2001:db8:0:2::1", False),
+        ("::ffff:192.0.2.1", "192.0.2.1", True),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", False),
+    ],
+)
+def test_an_ipv6_network_is_one_client(host, other_host, is_same_client):
+    client_ids = {rate_limits.identify_client(host), rate_limits.identify_client(other_host)}
+
+    assert (len(client_ids) == 1) == is_same_client

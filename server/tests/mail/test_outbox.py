@@ -10,13 +10,9 @@ from palier.database import open_transaction
 from palier.mail import delivery, tasks
 from palier.mail.models import OutgoingMail
 from palier.mail.outbox import queue_mail
-from palier.mail.schemas import Mail, MailAction, MailAttachment
+from palier.mail.schemas import MailAction, MailAttachment
 from tests.accounts import create_address
-
-
-def build_mail(**fields):
-    defaults = {"language": "fr", "subject": "Objet", "heading": "Titre", "paragraphs": ["Texte"]}
-    return Mail(recipient=create_address(), **defaults | fields)
+from tests.mail.factories import build_mail
 
 
 def send(mail):
@@ -113,6 +109,14 @@ def test_user_text_adds_no_markup_and_no_header(mail_sink):
     assert received.recipients == [mail.recipient]
     assert received.subject == "<b>Dupont</b> & fils Bcc: other@example.com"
     assert "<b>" not in received.html
+
+
+def test_address_with_an_accented_name_is_delivered(mail_sink):
+    mail = build_mail(recipient=f"hélène.{create_address()}")
+
+    send(mail)
+
+    assert len(mail_sink.list_mails(mail.recipient)) == 1
 
 
 def test_action_and_attachment_arrive_intact(mail_sink):

@@ -4,7 +4,14 @@ import pytest
 
 from palier.database import open_transaction
 from tests.accounts import create_address
-from tests.auth.steps import get_account, get_refusal, read_user, request_code, sign_in_by_code
+from tests.auth.steps import (
+    get_account,
+    get_refusal,
+    read_user,
+    request_code,
+    sign_in_by_code,
+    verify_code,
+)
 from tests.teams.steps import get_membership, invite
 
 
@@ -40,7 +47,30 @@ def test_newcomers_code_mail_names_the_team_that_they_will_join(client, mail_sin
 
     request_code(client, mail_sink, email)
 
-    assert "Agence Exemple" in mail_sink.list_mails(email)[-1].text
+    assert f"Agence Exemple, {owner.email}" in mail_sink.list_mails(email)[-1].text
+
+
+def test_later_invitation_does_not_divert_a_newcomer(client, mail_sink, owner, other_team_owner):
+    email = create_address()
+    invite(client, owner, email)
+    code = request_code(client, mail_sink, email)
+    invite(client, other_team_owner, email)
+
+    newcomer = read_user(verify_code(client, email, code), email)
+
+    assert newcomer.team_id == owner.team_id
+
+
+def test_newcomer_whose_invitation_was_revoked_gets_a_new_team(client, mail_sink, owner):
+    email = create_address()
+    invite(client, owner, email)
+    code = request_code(client, mail_sink, email)
+    invitation_id = get_membership(owner.team_id, email).id
+    client.delete(f"/team/invitations/{invitation_id}", headers=owner.headers)
+
+    newcomer = read_user(verify_code(client, email, code), email)
+
+    assert newcomer.team_id != owner.team_id
 
 
 @pytest.mark.parametrize("name", ["a\r\nBcc: b@example.com", "=?utf-8?q?a=0Ab?=", "{team}{{x}}"])

@@ -1,8 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from uuid import uuid4
 
 import pytest
 
-from tests.accounts import create_address
+from tests.accounts import create_address, create_member
 from tests.auth.steps import get_account, get_refusal, read_user
 from tests.teams.steps import get_membership, invite, remove_member, transfer_team
 
@@ -63,6 +65,15 @@ def test_transfer_swaps_the_roles(client, owner, member):
 
     assert get_membership(owner.team_id, owner.email).role == "member"
     assert get_membership(owner.team_id, member.email).role == "owner"
+
+
+def test_only_one_of_two_concurrent_transfers_applies(client, owner, member):
+    emails = [member.email, create_member(owner.team_id).email]
+
+    with ThreadPoolExecutor(2) as pool:
+        responses = list(pool.map(partial(transfer_team, client, owner), emails))
+
+    assert sorted(response.status_code for response in responses) == [204, 403]
 
 
 def test_team_cannot_be_transferred_to_an_invitation(client, owner):

@@ -3281,6 +3281,10 @@ export interface operations {
             content: {
                 "image/png": string;
                 "image/jpeg": string;
+                "multipart/form-data": {
+                    /** Format: binary */
+                    file?: string;
+                };
             };
         };
         responses: {
@@ -3648,7 +3652,7 @@ export interface operations {
             };
             cookie?: never;
         };
-        requestBody?: {
+        requestBody: {
             content: {
                 "application/octet-stream": string;
             };
