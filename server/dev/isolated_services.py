@@ -69,11 +69,7 @@ class Service:
     def start(self) -> None:
         with self._log_path.open("ab") as log:
             self._process = subprocess.Popen(
-                self._command,
-                stdout=log,
-                stderr=log,
-                start_new_session=True,
-                **self._process_options,
+                self._command, stdout=log, stderr=log, **self._process_options
             )
         wait_until(self._is_ready, f"{self._log_path.stem} is ready")
 

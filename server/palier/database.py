@@ -1,12 +1,15 @@
-"""The PostgreSQL engine and the transaction of a request or task."""
+"""The PostgreSQL engines and the transaction of a request or task."""
 
+import asyncio
 import logging
-from collections.abc import Callable, Iterator
+from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import contextmanager
 from functools import cache
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from fastapi import Depends
+from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
+from psycopg import RawCursor
 from sqlalchemy import URL, Engine, make_url
 from sqlmodel import Session, create_engine
 
@@ -14,7 +17,17 @@ from palier.settings import get_settings
 
 logger = logging.getLogger(__name__)
 
+ResultT = TypeVar("ResultT")
+
+MAX_TRANSACTION_COUNT = 20
+"""Per API process. It must stay below the size of FastAPI's thread pool, which is 40."""
+READ_CONNECTION_COUNT = 10
+
 _AFTER_COMMIT_KEY = "after_commit_callbacks"
+
+# A request keeps its connection and locks while it waits for a thread. If other requests waited
+# for those inside the threads, a burst would deadlock, so they wait here instead.
+_transaction_semaphore = asyncio.Semaphore(MAX_TRANSACTION_COUNT)
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -25,10 +38,28 @@ def parse_database_url(database_url: str) -> URL:
 def get_engine() -> Engine:
     return create_engine(
         parse_database_url(get_settings().database_url),
-        pool_size=10,
-        max_overflow=30,
+        pool_size=MAX_TRANSACTION_COUNT,
         pool_pre_ping=True,
         hide_parameters=True,
+    )
+
+
+@cache
+def get_read_engine() -> Engine:
+    """For frequent reads of one statement, which cost one round trip here instead of four.
+
+    There is no ping, so the first read after a restart of PostgreSQL fails and renews the pool.
+    """
+    return create_engine(
+        parse_database_url(get_settings().database_url),
+        pool_size=READ_CONNECTION_COUNT,
+        max_overflow=0,
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
+        hide_parameters=True,
+        # With its default placeholders, psycopg parses a long statement at every execution.
+        paramstyle="numeric_dollar",
+        connect_args={"cursor_factory": RawCursor},
     )
 
 
@@ -54,8 +85,19 @@ def open_transaction() -> Iterator[Session]:
             logger.exception("An after-commit callback failed")
 
 
-def get_request_session() -> Iterator[Session]:
-    with open_transaction() as session:
+async def run_in_transaction(operation: Callable[[Session], ResultT]) -> ResultT:
+    """Unlike `DatabaseSession`, this commits in the operation's thread, so locks end sooner."""
+
+    def run_operation() -> ResultT:
+        with open_transaction() as session:
+            return operation(session)
+
+    async with _transaction_semaphore:
+        return await run_in_threadpool(run_operation)
+
+
+async def get_request_session() -> AsyncIterator[Session]:
+    async with _transaction_semaphore, contextmanager_in_threadpool(open_transaction()) as session:
         yield session
 
 

@@ -4,15 +4,27 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam
 from sqlmodel import and_, col, select
 
 from palier.auth.models import Account, DeviceSession
 from palier.auth.tokens import decode_token
-from palier.database import DatabaseSession, open_transaction
+from palier.database import DatabaseSession, get_read_engine
 from palier.errors import ApiError
 from palier.teams.models import Membership, TeamRole
 
 bearer_scheme = HTTPBearer(auto_error=False)
+
+_IS_CURRENT_MEMBERSHIP = and_(
+    Membership.user_id == DeviceSession.user_id,
+    Membership.team_id == bindparam("team_id"),
+    col(Membership.deleted_at).is_(None),
+)
+_SELECT_ROLE = (
+    select(DeviceSession.user_id, col(Membership.role))
+    .outerjoin(Membership, _IS_CURRENT_MEMBERSHIP)
+    .where(DeviceSession.id == bindparam("session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -39,17 +51,9 @@ def build_revoked_error() -> ApiError:
 
 def authenticate_token(token: str) -> Member:
     claims = decode_token(token)
-    is_current_membership = and_(
-        Membership.user_id == DeviceSession.user_id,
-        Membership.team_id == claims.team_id,
-        col(Membership.deleted_at).is_(None),
-    )
-    with open_transaction() as session:
-        row = session.exec(
-            select(DeviceSession.user_id, col(Membership.role))
-            .outerjoin(Membership, is_current_membership)
-            .where(DeviceSession.id == claims.session_id)
-        ).first()
+    parameters = {"session_id": claims.session_id, "team_id": claims.team_id}
+    with get_read_engine().connect() as connection:
+        row = connection.execute(_SELECT_ROLE, parameters).first()
     if row is None:
         raise build_revoked_error()
     user_id, role = row

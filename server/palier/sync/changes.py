@@ -9,10 +9,10 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import DateTime, TextClause, text
-from sqlmodel import Session
 
+from palier.database import get_read_engine
 from palier.sync.entities import ENTITIES, Entity
-from palier.sync.epoch import get_sync_epoch
+from palier.sync.epoch import format_sync_epoch
 from palier.sync.timestamps import POSTGRESQL_TIMESTAMP_FORMAT
 
 DEFAULT_PAGE_SIZE = 5000
@@ -55,20 +55,20 @@ def _build_page_statement() -> TextClause:
         SELECT
             (SELECT string_agg(row_to_json(change)::text, ',') FROM ({changes}) AS change),
             page_end.cursor,
-            (SELECT count(*) FROM pending WHERE pending.cursor > page_end.cursor)
+            (SELECT count(*) FROM pending WHERE pending.cursor > page_end.cursor),
+            (SELECT max(restored_at) FROM database_restore)
         FROM page_end
     """)
 
 
-def read_change_page(session: Session, team_id: UUID, since: int, limit: int) -> str:
+def read_change_page(team_id: UUID, since: int, limit: int) -> str:
     """Return the JSON text of a `ChangePage`."""
-    changes, cursor, remaining_count = (
-        session.connection()
-        .execute(_build_page_statement(), {"team_id": team_id, "since": since, "limit": limit})
-        .one()
-    )
+    parameters = {"team_id": team_id, "since": since, "limit": limit}
+    with get_read_engine().connect() as connection:
+        result = connection.execute(_build_page_statement(), parameters)
+        changes, cursor, remaining_count, restored_at = result.one()
     return (
         f'{{"changes":[{changes or ""}],"cursor":{cursor},'
         f'"hasMore":{json.dumps(remaining_count > 0)},"remainingCount":{remaining_count},'
-        f'"syncEpoch":"{get_sync_epoch(session)}"}}'
+        f'"syncEpoch":"{format_sync_epoch(restored_at)}"}}'
     )

@@ -2,19 +2,27 @@
 
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlmodel import Session, col, select
 
 from palier.columns import get_current_time
-from palier.database import open_transaction
+from palier.database import get_read_engine
+from palier.errors import ApiError
 from palier.sync.hints import publish_cursor
 from palier.sync.rows import SyncedRow
 from palier.teams.models import Team
 
+_INCREMENT_COUNTER = (
+    update(Team)
+    .where(col(Team.id) == bindparam("locked_team_id"))
+    .values(change_counter=Team.change_counter + 1)
+    .returning(col(Team.change_counter))
+)
+
 
 def read_team_cursor(team_id: UUID) -> int:
-    with open_transaction() as session:
-        return session.exec(select(Team.change_counter).where(Team.id == team_id)).first() or 0
+    with get_read_engine().connect() as connection:
+        return connection.scalar(select(Team.change_counter).where(Team.id == team_id)) or 0
 
 
 def lock_team(session: Session, team_id: UUID) -> int:
@@ -25,20 +33,17 @@ def lock_team(session: Session, team_id: UUID) -> int:
     """
     cursors: dict[UUID, int] = session.info.setdefault("team_cursors", {})
     if team_id not in cursors:
-        cursors[team_id] = session.exec(
-            update(Team)
-            .where(col(Team.id) == team_id)
-            .values(change_counter=Team.change_counter + 1)
-            .returning(col(Team.change_counter))
-        ).scalar_one()
+        result = session.connection().execute(_INCREMENT_COUNTER, {"locked_team_id": team_id})
+        if (cursor := result.scalar()) is None:
+            raise ApiError(401, "membership_ended", f"Team {team_id} was erased.")
+        cursors[team_id] = cursor
         publish_cursor(session, team_id, cursors[team_id])
     return cursors[team_id]
 
 
 def save_synced_row(session: Session, row: SyncedRow) -> None:
     """Store a row that the server created or changed, so that devices pull it."""
-    with session.no_autoflush:
-        row.cursor = lock_team(session, row.team_id)
+    row.cursor = lock_team(session, row.team_id)
     row.version += 1
     row.updated_at = get_current_time()
     session.add(row)

@@ -11,12 +11,18 @@ from palier.sync.timestamps import format_timestamp
 INITIAL_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
 
-def get_sync_epoch(session: Session) -> str:
-    restored_at = session.exec(select(func.max(DatabaseRestore.restored_at))).one()
+_SELECT_LAST_RESTORE = select(func.max(DatabaseRestore.restored_at))
+
+
+def format_sync_epoch(restored_at: datetime | None) -> str:
     return format_timestamp(restored_at or INITIAL_EPOCH)
+
+
+def get_sync_epoch(session: Session) -> str:
+    return format_sync_epoch(session.connection().scalar(_SELECT_LAST_RESTORE))
 
 
 def start_sync_epoch(session: Session) -> str:
     restore = DatabaseRestore(restored_at=get_current_time())
     session.add(restore)
-    return format_timestamp(restore.restored_at)
+    return format_sync_epoch(restore.restored_at)

@@ -43,6 +43,8 @@ async def _receive_token(websocket: WebSocket) -> str:
 async def _stream_hints(websocket: WebSocket, hub: HintHub, token: str) -> None:
     member = await run_in_threadpool(authenticate_token, token)
     with hub.subscribe_member(member) as hints:
+        # A revocation may have been published just before the subscription.
+        hints.put_nowait(None)
         hints.put_nowait(await run_in_threadpool(read_team_cursor, member.team_id))
         tasks = [
             asyncio.create_task(_forward_hints(websocket, hints, token)),

@@ -4,9 +4,15 @@ from typing import Annotated, Any
 from fastapi import APIRouter, Query, Request, Response, WebSocket
 from fastapi.routing import APIRoute
 
-from palier.auth.dependencies import CurrentMember, bearer_scheme, get_bearer_token
+from palier.auth.dependencies import (
+    BearerToken,
+    CurrentMember,
+    authenticate_token,
+    bearer_scheme,
+    get_bearer_token,
+)
 from palier.auth.tokens import decode_token
-from palier.database import DatabaseSession
+from palier.database import run_in_transaction
 from palier.request_body import set_body_limit
 from palier.sync.change_schemas import ChangePage
 from palier.sync.changes import DEFAULT_PAGE_SIZE, read_change_page
@@ -35,21 +41,20 @@ router = APIRouter(tags=["sync"], lifespan=run_hint_hub, route_class=LargeBodyRo
 
 
 @router.post("/sync")
-def push_changes(
-    request: SyncRequest, member: CurrentMember, session: DatabaseSession
-) -> SyncResponse:
-    return push_ops(session, member, request)
+async def push_changes(request: SyncRequest, member: CurrentMember) -> SyncResponse:
+    return await run_in_transaction(lambda session: push_ops(session, member, request))
 
 
 @router.get("/changes", response_model=ChangePage)
 def pull_changes(
-    member: CurrentMember,
-    session: DatabaseSession,
+    token: BearerToken,
     since: Annotated[int, Query(ge=0, lt=2**63)] = 0,
     limit: Annotated[int, Query(ge=1, le=DEFAULT_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> Response:
-    page_json = read_change_page(session, member.team_id, since, limit)
-    return Response(page_json, media_type="application/json", headers={"Cache-Control": "no-store"})
+    # This is the most frequent request, and `CurrentMember` would cost it a second thread switch.
+    member = authenticate_token(token)
+    page_json = read_change_page(member.team_id, since, limit)
+    return Response(page_json, media_type="application/json")
 
 
 @router.websocket("/hints")

@@ -4,7 +4,6 @@ from typing import Any
 
 from pydantic_core import to_json
 from sqlalchemy import any_, bindparam, text
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
 from palier.auth.dependencies import Member
@@ -18,7 +17,7 @@ from palier.sync.entities import ENTITIES
 from palier.sync.epoch import get_sync_epoch
 from palier.sync.evidence import append_evidence
 from palier.sync.hierarchy import find_descendants
-from palier.sync.models import OpResult, ReportWrite
+from palier.sync.models import OpResult
 from palier.sync.references import build_not_found_error, prefetch_rows
 from palier.sync.row_store import RowStore
 from palier.sync.schemas import (
@@ -43,6 +42,11 @@ _INSERT_OUTCOMES = text("""
     INSERT INTO op_result (team_id, op_id, outcome)
     SELECT :team_id, key, value FROM jsonb_each(CAST(:outcomes AS jsonb))
 """)
+_UPSERT_REPORT_WRITES = text("""
+    INSERT INTO report_write (report_id, device_id, team_id, cursor)
+    VALUES (:report_id, :device_id, :team_id, :cursor)
+    ON CONFLICT (report_id, device_id) DO UPDATE SET cursor = excluded.cursor
+""")
 
 
 def push_ops(session: Session, member: Member, request: SyncRequest) -> SyncResponse:
@@ -57,7 +61,7 @@ def push_ops(session: Session, member: Member, request: SyncRequest) -> SyncResp
     context = PushContext(store, member, request.device_id or member.user_id)
     ops = {op.id: op for op in request.ops}
     parameters = {"team_id": member.team_id, "op_ids": list(ops)}
-    stored_outcomes = session.exec(_SELECT_OUTCOMES, params=parameters)
+    stored_outcomes = session.connection().execute(_SELECT_OUTCOMES, parameters)
     outcomes = {op_id: dict(outcome) for op_id, outcome in stored_outcomes}
     new_outcomes = _apply_ops(context, [op for op in ops.values() if op.id not in outcomes])
     _store_effects(context, new_outcomes)
@@ -159,9 +163,7 @@ def _store_effects(context: PushContext, outcomes: dict[str, Outcome]) -> None:
     if context.edited_report_ids:
         write = {"device_id": context.device_id, "team_id": store.team_id, "cursor": store.cursor}
         connection.execute(
-            insert(ReportWrite).on_conflict_do_update(
-                index_elements=["report_id", "device_id"], set_={"cursor": store.cursor}
-            ),
+            _UPSERT_REPORT_WRITES,
             [{"report_id": report_id, **write} for report_id in context.edited_report_ids],
         )
     for report_id in context.signed_report_ids:
