@@ -54,6 +54,8 @@ def get_read_engine() -> Engine:
         parse_database_url(get_settings().database_url),
         pool_size=READ_CONNECTION_COUNT,
         max_overflow=0,
+        # A connection that was just used has its statements prepared and planned.
+        pool_use_lifo=True,
         isolation_level="AUTOCOMMIT",
         skip_autocommit_rollback=True,
         hide_parameters=True,
