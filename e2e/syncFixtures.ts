@@ -17,8 +17,8 @@ export function buildCreateOp(entity: string, payload: object) {
   return { ...ids, entity, op: 'upsert', payload, basePayload: {}, baseVersion: 0 };
 }
 
-/** Stores a draft at `ADDRESS`, whose Kitchen has the item Walls. */
-export async function storeDraft({ api }: Account) {
+/** Stores a draft at `ADDRESS`, with one room and one item. */
+export async function storeDraft({ api }: Account, { roomName = 'Kitchen', itemName = 'Walls' } = {}) {
   const property = buildCreateOp('property', {
     addressLine1: ADDRESS,
     postcode: '69003',
@@ -27,10 +27,10 @@ export async function storeDraft({ api }: Account) {
   const report = buildCreateOp('report', { propertyId: property.entityId, type: 'move_in' });
   const room = buildCreateOp('room', {
     reportId: report.entityId,
-    name: 'Kitchen',
+    name: roomName,
     roomType: 'kitchen',
   });
-  const item = buildCreateOp('item', { roomId: room.entityId, name: 'Walls', category: 'walls' });
+  const item = buildCreateOp('item', { roomId: room.entityId, name: itemName, category: 'walls' });
   await api.post('/sync', { data: { ops: [property, report, room, item] } });
   return { reportId: report.entityId, roomId: room.entityId, itemId: item.entityId };
 }
