@@ -6,7 +6,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui';
+import { Icon, Typography } from '@/components/ui';
 import { usePalette } from '@/context';
 import { ContactsScreen } from '@/features/contacts';
 import { PropertiesScreen } from '@/features/properties';
@@ -31,8 +31,22 @@ declare module '@/services/navigation' {
   }
 }
 
-const TAB_BAR_HEIGHT = 58;
+const TAB_BAR_HEIGHT = 60;
 const Tabs = createBottomTabNavigator<TabParameterList>();
+
+function TabLabel({ focused, children }: { focused: boolean; children: string }) {
+  return (
+    <Typography
+      variant="badge"
+      color={focused ? 'accent' : 'secondary'}
+      maxFontSizeMultiplier={1.2}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {children}
+    </Typography>
+  );
+}
 
 export function TabNavigator() {
   const { t } = useTranslation();
@@ -45,8 +59,7 @@ export function TabNavigator() {
         tabBarActiveBackgroundColor: palette.tint,
       }
     : {
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-        tabBarItemStyle: { marginHorizontal: -4 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       };
 
   return (
@@ -54,9 +67,8 @@ export function TabNavigator() {
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarActiveTintColor: palette.accent,
-        tabBarInactiveTintColor: palette.secondary,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+
+        tabBarLabel: TabLabel,
         ...layoutOptions,
       }}
     >

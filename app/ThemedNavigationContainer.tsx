@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { OverlayProvider } from '@/components/ui';
 import { useActiveColorScheme, usePalette } from '@/context';
 import type { RouteParameterList } from '@/services/navigation';
+import { joinDetails } from '@/utils/format';
 
 type Props = { linking?: LinkingOptions<RouteParameterList>; children: ReactNode };
 
@@ -27,7 +28,7 @@ export function ThemedNavigationContainer({ linking, children }: Props) {
     <NavigationContainer
       theme={theme}
       linking={linking}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ formatter: (options) => joinDetails(options?.title, t('common.appName')) }}
     >
       <OverlayProvider>{children}</OverlayProvider>
     </NavigationContainer>

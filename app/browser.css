@@ -7,3 +7,14 @@
 div[style*='overflow: hidden']:has([role='dialog']) {
   overflow: clip !important;
 }
+
+/* A sheet or a dialog takes the focus as it opens, but is not a control. */
+:is([role='dialog'], [role='alertdialog']):focus-visible {
+  outline: none;
+}
+
+@media (hover: hover) {
+  :is(button, [role='checkbox'], [role='radio'], [role='tab']):not([aria-disabled='true']):hover {
+    opacity: 0.86;
+  }
+}

@@ -1,3 +1,4 @@
+import { enableSpaceKey } from './enableSpaceKey';
 import './styles';
 
 import { registerRootComponent } from 'expo';
@@ -13,6 +14,7 @@ import { Root } from './Root';
 export function registerApp({ apiUrl, billing }: Services): void {
   api.defaults.baseURL = apiUrl;
   enableOfflineStart();
+  enableSpaceKey();
   void preventAutoHideAsync();
   registerRootComponent(() => (
     <BillingContext value={billing}>

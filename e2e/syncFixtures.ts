@@ -18,7 +18,10 @@ export function buildCreateOp(entity: string, payload: object) {
 }
 
 /** Stores a draft at `ADDRESS`, with one room and one item. */
-export async function storeDraft({ api }: Account, { roomName = 'Kitchen', itemName = 'Walls' } = {}) {
+export async function storeDraft(
+  { api }: Account,
+  { roomName = 'Kitchen', itemName = 'Walls' } = {},
+) {
   const property = buildCreateOp('property', {
     addressLine1: ADDRESS,
     postcode: '69003',

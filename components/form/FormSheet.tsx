@@ -18,14 +18,16 @@ export function FormSheet({ title, onClose, children }: Props) {
       isTall
       isLocked={form.dirty}
       title={title}
+      footer={
+        <FormikProvider value={form}>
+          <FormButton reportsErrors label={t('common.save')} />
+        </FormikProvider>
+      }
       onClose={async () => {
         if (!form.dirty || (await confirmDiscard())) onClose();
       }}
     >
-      <FormikProvider value={form}>
-        {children}
-        <FormButton reportsErrors label={t('common.save')} />
-      </FormikProvider>
+      <FormikProvider value={form}>{children}</FormikProvider>
     </Sheet>
   );
 }

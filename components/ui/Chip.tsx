@@ -11,6 +11,8 @@ type Props = {
   onPress: () => unknown;
   role?: 'checkbox' | 'radio' | 'button';
   isChecked?: boolean;
+  /** Sets an action apart from the chips around it. */
+  isProminent?: boolean;
   isDisabled?: boolean;
   icon?: IconName;
   accessibilityLabel?: string;
@@ -22,11 +24,13 @@ export function Chip({
   onPress,
   role = 'checkbox',
   isChecked = false,
+  isProminent = false,
   isDisabled,
   icon,
   accessibilityLabel = label,
 }: Props) {
-  const color = isChecked ? 'accent' : 'content';
+  const color = isChecked || isProminent ? 'accent' : 'content';
+  const idleClasses = isProminent ? 'border-dashed border-accent' : 'border-border';
   return (
     <Touchable
       role={role}
@@ -40,7 +44,7 @@ export function Chip({
       className="min-h-11 min-w-11 max-w-full justify-center rounded-full py-1"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-[18px] border px-3.5 ${isChecked ? 'border-accent bg-tint' : 'border-border bg-background'}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-[18px] border px-3.5 ${isChecked ? 'border-accent bg-tint' : `bg-background ${idleClasses}`}`}
       >
         {icon && <Icon name={icon} size={16} />}
         <Typography variant="label" color={color} className="shrink">

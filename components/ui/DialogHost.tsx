@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from './Button';
 import { closeDialog, useDialogStore } from './dialog';
+import { focusOverlay } from './overlayFocus';
 import { useOverlay } from './overlays';
 import { Typography } from './Typography';
 
@@ -13,6 +14,8 @@ export function DialogHost() {
     <View className="absolute inset-0 bg-scrim">
       <ScrollView contentContainerClassName="grow items-center justify-center px-6 py-16">
         <View
+          key={dialog.title}
+          ref={focusOverlay}
           role="alertdialog"
           aria-modal
           aria-label={dialog.title}

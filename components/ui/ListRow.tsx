@@ -18,6 +18,8 @@ type Props = {
   actions?: ReactNode;
   onPress?: () => unknown;
   isSelected?: boolean;
+  /** A further line under the subtitle. */
+  children?: ReactNode;
 };
 
 /** A card with an icon, two lines of text and an optional action. */
@@ -30,17 +32,25 @@ export function ListRow({
   actions,
   onPress,
   isSelected,
+  children,
 }: Props) {
   const contentClasses = 'min-h-[56px] flex-1 flex-row items-center gap-3 p-3';
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} />)}
-      <View className="flex-1">
-        <Typography variant="cardTitle">{title}</Typography>
-        {subtitle ? <Typography variant="metadata">{subtitle}</Typography> : null}
+      {/* A wide badge wraps under the text instead of squeezing it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="grow basis-1/2">
+          {' '}
+          <Typography variant="cardTitle">{title}</Typography>{' '}
+          {subtitle ? <Typography variant="metadata">{subtitle}</Typography> : null}
+          {children}
+        </View>
+        {trailing}
       </View>
-      {trailing ??
-        (onPress && !actions && <Icon name="chevron-forward" size={18} color="secondary" />)}
+      {onPress && !trailing && !actions && (
+        <Icon name="chevron-forward" size={18} color="secondary" />
+      )}
     </>
   );
   return (

@@ -1,17 +1,21 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
+import { useDialogStore } from './dialog';
 import { DialogHost } from './DialogHost';
-import { OverlayBackground } from './overlays';
+import { CoveredView, OverlayBackground } from './overlays';
 import { ToastHost } from './ToastHost';
 
 /** Draws sheets, toasts and dialogs above its children, in that order. */
 export function OverlayProvider({ children }: { children: ReactNode }) {
+  const isDialogOpen = useDialogStore((state) => state.dialog !== null);
   return (
     <>
-      <BottomSheetModalProvider>
-        <OverlayBackground>{children}</OverlayBackground>
-      </BottomSheetModalProvider>
+      <CoveredView isCovered={isDialogOpen}>
+        <BottomSheetModalProvider>
+          <OverlayBackground>{children}</OverlayBackground>
+        </BottomSheetModalProvider>
+      </CoveredView>
       <ToastHost />
       <DialogHost />
     </>

@@ -14,6 +14,7 @@ import { animationDurations } from '@/config/theme';
 import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 
 import { IconButton } from './IconButton';
+import { focusOverlay } from './overlayFocus';
 import { useOverlay } from './overlays';
 import { Typography } from './Typography';
 
@@ -21,6 +22,7 @@ export const IsInSheetContext = createContext(false);
 
 const MAX_WIDTH = 560;
 const TOP_MARGIN = 32;
+const MIN_BOTTOM_PADDING = 4;
 
 function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>) {
   return (
@@ -65,7 +67,9 @@ export type SheetProps = {
   leading?: ReactNode;
   /** Replaces the close button. The content must then offer a way to close. */
   trailing?: ReactNode;
-  /** Fills the screen, for content whose height changes while the user types. */
+  /** Follows the content. A tall sheet pins it at the bottom. */
+  footer?: ReactNode;
+  /** Fills the screen and pins its header, for long content or content that changes in height. */
   isTall?: boolean;
   /** Dragging and the backdrop no longer close it, so `onClose` may refuse. */
   isLocked?: boolean;
@@ -85,6 +89,7 @@ function PresentedSheet({
   subtitle,
   leading,
   trailing,
+  footer,
   isTall = false,
   isLocked = false,
   children,
@@ -103,6 +108,21 @@ function PresentedSheet({
       isMounted.current = false;
     };
   }, []);
+
+  const isFooterPinned = isTall && Boolean(footer);
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) };
+  const header = (
+    <View className="flex-row items-center gap-3 px-4 pb-3">
+      {leading}
+      <View className="flex-1">
+        <Typography variant="screenTitle" numberOfLines={2}>
+          {title}
+        </Typography>
+        {subtitle ? <Typography variant="metadata">{subtitle}</Typography> : null}
+      </View>
+      {trailing ?? <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+    </View>
+  );
 
   return (
     <BottomSheetModal
@@ -123,25 +143,25 @@ function PresentedSheet({
       handleComponent={Handle}
       onDismiss={() => isMounted.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-3 px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          <View className="flex-row items-center gap-3">
-            {leading}
-            <View className="flex-1">
-              <Typography variant="screenTitle">{title}</Typography>
-              {subtitle ? <Typography variant="metadata">{subtitle}</Typography> : null}
+      <IsInSheetContext value>
+        <View ref={focusOverlay} role="dialog" aria-modal aria-label={title} className="flex-1">
+          {isTall && header}
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={isFooterPinned ? undefined : bottomPadding}>
+              {!isTall && header}
+              <View className="gap-3 px-4 pb-3">
+                {children}
+                {!isFooterPinned && footer}
+              </View>
             </View>
-            {trailing ?? <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
-          </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
+          </BottomSheetScrollView>
+          {isFooterPinned && (
+            <View style={bottomPadding}>
+              <View className="gap-2.5 border-t border-border px-4 py-3">{footer}</View>
+            </View>
+          )}
         </View>
-      </BottomSheetScrollView>
+      </IsInSheetContext>
     </BottomSheetModal>
   );
 }

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { useIsOverlayOpen } from './overlays';
-import { hideToast, useToastStore } from './toast';
+import { hideToast, type Toast, useToastStore } from './toast';
 import { Typography } from './Typography';
 
 const DISPLAY_DURATION_MS = 6000;
@@ -23,33 +23,39 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
-  const { message, tone = 'success', action } = toast;
   const bottom = footerHeight > 0 ? footerHeight + 8 : insets.bottom + DEFAULT_BOTTOM_OFFSET;
+  // A browser announces a toast only in a live region that was already mounted.
   return (
     <View
+      {...Platform.select({ web: { 'aria-live': 'polite' } as const })}
       pointerEvents="box-none"
       className="absolute inset-x-4 items-center"
       style={isOverlayOpen ? { top: insets.top + 8 } : { bottom }}
     >
-      <View
-        role="status"
-        pointerEvents="box-none"
-        className="min-h-[52px] w-full max-w-form flex-row items-center gap-2 rounded-card border border-border bg-sheet py-1 pl-3 pr-1 shadow-lg"
-      >
-        <Icon name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'} color={tone} />
-        <Typography className="flex-1 py-2">{message}</Typography>
-        {action && (
-          <Button
-            variant="text"
-            label={action.label}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
+      {toast && <ToastCard {...toast} />}
+    </View>
+  );
+}
+
+function ToastCard({ message, tone = 'success', action }: Toast) {
+  return (
+    <View
+      role="status"
+      pointerEvents="box-none"
+      className="min-h-[52px] w-full max-w-form flex-row items-center gap-2 rounded-card border border-border bg-sheet py-1 pl-3 pr-1 shadow-lg"
+    >
+      <Icon name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'} color={tone} />
+      <Typography className="flex-1 py-2">{message}</Typography>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -16,14 +16,23 @@ const variantClasses = {
 
 const headingVariants = new Set(['display', 'tabTitle', 'screenTitle', 'section']);
 
-type Props = TextProps & { variant?: keyof typeof variantClasses; color?: TextColor };
+type Variant = keyof typeof variantClasses;
+
+/** Titles grow less than body text, as the systems' own do. */
+const maxFontScales: Partial<Record<Variant, number>> = {
+  display: 1.3,
+  tabTitle: 1.3,
+  screenTitle: 1.5,
+};
+
+type Props = TextProps & { variant?: Variant; color?: TextColor };
 
 export function Typography({ variant = 'body', color, className = '', ...props }: Props) {
   const colorClass = textColorClasses[color ?? (variant === 'metadata' ? 'secondary' : 'content')];
   return (
     <Text
       role={headingVariants.has(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
       className={`${variantClasses[variant]} ${colorClass} ${className}`}
       {...props}
     />

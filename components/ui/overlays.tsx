@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
+import { saveFocus } from './overlayFocus';
 import { subscribeToBack } from './subscribeToBack';
 
 /** The close handlers of the open sheets and dialogs, topmost last. */
@@ -13,13 +14,16 @@ export function useOverlay(isOpen: boolean, onClose: () => void): void {
   useEffect(() => {
     if (!isOpen) return;
     const handler = () => closeOverlay();
+    const restoreFocus = saveFocus();
     useOverlayStack.setState(({ closeHandlers }) => ({
       closeHandlers: [...closeHandlers, handler],
     }));
-    return () =>
+    return () => {
       useOverlayStack.setState(({ closeHandlers }) => ({
         closeHandlers: closeHandlers.filter((other) => other !== handler),
       }));
+      restoreFocus();
+    };
   }, [isOpen]);
 }
 
@@ -31,7 +35,11 @@ export function useIsOverlayOpen(): boolean {
 export function OverlayBackground({ children }: { children: ReactNode }) {
   const closeTopmost = useOverlayStack(({ closeHandlers }) => closeHandlers.at(-1));
   useEffect(() => closeTopmost && subscribeToBack(closeTopmost), [closeTopmost]);
-  const isCovered = closeTopmost !== undefined;
+  return <CoveredView isCovered={closeTopmost !== undefined}>{children}</CoveredView>;
+}
+
+/** While covered, its content is out of reach of screen readers and the keyboard. */
+export function CoveredView({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
   return (
     // `inert` keeps the browser's keyboard focus out; React Native has no type for it.
     <View className="flex-1" collapsable={false} aria-hidden={isCovered} {...{ inert: isCovered }}>

@@ -7,7 +7,7 @@ export const sampleProperty = {
   'Main rooms': '2',
   'Surface area': '45,5',
 };
-export const sampleTenant = { 'Full name': 'Camille Exemple', 'E-mail': 'camille@example.com' };
+export const sampleTenant = { 'Full name': 'Camille Exemple', Email: 'camille@example.com' };
 export const sampleLandlord = {
   'Full name': 'Dominique Martin',
   'Postal address': '2 place Bellecour, 69002 Lyon',

@@ -17,7 +17,9 @@ export class ImportPage {
 
   async pickPdf(buffer: Buffer, name = 'etat-des-lieux.pdf'): Promise<void> {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.page.getByRole('button', { name: /^Choose (a|another) PDF|^Choisir un (autre )?PDF/ }).click();
+    await this.page
+      .getByRole('button', { name: /^Choose (a|another) PDF|^Choisir un (autre )?PDF/ })
+      .click();
     await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer });
   }
 

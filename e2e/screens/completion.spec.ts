@@ -45,7 +45,7 @@ test('signing and issuing', async ({ page, context, tour, agency }) => {
   await tour.capture('issuing', 'Paiement en cours', LOADING);
   await context.setOffline(true);
   await tour.open(`/reports/${agency.reports.signed.reportId}/issue`);
-  await tour.capture('pay-offline', 'Connexion nécessaire');
+  await tour.capture('pay-offline', 'Connexion Internet nécessaire');
   await context.setOffline(false);
 
   await tour.open(`/reports/${agency.reports.issued.reportId}/issue`);
@@ -55,7 +55,10 @@ test('signing and issuing', async ({ page, context, tour, agency }) => {
 });
 
 test('sync', async ({ page, context, account, tour }) => {
-  const { reportId, roomId, itemId } = await storeDraft(account, { roomName: 'Cuisine', itemName: 'Murs' });
+  const { reportId, roomId, itemId } = await storeDraft(account, {
+    roomName: 'Cuisine',
+    itemName: 'Murs',
+  });
   await signIn(page, account);
   await tour.open('/sync');
   await tour.capture('sync', 'Tout est synchronisé');

@@ -83,5 +83,5 @@ test('a member', async ({ context, tour, agency }) => {
   await tour.capture('template-read-only', 'modifie les modèles');
   await context.setOffline(true);
   await tour.open('/settings/devices');
-  await tour.capture('devices-offline', 'Connexion nécessaire');
+  await tour.capture('devices-offline', 'Connexion Internet nécessaire');
 });

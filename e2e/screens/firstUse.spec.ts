@@ -17,7 +17,7 @@ test('sign-in', async ({ page, context, tour }) => {
   await context.setOffline(true);
   await signInPage.emailField.fill(email);
   await tour.press('Recevoir un code');
-  await tour.capture('sign-in-offline', 'Connexion nécessaire');
+  await tour.capture('sign-in-offline', 'Connexion Internet nécessaire');
   await context.setOffline(false);
 
   const code = await signInPage.requestCode(email);

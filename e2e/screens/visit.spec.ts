@@ -90,7 +90,12 @@ test('photos and analysis', async ({ page, context, tour, agency }) => {
   await tour.capture('camera-denied', 'Accès à l’appareil photo refusé');
 });
 
-test('an agent does a move-out with two tenants, offline', async ({ page, context, tour, agency }) => {
+test('an agent does a move-out with two tenants, offline', async ({
+  page,
+  context,
+  tour,
+  agency,
+}) => {
   await tour.signIn(agency.email);
   await tour.open(`/new-report?propertyId=${agency.reports.issued.property.id}`);
   await tour.capture('new-move-out', 'L’entrée du', MAIN);

@@ -1,5 +1,5 @@
 export { ReportStatusBadge } from './components/ReportStatusBadge';
-export { type ReportStep, StepIndicator } from './components/StepIndicator';
+export { StepIndicator, stepsByStatus } from './components/StepIndicator';
 export * from './data/addRooms';
 export * from './domain/meters';
 export { createUniqueRoomName } from './domain/roomNames';

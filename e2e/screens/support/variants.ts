@@ -38,8 +38,8 @@ function scaleClass(className: string, property: string, size: number): string {
 const largeTextCss = [
   ':root { --scale: 2 }',
   '[class*="text-[20px]"] { --scale: 1.5 }',
-  '[class*="text-[26px]"], [class*="text-[32px]"], [role="img"] { --scale: 1.3 }',
-  '[role="tab"], [aria-hidden="true"]:not([inert]) { --scale: 1.2 }',
+  '[class*="text-[26px]"], [class*="text-[32px]"] { --scale: 1.3 }',
+  '[role="tab"], [role="img"], [aria-hidden="true"]:not([inert]) { --scale: 1.2 }',
   'input, textarea { font-size: 32px !important }',
   ...[12, 13, 15, 17, 20, 26, 32].map((size) => scaleClass('text', 'font-size', size)),
   ...[16, 18, 20, 21, 22, 25, 32, 38].map((size) => scaleClass('leading', 'line-height', size)),

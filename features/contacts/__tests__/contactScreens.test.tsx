@@ -13,7 +13,7 @@ test('a new contact is stored in clean form', async () => {
   const workspace = await createWorkspace();
   renderScreen(ContactEditScreen, { workspace });
   fireEvent.changeText(await screen.findByLabelText('Full name'), ' Camille Exemple ');
-  fireEvent.changeText(screen.getByLabelText('E-mail'), ' Camille@Example.com ');
+  fireEvent.changeText(screen.getByLabelText('Email'), ' Camille@Example.com ');
 
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 

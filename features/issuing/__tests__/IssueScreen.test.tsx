@@ -141,7 +141,7 @@ test('starts no payment offline', async () => {
 
   await pressButton('Pay and issue');
 
-  expect(await screen.findByText(/^The server cannot be reached/)).toBeVisible();
+  expect(await screen.findByText(/^The service cannot be reached/)).toBeVisible();
   expect(billing.startPayment).not.toHaveBeenCalled();
 });
 

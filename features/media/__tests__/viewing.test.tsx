@@ -183,7 +183,7 @@ test('the upload list gives the cause of a failure, and Retry empties it', async
   await device.uploads.drain({ getTime: () => (time += 60_000) });
   server.intercept = () => undefined;
   renderScreen(UploadList, { workspace, wrapper: MediaProvider });
-  await screen.findByText('Failed · the server is full');
+  await screen.findByText('Failed · online storage is full');
 
   await press('Retry');
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,7 +11,7 @@ import {
   SegmentedControl,
   TextField,
 } from '@/components/ui';
-import { reportTypeIcons } from '@/features/reports';
+import { reportTypeIcons, VisitNoticesContext } from '@/features/reports';
 import { useDiscardConfirmation, useWrite } from '@/hooks';
 import { reports } from '@/services/database';
 import { useRootNavigation } from '@/services/navigation';
@@ -22,11 +22,12 @@ import { type PlanInputs, useReportPlan } from '../hooks/useReportPlan';
 import { PartyList } from './PartyList';
 import { SourceChoices } from './SourceChoices';
 
-/** `children` is shown first: the chosen property and any notice. */
+/** `children` is shown first: the chosen property. */
 export function NewReportForm({ children, ...inputs }: PlanInputs & { children: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const write = useWrite();
+  const notices = use(VisitNoticesContext);
   const { choices, previous, canRepresent, needsInspectorName, hasChanges, choose, buildPlan } =
     useReportPlan(inputs);
   const { parties, source } = choices;
@@ -103,6 +104,7 @@ export function NewReportForm({ children, ...inputs }: PlanInputs & { children: 
       )}
       <SectionHeader title={t('preparation.source.title')} />
       <SourceChoices source={source} rooms={choices.rooms} previous={previous} onChange={choose} />
+      {notices}
     </Screen>
   );
 }

@@ -59,7 +59,7 @@ export function SourceChoices({ source, rooms, previous, onChange }: Props) {
           ))}
           <Chip
             role="button"
-            isChecked
+            isProminent
             icon="add"
             label={t('templates.picker.title')}
             onPress={() => setIsPickerOpen(true)}

@@ -1,10 +1,9 @@
-import { use, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListRow, LoadingState, Screen, ScreenHeader } from '@/components/ui';
 import { useWorkspace } from '@/context';
 import { describeProperty, PropertyPickerSheet } from '@/features/properties';
-import { VisitNoticesContext } from '@/features/reports';
 import { useTemplates } from '@/features/templates';
 import { useLiveQuery, useRecord } from '@/hooks';
 import type { ScreenProps } from '@/services/navigation';
@@ -16,7 +15,7 @@ import { readPropertyHistory } from '../data/propertyHistory';
 export function NewReportScreen({ route }: ScreenProps<'NewReport'>) {
   const { t } = useTranslation();
   const { userId } = useWorkspace();
-  const notices = use(VisitNoticesContext);
+
   const [propertyId, setPropertyId] = useState(route.params?.propertyId);
   const [isPickerOpen, setIsPickerOpen] = useState(propertyId === undefined);
   const property = useRecord('property', propertyId);
@@ -33,7 +32,6 @@ export function NewReportScreen({ route }: ScreenProps<'NewReport'>) {
     <>
       {property && history && templates && inspector !== undefined ? (
         <NewReportForm key={property.id} {...{ property, history, templates, inspector }}>
-          {notices}
           <ListRow {...describeProperty(property)} onPress={openPicker} />
         </NewReportForm>
       ) : (

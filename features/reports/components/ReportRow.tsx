@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { IconButton, ListRow, MenuSheet } from '@/components/ui';
+import { IconButton, ListRow, MenuSheet, Typography } from '@/components/ui';
 import { useDeleteWithUndo, usePermissions } from '@/hooks';
 import { formatShortDate, joinDetails } from '@/utils/format';
 
@@ -11,7 +12,14 @@ import { ReportStatusBadge } from './ReportStatusBadge';
 
 export const reportTypeIcons = { move_in: 'log-in-outline', move_out: 'log-out-outline' } as const;
 
-export function ReportRow({ report }: { report: ReportSummary }) {
+type Props = {
+  report: ReportSummary;
+  isSelected?: boolean;
+  /** Replaces opening the report. */
+  onPress?: () => void;
+};
+
+export function ReportRow({ report, isSelected, onPress }: Props) {
   const { t } = useTranslation();
   const openReport = useOpenReport();
   const deleteWithUndo = useDeleteWithUndo();
@@ -27,9 +35,9 @@ export function ReportRow({ report }: { report: ReportSummary }) {
       <ListRow
         icon={reportTypeIcons[report.type]}
         title={report.address}
-        subtitle={report.tenantNames ? `${details}\n${report.tenantNames}` : details}
-        trailing={<ReportStatusBadge status={report.status} />}
-        onPress={() => openReport(report)}
+        subtitle={report.tenantNames ?? report.city}
+        isSelected={isSelected}
+        onPress={onPress ?? (() => openReport(report))}
         actions={
           report.status === 'draft' &&
           canDelete(report) && (
@@ -41,7 +49,14 @@ export function ReportRow({ report }: { report: ReportSummary }) {
             />
           )
         }
-      />
+      >
+        <View className="mt-1.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <ReportStatusBadge status={report.status} />
+          <Typography variant="metadata" className="shrink">
+            {details}
+          </Typography>
+        </View>
+      </ListRow>
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,12 +14,14 @@ import {
   Screen,
   ScreenHeader,
   SearchField,
+  SplitView,
 } from '@/components/ui';
 import { useWorkspace } from '@/context';
 import { SyncBadge } from '@/features/sync';
-import { useLiveQuery } from '@/hooks';
+import { useIsWideLayout, useLiveQuery } from '@/hooks';
 import { useRootNavigation } from '@/services/navigation';
 
+import { ReportOverview } from '../components/ReportOverview';
 import { ReportRow } from '../components/ReportRow';
 import { ResumeCard } from '../components/ResumeCard';
 import { VisitNoticesContext } from '../components/VisitNoticesContext';
@@ -38,6 +40,8 @@ export function HomeScreen() {
   const navigation = useRootNavigation();
   const { userId } = useWorkspace();
   const { reports, query, setQuery, filter, setFilter, loadNextPage } = useReportList();
+  const isWide = useIsWideLayout();
+  const [selectedId, setSelectedId] = useState<string>();
   const pullToRefresh = usePullToRefresh();
   const overview = useLiveQuery(['homeOverview'], async (queries) => ({
     hasReports: (await listReportSummaries(queries, 'all', 1)).length > 0,
@@ -75,14 +79,14 @@ export function HomeScreen() {
     );
   if (!overview.hasReports) {
     return (
-      <Screen header={header}>
-        {notices}
+      <Screen width="form" header={header}>
         <EmptyState
           icon="clipboard-outline"
           title={t('reports.home.emptyTitle')}
           message={t('reports.home.emptyMessage')}
           action={{ ...newReportAction, icon: 'add' }}
         />
+        {notices}
       </Screen>
     );
   }
@@ -91,12 +95,19 @@ export function HomeScreen() {
     value,
     label: t(`reports.home.filters.${value}`),
   }));
-  return (
+  const selectedReport = reports.find(({ id }) => id === selectedId) ?? reports[0];
+  const list = (
     <Screen header={header} isScrollable={false}>
       <CardList
         {...pullToRefresh}
         data={reports}
-        renderItem={({ item }) => <ReportRow report={item} />}
+        renderItem={({ item }) => (
+          <ReportRow
+            report={item}
+            isSelected={isWide && item === selectedReport}
+            onPress={isWide ? () => setSelectedId(item.id) : undefined}
+          />
+        )}
         onEndReached={loadNextPage}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         ListHeaderComponent={
@@ -121,5 +132,11 @@ export function HomeScreen() {
       />
       <FloatingButton {...newReportAction} />
     </Screen>
+  );
+  return (
+    <SplitView
+      list={list}
+      detail={selectedReport && <ReportOverview key={selectedReport.id} report={selectedReport} />}
+    />
   );
 }

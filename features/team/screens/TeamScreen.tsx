@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Banner,
@@ -10,12 +11,13 @@ import {
   Screen,
   ScreenHeader,
   SectionHeader,
+  SplitView,
   Typography,
 } from '@/components/ui';
 import { SessionExpiredBanner, useAccount } from '@/features/auth';
 import { useBalance } from '@/features/issuing';
 import { useIsOnline, useSynchronize } from '@/features/sync';
-import { usePermissions } from '@/hooks';
+import { useIsWideLayout, usePermissions } from '@/hooks';
 import { useRootNavigation } from '@/services/navigation';
 import { formatPrice } from '@/utils/format';
 
@@ -25,35 +27,53 @@ import { LeaveTeamButton } from '../components/LeaveTeamButton';
 import { MemberRow } from '../components/MemberRow';
 import { useMembers, useTeam } from '../hooks/useTeam';
 
-function TeamContent() {
+function BalanceRow() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const team = useTeam();
-  const members = useMembers();
-  const { membership, isOwner } = usePermissions();
   const { balance } = useBalance();
+  return (
+    <ListRow
+      icon="wallet-outline"
+      title={
+        balance
+          ? t('team.balance.amount', { amount: formatPrice(balance.balanceCents) })
+          : t('team.balance.title')
+      }
+      subtitle={t('team.balance.subtitle')}
+      onPress={() => navigation.navigate('Balance')}
+    />
+  );
+}
+
+function TeamSummary() {
+  const { t } = useTranslation();
+  const team = useTeam();
+  const { isOwner } = usePermissions();
   const isOnline = useIsOnline();
   const synchronize = useSynchronize();
-  const [isInviting, setIsInviting] = useState(false);
 
   if (team === null && !isOnline) {
     return <ErrorState message={t('team.notDownloaded')} onRetry={synchronize} />;
   }
-  if (!team || !members) return <LoadingState />;
-
+  if (!team) return <LoadingState />;
   return (
     <>
       <CompanyCard team={team} isOwner={isOwner} />
-      <ListRow
-        icon="wallet-outline"
-        title={
-          balance
-            ? t('team.balance.amount', { amount: formatPrice(balance.balanceCents) })
-            : t('team.balance.title')
-        }
-        subtitle={t('team.balance.subtitle')}
-        onPress={() => navigation.navigate('Balance')}
-      />
+      <BalanceRow />
+    </>
+  );
+}
+
+function MemberList() {
+  const { t } = useTranslation();
+  const members = useMembers();
+  const { membership, isOwner } = usePermissions();
+  const isOnline = useIsOnline();
+  const [isInviting, setIsInviting] = useState(false);
+  if (!members?.length) return null;
+
+  return (
+    <>
       <SectionHeader
         title={t('team.members')}
         action={
@@ -82,13 +102,13 @@ function TeamContent() {
 export function TeamScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isWide = useIsWideLayout();
   const account = useAccount().data;
   const invitation = account?.invitations[0];
   const openTeamList = () => navigation.navigate('Teams');
 
-  return (
+  const list = (
     <Screen
-      width="form"
       header={
         <ScreenHeader
           variant="tab"
@@ -111,7 +131,20 @@ export function TeamScreen() {
           action={{ label: t('team.teams.viewInvitation'), onPress: openTeamList }}
         />
       )}
-      <TeamContent />
+      <TeamSummary />
+      {!isWide && <MemberList />}
     </Screen>
+  );
+  return (
+    <SplitView
+      list={list}
+      detail={
+        <Screen>
+          <View className="gap-3 pt-5">
+            <MemberList />
+          </View>
+        </Screen>
+      }
+    />
   );
 }

@@ -1,8 +1,7 @@
 import { Screen, ScreenHeader } from '@/components/ui';
 import { ImportBanner } from '@/features/importing';
-import { type ReportStep, StepIndicator, useReportHeading } from '@/features/reports';
+import { StepIndicator, stepsByStatus, useReportHeading } from '@/features/reports';
 import { SyncBadge } from '@/features/sync';
-import type { Report } from '@/services/database';
 
 import { ContinueButton } from '../step/ContinueButton';
 import { FinalisedBanner } from '../step/FinalisedBanner';
@@ -11,14 +10,6 @@ import { ReportLinks } from './ReportLinks';
 import { RoomList } from './RoomList';
 import { SectionTiles } from './SectionTiles';
 import type { EditorSectionProps } from './types';
-
-const stepsByStatus: Record<Report['status'], ReportStep> = {
-  draft: 'visit',
-  ready: 'signature',
-  signed: 'issue',
-  paid: 'issue',
-  issued: 'complete',
-};
 
 export function EditorView(props: EditorSectionProps) {
   const { report, progress, selectedStep, onOpenStep } = props;

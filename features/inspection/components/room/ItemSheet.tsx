@@ -40,6 +40,8 @@ export function ItemSheet({ report, item, onClose }: Props) {
   return (
     <Sheet
       isOpen
+      isTall={!isReadOnly}
+      footer={!isReadOnly && <Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
       title={isReadOnly ? getItemTitle(item) : item.name}
       trailing={isReadOnly ? undefined : quantityStepper}
@@ -70,7 +72,6 @@ export function ItemSheet({ report, item, onClose }: Props) {
         isReadOnly={isReadOnly}
       />
       {!isReadOnly && !item.moveIn && <RenameAndDelete item={item} onDeleted={onClose} />}
-      {!isReadOnly && <Button label={t('common.done')} onPress={onClose} />}
     </Sheet>
   );
 }

@@ -1,0 +1,2 @@
+/** Phones activate any focused control with Space by themselves. */
+export function enableSpaceKey(): void {}
