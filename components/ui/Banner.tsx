@@ -4,6 +4,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { type Tone, toneStyles } from './tones';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = {
   message: string;
@@ -21,6 +22,7 @@ export function Banner({
   action,
 }: Props) {
   const { color, tint } = toneStyles[tone];
+useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -1,10 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, type BottomSheetBackdropProps, type BottomSheetBackgroundProps, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { createContext, type ComponentProps, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -16,6 +10,7 @@ import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 import { IconButton } from './IconButton';
 import { focusOverlay } from './overlayFocus';
 import { useOverlay } from './overlays';
+import { SheetScrollView } from './SheetScrollView';
 import { Typography } from './Typography';
 
 export const IsInSheetContext = createContext(false);
@@ -146,15 +141,13 @@ function PresentedSheet({
       <IsInSheetContext value>
         <View ref={focusOverlay} role="dialog" aria-modal aria-label={title} className="flex-1">
           {isTall && header}
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={isFooterPinned ? undefined : bottomPadding}>
+          <SheetScrollView>
               {!isTall && header}
               <View className="gap-3 px-4 pb-3">
                 {children}
                 {!isFooterPinned && footer}
               </View>
-            </View>
-          </BottomSheetScrollView>
+            {!isFooterPinned && <View style={bottomPadding} />}</SheetScrollView>
           {isFooterPinned && (
             <View style={bottomPadding}>
               <View className="gap-2.5 border-t border-border px-4 py-3">{footer}</View>

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IsInSheetContext } from './Sheet';
 import { SheetTextInput } from './SheetTextInput';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 const MAX_TEXT_LENGTH = 20_000;
 
@@ -49,7 +50,8 @@ export function TextField({
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInSheetContext) ? (SheetTextInput as unknown as typeof TextInput) : TextInput;
-  const idleBorder = isFocused ? 'border-accent' : 'border-border';
+  useAnnouncement(error);
+const idleBorder = isFocused ? 'border-accent' : 'border-border';
   return (
     <View className={`gap-1 ${className}`}>
       {!isLabelHidden && (

@@ -73,7 +73,7 @@ export function ReportOverview({ report }: { report: ReportSummary }) {
               {name}
             </Typography>
             {unassessedCount === 0 ? (
-              <View role="img" aria-label={t('inspection.editor.complete')}>
+              <View accessible role="img" aria-label={t('inspection.editor.complete')}>
                 <Icon name="checkmark-circle" size={20} color="success" />
               </View>
             ) : (

@@ -35,12 +35,17 @@ export function StepIndicator({ currentStep }: { currentStep: ReportStep }) {
         });
   return (
     <View accessible role="img" aria-label={label} className="flex-row">
-      {steps.map((step, index) => {
+{steps.map((step, index) => <Step key={step} step={step} currentIndex={currentIndex} />)}</View>);
+}
+
+function Step({ step, currentIndex }: { step: (typeof steps)[number]; currentIndex: number }) {
+const { t } = useTranslation();
+const index = steps.indexOf(step);
         const isCurrent = index === currentIndex;
         const isComplete = index < currentIndex;
         const upcomingClasses = isCurrent ? 'bg-primary' : 'border border-border';
         return (
-          <View key={step} className="flex-1 gap-1">
+          <View className="flex-1 gap-1">
             <View className="flex-row items-center gap-1.5">
               <Connector isHidden={index === 0} isReached={isComplete || isCurrent} />
               <View
@@ -70,7 +75,4 @@ export function StepIndicator({ currentStep }: { currentStep: ReportStep }) {
             </Typography>
           </View>
         );
-      })}
-    </View>
-  );
 }

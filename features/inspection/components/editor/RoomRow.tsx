@@ -28,7 +28,7 @@ export function RoomRow({ room, mediaCount, proposalCount, isSelected, onPress }
     proposalCount > 0 && t('inspection.editor.proposalCount', { count: proposalCount }),
   );
   const tick = (
-    <View role="img" aria-label={t('inspection.editor.complete')}>
+    <View accessible role="img" aria-label={t('inspection.editor.complete')}>
       <Icon name="checkmark-circle" size={26} color="success" />
     </View>
   );
