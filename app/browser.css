@@ -18,3 +18,8 @@ div[style*='overflow: hidden']:has([role='dialog']) {
     opacity: 0.86;
   }
 }
+
+/* A scroll view fills its screen, so a ring outside it would be clipped. */
+div[tabindex='0']:not([role]):focus-visible {
+  outline-offset: -2px;
+}

@@ -19,6 +19,8 @@ import { useIsWideLayout, useSearchResults } from '@/hooks';
 
 export type RowDescription = {
   icon: IconName;
+  /** Replaces the icon's tile. */
+  leading?: ReactElement;
   title: string;
   subtitle: string;
   actions?: ReactElement;

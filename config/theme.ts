@@ -11,7 +11,7 @@ const light = {
   /** Text on a fill of `accent` or of a status colour. */
   onAccent: '#FFFFFF',
   border: 'rgba(32, 64, 121, 0.18)',
-  tint: 'rgba(32, 64, 121, 0.1)',
+  tint: 'rgba(37, 96, 200, 0.11)',
   scrim: 'rgba(0, 0, 0, 0.55)',
   /** Documents and the signature pad stay white in both themes. */
   paper: '#FFFFFF',

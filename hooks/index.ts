@@ -9,3 +9,4 @@ export * from './useRecord';
 export * from './useWrite';
 export * from './useSearchResults';
 export * from './useSaveForm';
+export * from './useFirstCall';

@@ -22,7 +22,7 @@ export function Banner({
   action,
 }: Props) {
   const { color, tint } = toneStyles[tone];
-useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
+  useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { PrimaryGradient } from './PrimaryGradient';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useSinglePress } from './useSinglePress';
 
 const variantStyles = {
   primary: { container: 'overflow-hidden bg-primary', color: 'onPrimary' },
@@ -40,6 +41,7 @@ export function Button({
   className = '',
 }: ButtonProps) {
   const palette = usePalette();
+  const handlePress = useSinglePress(onPress);
   const { container, color } = variantStyles[variant];
   const size = isCompact ? 'min-h-11 gap-1.5 px-3' : 'min-h-[52px] gap-2 px-5';
   return (
@@ -47,7 +49,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={handlePress}
       className={`min-w-11 flex-row items-center justify-center rounded-[26px] py-1.5 ${size} ${container} ${className}`}
     >
       {variant === 'primary' && <PrimaryGradient />}

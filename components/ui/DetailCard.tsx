@@ -9,13 +9,13 @@ export type Detail = { icon: IconName; label: string; text: string | null | unde
 /** Lists the details that have a text. */
 export function DetailCard({ details }: { details: Detail[] }) {
   return (
-    <Card className="gap-3">
+    <Card className="flex-row flex-wrap gap-3">
       {details
         .filter(({ text }) => text)
         .map(({ icon, label, text }) => (
-          <View key={label} className="flex-row items-center gap-3">
+          <View key={label} className="min-w-[45%] max-w-full grow flex-row items-center gap-3">
             <Icon name={icon} />
-            <View className="flex-1">
+            <View className="shrink">
               <Typography variant="metadata">{label}</Typography>
               <Typography selectable>{text}</Typography>
             </View>

@@ -1,6 +1,9 @@
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
+import { useFirstCall } from '@/hooks/useFirstCall';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 import { Sheet, type SheetProps } from './Sheet';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -20,30 +23,42 @@ type Props = Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'subtitle'> & {
 export function MenuSheet({ actions, ...sheetProps }: Props) {
   return (
     <Sheet {...sheetProps}>
-      <View>
-        {actions
-          .filter((action) => action !== false)
-          .map(({ label, icon, onPress, isDestructive }) => (
-            <Touchable
-              key={label}
-              aria-label={label}
-              onPress={() => {
-                sheetProps.onClose();
-                onPress();
-              }}
-              className="min-h-[52px] flex-row items-center gap-3"
-            >
-              <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />
-              <Typography
-                variant="cardTitle"
-                color={isDestructive ? 'danger' : 'content'}
-                className="flex-1"
-              >
-                {label}
-              </Typography>
-            </Touchable>
-          ))}
-      </View>
+      <MenuActions actions={actions} onClose={sheetProps.onClose} />
     </Sheet>
+  );
+}
+
+function MenuActions({ actions, onClose }: Pick<Props, 'actions' | 'onClose'>) {
+  const runAction = useFirstCall((action: MenuAction) => {
+    onClose();
+    action.onPress();
+  });
+  return (
+    <View>
+      {actions
+        .filter((action) => action !== false)
+        .map((action) => (
+          <MenuRow key={action.label} {...action} onPress={() => runAction(action)} />
+        ))}
+    </View>
+  );
+}
+
+function MenuRow({ label, icon, onPress, isDestructive }: MenuAction) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      className="min-h-[52px] flex-row items-center gap-3 rounded-card py-1"
+    >
+      <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
+      <Typography
+        variant="cardTitle"
+        color={isDestructive ? 'danger' : 'content'}
+        className="flex-1"
+      >
+        {label}
+      </Typography>
+    </Touchable>
   );
 }

@@ -7,7 +7,8 @@ export function ProgressBar({ label, fraction, isOnPrimary = false }: Props) {
   const percentage = Math.round(clamp(fraction || 0, 0, 1) * 100);
   return (
     <View
-      accessible role="progressbar"
+      accessible
+      role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

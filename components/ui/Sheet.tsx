@@ -1,4 +1,9 @@
-import { BottomSheetBackdrop, type BottomSheetBackdropProps, type BottomSheetBackgroundProps, BottomSheetModal } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+} from '@gorhom/bottom-sheet';
 import { createContext, type ComponentProps, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -142,12 +147,13 @@ function PresentedSheet({
         <View ref={focusOverlay} role="dialog" aria-modal aria-label={title} className="flex-1">
           {isTall && header}
           <SheetScrollView>
-              {!isTall && header}
-              <View className="gap-3 px-4 pb-3">
-                {children}
-                {!isFooterPinned && footer}
-              </View>
-            {!isFooterPinned && <View style={bottomPadding} />}</SheetScrollView>
+            {!isTall && header}
+            <View className="gap-3 px-4 pb-3">
+              {children}
+              {!isFooterPinned && footer}
+            </View>
+            {!isFooterPinned && <View style={bottomPadding} />}
+          </SheetScrollView>
           {isFooterPinned && (
             <View style={bottomPadding}>
               <View className="gap-2.5 border-t border-border px-4 py-3">{footer}</View>

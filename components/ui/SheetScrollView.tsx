@@ -19,8 +19,14 @@ export function SheetScrollView({ children }: { children: ReactNode }) {
   }
 
   return (
-    <BottomSheetScrollView ref={scrollView} keyboardShouldPersistTaps="handled" onLayout={revealFocusedField}>
-      <View ref={content} collapsable={false}>{children}</View>
+    <BottomSheetScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealFocusedField}
+    >
+      <View ref={content} collapsable={false}>
+        {children}
+      </View>
     </BottomSheetScrollView>
   );
 }

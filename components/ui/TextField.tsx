@@ -51,7 +51,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInSheetContext) ? (SheetTextInput as unknown as typeof TextInput) : TextInput;
   useAnnouncement(error);
-const idleBorder = isFocused ? 'border-accent' : 'border-border';
+  const idleBorder = isFocused ? 'border-accent' : 'border-border';
   return (
     <View className={`gap-1 ${className}`}>
       {!isLabelHidden && (

@@ -1,3 +1,4 @@
+import { delayRequests, failRequests } from './support/network';
 import { LOADING, MAIN, test } from './support/Tour';
 
 test('home, properties, contacts and templates', async ({ page, tour, agency }) => {
@@ -60,14 +61,11 @@ test('team and settings', async ({ context, tour, agency }) => {
   await tour.open('/settings/deletion');
   await tour.capture('delete-account-blocked', 'Transférez d’abord l’équipe');
 
-  const response = Promise.withResolvers<void>();
-  await context.route('**/account/sessions', async (route) => {
-    await response.promise;
-    await route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
-  });
+  await failRequests(context, '**/account/sessions');
+  const releaseRequests = await delayRequests(context, '**/account/sessions');
   await tour.open('/settings/devices');
   await tour.capture('devices-loading', 'Appareils connectés', LOADING);
-  response.resolve();
+  releaseRequests();
   await tour.capture('devices-error', 'Réessayer');
   await context.unrouteAll();
   await tour.press('Réessayer');

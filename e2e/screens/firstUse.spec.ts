@@ -2,6 +2,7 @@ import { createAddress, expect, signIn } from '../fixtures';
 import { ImportPage } from '../pages/ImportPage';
 import { SignInPage } from '../pages/SignInPage';
 import { printPriorReport } from '../priorReport';
+import { delayRequests } from './support/network';
 import { LOADING, MAIN, test } from './support/Tour';
 
 test('sign-in', async ({ page, context, tour }) => {
@@ -25,11 +26,10 @@ test('sign-in', async ({ page, context, tour }) => {
   await signInPage.enterCode(code === '000000' ? '111111' : '000000');
   await tour.capture('sign-in-code-wrong', 'Ce code est incorrect');
 
-  const firstSync = Promise.withResolvers<void>();
-  await context.route('**/changes?*', (route) => firstSync.promise.then(() => route.continue()));
+  const releaseRequests = await delayRequests(context, '**/changes?*');
   await signInPage.enterCode(code);
   await tour.capture('first-sync-loading', 'Téléchargement de vos données', LOADING);
-  firstSync.resolve();
+  releaseRequests();
   await tour.capture('home-empty', 'Aucun état des lieux', MAIN);
 
   await tour.open('/properties');

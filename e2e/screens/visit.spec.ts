@@ -1,4 +1,5 @@
 import { CameraPage } from '../pages/CameraPage';
+import { failRequests } from './support/network';
 import { MAIN, test } from './support/Tour';
 
 const DICTATION =
@@ -69,9 +70,7 @@ test('photos and analysis', async ({ page, context, tour, agency }) => {
   await context.setOffline(true);
   await tour.press('Analyser au retour du réseau');
   await tour.capture('analysis-offline', 'En attente de connexion');
-  await context.route('**/ai/voice*', (route) =>
-    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
+  await failRequests(context, '**/ai/voice*');
   await context.setOffline(false);
   await tour.capture('analysis-error', 'Analyse indisponible');
   await context.unrouteAll();

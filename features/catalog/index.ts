@@ -1,3 +1,3 @@
-export { ConditionPicker, conditionTones } from './components/ConditionPicker';
+export { ConditionBadge, ConditionPicker, conditionTones } from './components/ConditionPicker';
 export { getRoomIcon } from './components/roomIcons';
 export * from './domain/catalog';

@@ -1,4 +1,3 @@
-export { Avatar } from './components/Avatar';
 export { SessionGate } from './components/SessionGate';
 export { eraseUserWorkspaces } from './data/localData';
 export { useUnsyncedCount } from './hooks/useTeam';

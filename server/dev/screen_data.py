@@ -55,8 +55,8 @@ def build_large_example(example: ExampleReport) -> ExampleReport:
         type="house", postcode="78470", city="Saint-Rémy-lès-Chevreuse", surfaceM2=612, roomCount=18
     )
     bedroom = large.snapshot["rooms"][3]
-    for number in range(len(large.snapshot["rooms"]), LARGE_ROOM_COUNT):
-        items = [item | {"id": str(uuid4()), "condition": None} for item in bedroom["items"][:3]]
+    for number in range(LARGE_ROOM_COUNT - len(large.snapshot["rooms"]), 0, -1):
+        items = [item | {"id": str(uuid4()), "condition": None, "defects": []} for item in bedroom["items"][:3]]
         name = f"Chambre d’amis n° {number} de l’aile ouest, côté jardin"
         room = {"id": str(uuid4()), "name": name, "items": items, "media": []}
         large.snapshot["rooms"].insert(1, bedroom | room)
@@ -75,13 +75,11 @@ def store_example(device: Device, example: ExampleReport, *, is_signed: bool = F
         device.upload(file_id, file)
 
 
-def issue_example(device: Device, example: ExampleReport) -> None:
-    """Returns once the payment is captured, before the worker has built the PDF."""
-    report_id = example.snapshot["reportId"]
+def approve_payment(device: Device, example: ExampleReport) -> None:
+    """The development route first credits the price, so the team's balance is not low."""
     content = json.dumps(example.snapshot, ensure_ascii=False).encode()
     order = {"snapshotSha256": compute_digest(content)}
-    device.call("POST", f"/dev/reports/{report_id}/payment", json=order)
-    device.call("POST", f"/reports/{report_id}/issue")
+    device.call("POST", f"/dev/reports/{example.snapshot['reportId']}/payment", json=order)
 
 
 def store_reports(device: Device) -> dict[str, ExampleReport]:
@@ -105,7 +103,9 @@ def store_reports(device: Device) -> dict[str, ExampleReport]:
     for name, example in reports.items():
         store_example(device, example, is_signed=name in ("issued", "signed"))
         if example is issued:
-            issue_example(device, example)
+            approve_payment(device, issued)
+            device.call("POST", f"/reports/{issued.snapshot['reportId']}/issue")
+    approve_payment(device, reports["signed"])
     return reports
 
 

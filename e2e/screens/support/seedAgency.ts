@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -6,7 +7,7 @@ import path from 'node:path';
 import type { Schemas } from '@/services/api';
 
 import { apiUrl } from '../../environment';
-import { createAccount, createAddress, createTeamMember } from '../../fixtures';
+import { createAccount } from '../../fixtures';
 
 export const PASSWORD = 'cheval agrafe pile correct';
 
@@ -24,8 +25,12 @@ export function readAgency(): Agency {
 
 /** Creates the team that the tours share. A report is edited by one tour at most. */
 export default async function seedAgency() {
-  const owner = await createAccount(createAddress(), 'fr');
-  const member = await createTeamMember(owner);
+  const domain = `${randomUUID().slice(0, 4)}.example.com`;
+  const owner = await createAccount(`helene@${domain}`, 'fr');
+  for (const name of ['theo', 'salome']) {
+    await owner.api.post('/team/invitations', { data: { email: `${name}@${domain}` } });
+  }
+  const member = await createAccount(`theo@${domain}`, 'fr');
   for (const [{ api }, fullName] of [
     [owner, 'Hélène Marchand'],
     [member, 'Théo Nguyen'],
@@ -36,7 +41,6 @@ export default async function seedAgency() {
   await owner.api.put('/team', {
     data: { name: 'Marchand Immobilier', address: '2 place du Marché\n69001 Lyon' },
   });
-  await owner.api.post('/team/invitations', { data: { email: createAddress() } });
 
   const output = execFileSync('node', ['scripts/runPython.mjs', '-m', 'dev.screen_data', apiUrl], {
     cwd: path.resolve(__dirname, '../../..'),

@@ -1,10 +1,12 @@
 import { parse, useLinkingURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Banner, Icon, PrimaryGradient, Screen, Typography } from '@/components/ui';
+import { Banner, Screen } from '@/components/ui';
+import { useIsWideLayout } from '@/hooks';
 
+import { Benefits, Headline } from '../components/Introduction';
 import { SignInFlow } from '../components/SignInFlow';
 
 /** Returns the address in the invitation link that opened the app, or an empty string. */
@@ -19,25 +21,36 @@ export function SignInScreen() {
   const invitedEmail = useInvitedEmail();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
+  const isWide = useIsWideLayout();
+
   return (
-    <Screen width="form">
-      {!isKeyboardVisible && (
-        <View className="gap-3 pb-1 pt-16">
-          <View className="mb-3 flex-row items-center gap-3">
-            <View className="h-12 w-12 items-center justify-center overflow-hidden rounded-tile bg-primary">
-              <PrimaryGradient />
-              <Icon name="key" size={24} color="onPrimary" />
+    <View className="flex-1 flex-row">
+      {isWide && (
+        <View className="flex-1 border-r border-border bg-card">
+          <ScrollView contentContainerClassName="grow justify-center p-10">
+            <View className="w-full max-w-[400px] gap-10 self-center">
+              <Headline />
+              <Benefits />
             </View>
-            <Typography variant="screenTitle">{t('common.appName')}</Typography>
-          </View>
-          <Typography variant="display">{t('auth.headline')}</Typography>
-          <Typography color="secondary">{t('auth.tagline')}</Typography>
-          {invitedEmail !== '' && <Banner icon="people-outline" message={t('auth.invited')} />}
+          </ScrollView>
         </View>
       )}
-      <View className="gap-3 pt-2">
-        <SignInFlow key={invitedEmail} initialEmail={invitedEmail} />
-      </View>
-    </Screen>
+      <Screen width="form">
+        {!isWide && !isKeyboardVisible && (
+          <View className="pb-1 pt-10">
+            <Headline />
+          </View>
+        )}
+        <View className={`gap-3 pt-2 ${isWide ? 'my-auto px-4' : ''}`}>
+          {invitedEmail !== '' && <Banner icon="people-outline" message={t('auth.invited')} />}
+          <SignInFlow key={invitedEmail} initialEmail={invitedEmail} />
+        </View>
+        {!isWide && (
+          <View className="mt-auto px-1 pb-2 pt-3">
+            <Benefits />
+          </View>
+        )}
+      </Screen>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { type Tone, toneStyles, Touchable, Typography } from '@/components/ui';
+import { Badge, type Tone, toneStyles, Touchable, Typography } from '@/components/ui';
 import { useLanguage } from '@/hooks';
 import { type Condition, conditions } from '@/services/database';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -15,15 +15,23 @@ export const conditionTones: Record<Condition, Tone> = {
   broken: 'danger',
 };
 
+export function ConditionBadge({ condition }: { condition: Condition }) {
+  const label = getConditionName(condition, useLanguage());
+  return (
+    <View className="flex-row">
+      <Badge label={label} tone={conditionTones[condition]} />
+    </View>
+  );
+}
+
 type Props = {
   /** Names the group for screen readers, usually after the item. */
   label: string;
   value: Condition | null;
   onChange: (condition: Condition) => void;
-  isDisabled?: boolean;
 };
 
-export function ConditionPicker({ label, value, onChange, isDisabled }: Props) {
+export function ConditionPicker({ label, value, onChange }: Props) {
   const language = useLanguage();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
@@ -36,7 +44,7 @@ export function ConditionPicker({ label, value, onChange, isDisabled }: Props) {
             role="radio"
             aria-checked={isChecked}
             aria-label={getConditionName(condition, language)}
-            disabled={isDisabled && !isChecked}
+
             onPress={() => {
               if (isChecked) return;
               playSelectionHaptic();

@@ -53,7 +53,7 @@ export function ContactDetail({ contact, variant }: Props) {
       }
     >
       <ListRow
-        icon={describeContact(contact).icon}
+        {...describeContact(contact)}
         title={t(`contacts.role.${contact.role}`)}
         subtitle={t(contact.isCompany ? 'contacts.company' : 'contacts.person')}
         actions={<ContactActions contact={contact} />}

@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   Icon,
+  LoadingState,
   Screen,
   ScreenHeader,
   SectionHeader,
@@ -55,6 +56,7 @@ export function ReportOverview({ report }: { report: ReportSummary }) {
       }
     >
       <StepIndicator currentStep={stepsByStatus[report.status]} />
+      {!overview && <LoadingState />}
       {photos.length > 0 && (
         <View className="flex-row gap-2">
           {photos.map(({ photo }) => (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, PrimaryGradient, ProgressBar, Touchable, Typography } from '@/components/ui';
-import { MediaThumbnail } from '@/features/media';
+import { MediaThumbnail, useFileUri } from '@/features/media';
 import { joinDetails } from '@/utils/format';
 
 import type { ReportToResume } from '../data/reportSummaries';
@@ -12,6 +12,7 @@ import { reportTypeIcons } from './ReportRow';
 export function ResumeCard({ report }: { report: ReportToResume }) {
   const { t } = useTranslation();
   const openReport = useOpenReport();
+  const thumbnail = useFileUri(report.photo?.thumbnailFileId);
   const progress = t('reports.home.roomProgress', {
     count: report.completeRoomCount,
     total: report.roomCount,
@@ -25,7 +26,7 @@ export function ResumeCard({ report }: { report: ReportToResume }) {
       <PrimaryGradient />
       <View className="flex-row items-center gap-3">
         <View className="h-14 w-14 items-center justify-center overflow-hidden rounded-tile bg-white/15">
-          {report.photo ? (
+          {report.photo && thumbnail.uri ? (
             <MediaThumbnail media={report.photo} className="h-14 w-14" />
           ) : (
             <Icon name={reportTypeIcons[report.type]} size={28} color="onPrimary" />

@@ -35,44 +35,48 @@ export function StepIndicator({ currentStep }: { currentStep: ReportStep }) {
         });
   return (
     <View accessible role="img" aria-label={label} className="flex-row">
-{steps.map((step, index) => <Step key={step} step={step} currentIndex={currentIndex} />)}</View>);
+      {steps.map((step, index) => (
+        <Step key={step} step={step} currentIndex={currentIndex} />
+      ))}
+    </View>
+  );
 }
 
 function Step({ step, currentIndex }: { step: (typeof steps)[number]; currentIndex: number }) {
-const { t } = useTranslation();
-const index = steps.indexOf(step);
-        const isCurrent = index === currentIndex;
-        const isComplete = index < currentIndex;
-        const upcomingClasses = isCurrent ? 'bg-primary' : 'border border-border';
-        return (
-          <View className="flex-1 gap-1">
-            <View className="flex-row items-center gap-1.5">
-              <Connector isHidden={index === 0} isReached={isComplete || isCurrent} />
-              <View
-                className={`h-[26px] w-[26px] items-center justify-center rounded-full ${isComplete ? 'bg-success' : upcomingClasses}`}
-              >
-                {isComplete ? (
-                  <Icon name="checkmark" size={16} color="onAccent" />
-                ) : (
-                  <Typography
-                    variant="badge"
-                    color={isCurrent ? 'onPrimary' : 'secondary'}
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}
-                  >
-                    {index + 1}
-                  </Typography>
-                )}
-              </View>
-              <Connector isHidden={index === steps.length - 1} isReached={isComplete} />
-            </View>
+  const { t } = useTranslation();
+  const index = steps.indexOf(step);
+  const isCurrent = index === currentIndex;
+  const isComplete = index < currentIndex;
+  const upcomingClasses = isCurrent ? 'bg-primary' : 'border border-border';
+  return (
+    <View className="flex-1 gap-1">
+      <View className="flex-row items-center gap-1.5">
+        <Connector isHidden={index === 0} isReached={isComplete || isCurrent} />
+        <View
+          className={`h-[26px] w-[26px] items-center justify-center rounded-full ${isComplete ? 'bg-success' : upcomingClasses}`}
+        >
+          {isComplete ? (
+            <Icon name="checkmark" size={16} color="onAccent" />
+          ) : (
             <Typography
-              variant={isCurrent ? 'label' : 'metadata'}
-              color={isCurrent ? 'accent' : 'secondary'}
+              variant="badge"
+              color={isCurrent ? 'onPrimary' : 'secondary'}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
-              className="text-center"
             >
-              {t(`reports.steps.${step}`)}
+              {index + 1}
             </Typography>
-          </View>
-        );
+          )}
+        </View>
+        <Connector isHidden={index === steps.length - 1} isReached={isComplete} />
+      </View>
+      <Typography
+        variant={isCurrent ? 'label' : 'metadata'}
+        color={isCurrent ? 'accent' : 'secondary'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="text-center"
+      >
+        {t(`reports.steps.${step}`)}
+      </Typography>
+    </View>
+  );
 }

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormButton, FormTextField } from '@/components/form';
-import { ListRow, Sheet } from '@/components/ui';
+import { Avatar, ListRow, Sheet } from '@/components/ui';
 import { MAX_NAME_LENGTH, RequestError, RequestForm } from '@/features/auth';
 import { useSynchronize } from '@/features/sync';
-import { Avatar } from '@/features/team';
 import { usePermissions } from '@/hooks';
 import { api } from '@/services/api';
 import { useSessionStore } from '@/services/session';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Touchable, Typography } from '@/components/ui';
+import { Icon, LoadingState, Touchable, Typography } from '@/components/ui';
 
 import type { ReportDocument } from '../domain/renderDocument';
 import { usePreviewHtml } from '../hooks/usePreviewHtml';
@@ -16,6 +16,7 @@ export function CoverPreview({ document, onPress }: Props) {
   return (
     <Touchable
       aria-label={t('signing.review.openPreview')}
+      aria-busy={!preview}
       onPress={onPress}
       className="min-h-[300px] grow rounded-card border border-border bg-card px-3 pt-3"
     >
@@ -23,8 +24,10 @@ export function CoverPreview({ document, onPress }: Props) {
         aria-hidden
         className="pointer-events-none flex-1 overflow-hidden rounded-lg border border-border bg-paper"
       >
-        {preview && (
+        {preview ? (
           <HtmlView html={preview.html} title={t('signing.review.cover')} isInteractive={false} />
+        ) : (
+          <LoadingState />
         )}
       </View>
       <View className="min-h-11 flex-row items-center justify-center gap-2">

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +10,17 @@ import { HtmlView } from './HtmlView';
 
 /** The whole document, scrollable. */
 export function DocumentView({ document }: { document: ReportDocument }) {
+  const [attemptCount, setAttemptCount] = useState(0);
+  return (
+    <DocumentAttempt
+      key={attemptCount}
+      document={document}
+      onRetry={() => setAttemptCount(attemptCount + 1)}
+    />
+  );
+}
+
+function DocumentAttempt({ document, onRetry }: { document: ReportDocument; onRetry: () => void }) {
   const { t } = useTranslation();
   const preview = usePreviewHtml(document, 'whole');
   if (!preview) return <LoadingState message={t('signing.document.loading')} />;
@@ -19,6 +31,7 @@ export function DocumentView({ document }: { document: ReportDocument }) {
           <Banner
             icon="cloud-offline-outline"
             message={t('signing.document.missingImages', { count: preview.missingImageCount })}
+            action={{ label: t('common.retry'), onPress: onRetry }}
           />
         </View>
       )}

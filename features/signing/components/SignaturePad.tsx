@@ -105,7 +105,7 @@ export function SignaturePad({ strokes, onChange, isInvalid, exportRef }: Props)
   return (
     <View
       style={{ height }}
-      className={`overflow-hidden rounded-card border ${isInvalid ? 'border-danger' : 'border-dashed border-border'}`}
+      className={`overflow-hidden rounded-card border ${isInvalid ? 'border-danger' : 'border-dashed border-accent'}`}
     >
       {/* Covered instead of hidden, because Android exports only a view that it has drawn. */}
       <View aria-hidden className="absolute left-4 top-4">

@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { useWorkspace } from '@/context';
 import { canReopenReport, useEditReport } from '@/features/inspection';
-import { useReportMediaStatus } from '@/features/media';
+import { UploadList, useReportMediaStatus } from '@/features/media';
 import { StepIndicator } from '@/features/reports';
 import { useIsWideLayout, useRecord } from '@/hooks';
 import type { ScreenProps } from '@/services/navigation';
@@ -86,6 +86,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
     <SplitView
       list={
         <Screen header={header} footer={footer}>
+          {isDraft && processingCount > 0 && <UploadList reportId={reportId} />}
           {isDraft ? (
             <DraftChecks
               snapshot={document.snapshot}

@@ -53,6 +53,7 @@ export function ConflictResolverScreen({ navigation, route }: ScreenProps<'Confl
   }
 
   const { question, openCount } = result;
+  const total = resolvedCount + openCount;
   const handleResolved = () => {
     if (openCount > 1) return setResolvedCount(resolvedCount + 1);
     showToast({ message: t('sync.conflict.saved'), tone: 'success' });
@@ -62,16 +63,15 @@ export function ConflictResolverScreen({ navigation, route }: ScreenProps<'Confl
     <QuestionScreen
       key={getConflictId(question.conflict)}
       question={question}
-      position={t('sync.conflict.position', {
-        index: resolvedCount + 1,
-        total: resolvedCount + openCount,
-      })}
+      position={
+        total > 1 ? t('sync.conflict.position', { index: resolvedCount + 1, total }) : undefined
+      }
       onResolved={handleResolved}
     />
   );
 }
 
-type QuestionProps = { question: ConflictQuestion; position: string; onResolved: () => void };
+type QuestionProps = { question: ConflictQuestion; position?: string; onResolved: () => void };
 
 function QuestionScreen({ question, position, onResolved }: QuestionProps) {
   const { t } = useTranslation();

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction, IconButton, ListRow, type MenuAction, MenuSheet } from '@/components/ui';
+import {
+  Avatar,
+  confirmAction,
+  IconButton,
+  ListRow,
+  type MenuAction,
+  MenuSheet,
+} from '@/components/ui';
 import { useWorkspace } from '@/context';
 import { api } from '@/services/api';
 import type { Membership } from '@/services/database';
@@ -9,7 +16,6 @@ import { joinDetails } from '@/utils/format';
 
 import { getMemberName, isInvitationExpired } from '../domain/members';
 import { useTeamAction } from '../hooks/useTeam';
-import { Avatar } from './Avatar';
 
 export function MemberRow({ member, canManage }: { member: Membership; canManage: boolean }) {
   const { t } = useTranslation();

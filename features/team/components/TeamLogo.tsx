@@ -11,7 +11,7 @@ export function TeamLogo({ fileId }: { fileId: string | null }) {
   const { uri } = useFileUri(fileId);
   if (!uri) return <IconTile icon="briefcase-outline" isLarge />;
   return (
-    <View className="h-[88px] w-[88px] rounded-sheet border border-border bg-paper p-2.5">
+    <View className="h-[88px] w-[128px] rounded-sheet border border-border bg-paper p-2.5">
       <Image
         source={{ uri }}
         contentFit="contain"

@@ -8,12 +8,6 @@ export function getMemberName(member: Membership): string {
   return member.fullName || member.email;
 }
 
-export function getInitials(name: string): string {
-  const words = name.split('@')[0]!.match(/[\p{L}\p{N}]+/gu) ?? [];
-  const initials = words.slice(0, 2).map((word) => [...word][0]);
-  return initials.join('').toUpperCase();
-}
-
 /** An invitation's `updatedAt` is when it was last sent. */
 export function isInvitationExpired(invitation: Membership, now = Date.now()): boolean {
   return now - Date.parse(invitation.updatedAt) > INVITATION_LIFETIME_MS;

@@ -28,9 +28,9 @@ function LogoEditor({ fileId, isOwner }: { fileId: string | null; isOwner: boole
   const { t } = useTranslation();
   const { runTeamAction, isPending } = useTeamAction();
   return (
-    <Card className="flex-row items-center gap-3">
+    <Card className="flex-row flex-wrap items-center gap-3">
       <TeamLogo fileId={fileId} />
-      <View className="flex-1">
+      <View className="grow basis-1/2">
         <Typography variant="cardTitle">{t('team.company.logo')}</Typography>
         <Typography variant="metadata">{t('team.company.logoRule')}</Typography>
         {isOwner && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, SearchField, Sheet, type SheetProps } from '@/components/ui';
 import { getRoomType, listItemNames } from '@/features/catalog';
 import type { RoomOutline } from '@/features/reports';
-import { useLanguage, useSearchResults } from '@/hooks';
+import { useFirstCall, useLanguage, useSearchResults } from '@/hooks';
 
 import { getTemplateName, useTemplates } from '../hooks/useTemplates';
 import { describeTemplate } from './describeTemplate';
@@ -31,6 +31,7 @@ function TemplateChoices({ onPick }: Pick<Props, 'onPick'>) {
   const language = useLanguage();
   const [query, setQuery] = useState('');
   const templates = useSearchResults(useTemplates(), query, getTemplateName);
+  const pickTemplate = useFirstCall(onPick);
   const name = query.trim();
   const defaultItems = listItemNames(getRoomType('other').defaultItems, language);
   return (
@@ -40,14 +41,14 @@ function TemplateChoices({ onPick }: Pick<Props, 'onPick'>) {
         <ListRow
           key={template.id}
           {...describeTemplate(template)}
-          onPress={() => onPick(template)}
+          onPress={() => pickTemplate(template)}
         />
       ))}
       {name !== '' && (
         <ListRow
           icon="add"
           title={t('templates.picker.create', { name })}
-          onPress={() => onPick({ name, roomType: 'other', defaultItems })}
+          onPress={() => pickTemplate({ name, roomType: 'other', defaultItems })}
         />
       )}
     </>

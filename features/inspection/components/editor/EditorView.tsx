@@ -18,7 +18,7 @@ export function EditorView(props: EditorSectionProps) {
   const hasFooter = !selectedStep && (progress.rooms.length > 0 || report.status !== 'draft');
   return (
     <Screen
-      header={<ScreenHeader title={title} subtitle={subtitle} trailing={<SyncBadge />} />}
+      header={<ScreenHeader title={title} subtitle={subtitle} trailing={<SyncBadge isCompact />} />}
       footer={hasFooter && <ContinueButton report={report} onOpenStep={onOpenStep} />}
     >
       <StepIndicator currentStep={stepsByStatus[report.status]} />

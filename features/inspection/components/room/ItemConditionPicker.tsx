@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ConditionPicker } from '@/features/catalog';
+import { ConditionBadge, ConditionPicker } from '@/features/catalog';
 import type { Condition, Item } from '@/services/database';
 
 import { getConditionValues } from '../../domain/itemChanges';
@@ -19,11 +19,12 @@ export function ItemConditionPicker({ item, isReadOnly }: { item: Item; isReadOn
     if (!isSaved) setPendingChoice(undefined);
   }
 
+  if (isReadOnly) return item.condition && <ConditionBadge condition={item.condition} />;
   return (
     <ConditionPicker
       label={item.name}
       value={pendingChoice?.item === item ? pendingChoice.condition : item.condition}
-      isDisabled={isReadOnly}
+
       onChange={saveCondition}
     />
   );

@@ -57,7 +57,8 @@ export function RoomMenu({ roomId, isOpen, onClose, onDeleted }: Props) {
       icon: 'albums-outline',
       onPress: () => saveWithToast(saveRoomAsTemplate, t('inspection.room.templateSaved')),
     },
-    {
+    // Deleting a room of the move-in would drop its items from the comparison.
+    room.previousRoomId === null && {
       label: t('inspection.room.delete'),
       icon: 'trash-outline',
       isDestructive: true,

@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit';
+import truncate from 'es-toolkit/compat/truncate';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps, hideToast } from '@/components/ui';
@@ -7,6 +8,8 @@ import { useRootNavigation } from '@/services/navigation';
 
 import { findNextStep, type Step } from '../../domain/progress';
 import { useReportProgress } from '../../hooks/useReportProgress';
+
+const MAX_NAME_LENGTH = 24;
 
 type Props = {
   report: Report;
@@ -41,7 +44,9 @@ export function ContinueButton({ report, currentStep, onOpenStep, variant }: Pro
   return (
     <Button
       variant={variant}
-      label={t('inspection.continueTo', { name })}
+      label={t('inspection.continueTo', {
+        name: truncate(name, { length: MAX_NAME_LENGTH, omission: '…' }),
+      })}
       trailingIcon="arrow-forward"
       onPress={() => {
         // An Undo that outlived the visit could edit a finalised report.

@@ -1,8 +1,13 @@
 import { View } from 'react-native';
 
-import { Typography } from '@/components/ui';
+import { Typography } from './Typography';
 
-import { getInitials } from '../domain/members';
+/** `name` may be an email address. */
+function getInitials(name: string): string {
+  const words = name.split('@')[0]!.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const initials = words.slice(0, 2).map((word) => [...word][0]);
+  return initials.join('').toUpperCase();
+}
 
 export function Avatar({ name }: { name: string }) {
   return (

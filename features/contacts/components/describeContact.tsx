@@ -1,4 +1,5 @@
 import type { RowDescription } from '@/components/DirectoryScreen';
+import { Avatar } from '@/components/ui';
 import { i18n } from '@/config/i18n';
 import type { Contact } from '@/services/database';
 import { joinDetails } from '@/utils/format';
@@ -6,6 +7,7 @@ import { joinDetails } from '@/utils/format';
 export function describeContact(contact: Contact): RowDescription {
   return {
     icon: contact.isCompany ? 'business-outline' : 'person-outline',
+    leading: contact.isCompany ? undefined : <Avatar name={contact.fullName} />,
     title: contact.fullName,
     subtitle: joinDetails(i18n.t(`contacts.role.${contact.role}`), contact.phone ?? contact.email),
   };
