@@ -10,6 +10,7 @@ export const textColorClasses = {
   accent: 'text-accent',
   onPrimary: 'text-on-primary',
   onAccent: 'text-on-accent',
+  onWarningFill: 'text-on-warning-fill',
   info: 'text-info',
   success: 'text-success',
   warning: 'text-warning',
@@ -32,7 +33,7 @@ export const toneStyles: Record<Tone, ToneStyle> = {
   warning: {
     color: 'warning',
     tint: 'bg-warning-tint',
-    fill: 'bg-warning',
+    fill: 'bg-warning-fill',
     border: 'border-warning',
   },
   poor: { color: 'poor', tint: 'bg-poor-tint', fill: 'bg-poor', border: 'border-poor' },

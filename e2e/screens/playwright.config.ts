@@ -3,6 +3,8 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 import e2eConfig from '../../playwright.config';
+import { launchOptions } from '../environment';
+import { VIEWFINDER_PATH } from './support/seedAgency';
 
 const rootDirectory = path.resolve(__dirname, '../..');
 
@@ -19,6 +21,10 @@ export default defineConfig({
   use: {
     ...e2eConfig.use,
     locale: 'fr-FR',
+    launchOptions: {
+      ...launchOptions,
+      args: [...launchOptions.args, `--use-file-for-fake-video-capture=${VIEWFINDER_PATH}`],
+    },
     deviceScaleFactor: Number(process.env.SCALE ?? 1),
     contextOptions: { reducedMotion: 'reduce' },
   },

@@ -1,3 +1,4 @@
+import { AnnotatorPage } from '../pages/AnnotatorPage';
 import { CameraPage } from '../pages/CameraPage';
 import { failRequests } from './support/network';
 import { MAIN, test } from './support/Tour';
@@ -57,8 +58,6 @@ test('photos and analysis', async ({ page, context, tour, agency }) => {
   await tour.capture('photo-viewer', 'Annoter', MAIN);
   await tour.press('Déplacer');
   await tour.capture('move-photo-sheet', 'Déplacer vers');
-  await tour.open(`/media/${annotatedPhoto.id}/annotate`);
-  await tour.capture('annotator', 'Enregistrer', MAIN);
 
   await tour.open(roomAddress);
   await tour.press('Analyser une photo');
@@ -82,6 +81,17 @@ test('photos and analysis', async ({ page, context, tour, agency }) => {
   await tour.open(cameraAddress);
   await new CameraPage(page).shutter.click({ trial: true });
   await tour.capture('camera', 'Vidéo', MAIN);
+  await new CameraPage(page).takePhotos();
+  await page.getByRole('button', { name: 'Voir les 3 prises de vue' }).click();
+  await tour.press('Annoter');
+  const annotator = new AnnotatorPage(page);
+  await annotator.drag([-70, -120], [10, -10]);
+  await annotator.choose('Ellipse');
+  await annotator.drag([-20, -5], [110, 65]);
+  await annotator.choose('Texte');
+  await annotator.addLabel([-150, -150], 'Plan de travail rayé');
+  await tour.capture('annotator', 'Enregistrer', MAIN);
+  await tour.press('Enregistrer');
   await tour.open(roomAddress);
   await context.clearPermissions();
   await context.grantPermissions([]);

@@ -4,10 +4,13 @@ import json
 import os
 from collections import defaultdict
 from datetime import UTC, datetime, timedelta
+from io import BytesIO
+from pathlib import Path
 from uuid import uuid4
 
 import httpx
 import typer
+from PIL import Image, ImageOps
 
 from dev.sample_reports.detail_pictures import draw_logo, draw_signature
 from dev.sample_reports.device import Device, build_op
@@ -19,10 +22,12 @@ from dev.sample_reports.ops import (
     build_draft_ops,
     build_signing_ops,
 )
+from dev.sample_reports.room_pictures import draw_room
 from palier.directory.models import PropertyFields
 from palier.media.segments import compute_digest
 
 LARGE_ROOM_COUNT = 30
+VIEWFINDER_SIZE = (900, 1200)
 LONG_ADDRESS = "128 bis boulevard du Maréchal-de-Lattre-de-Tassigny"
 LONG_NAME = "Marie-Charlotte de La Rochefoucauld-Montmorency"
 
@@ -56,7 +61,10 @@ def build_large_example(example: ExampleReport) -> ExampleReport:
     )
     bedroom = large.snapshot["rooms"][3]
     for number in range(LARGE_ROOM_COUNT - len(large.snapshot["rooms"]), 0, -1):
-        items = [item | {"id": str(uuid4()), "condition": None, "defects": []} for item in bedroom["items"][:3]]
+        items = [
+            item | {"id": str(uuid4()), "condition": None, "defects": []}
+            for item in bedroom["items"][:3]
+        ]
         name = f"Chambre d’amis n° {number} de l’aile ouest, côté jardin"
         room = {"id": str(uuid4()), "name": name, "items": items, "media": []}
         large.snapshot["rooms"].insert(1, bedroom | room)
@@ -109,8 +117,16 @@ def store_reports(device: Device) -> dict[str, ExampleReport]:
     return reports
 
 
-def seed_screen_data(api_url: str) -> None:
+def write_viewfinder_picture(path: Path) -> None:
+    """Write a portrait JPEG, which Chromium's fake camera reads as a one-frame video."""
+    picture = Image.open(BytesIO(draw_room("kitchen")))
+    path.parent.mkdir(parents=True, exist_ok=True)
+    ImageOps.fit(picture, VIEWFINDER_SIZE).save(path, "JPEG", quality=90)
+
+
+def seed_screen_data(api_url: str, viewfinder_path: Path) -> None:
     """The environment variable SESSION_TOKEN authenticates the team's owner."""
+    write_viewfinder_picture(viewfinder_path)
     with httpx.Client(base_url=api_url, timeout=60) as client:
         reports = store_reports(Device(client, os.environ["SESSION_TOKEN"]))
     print(json.dumps({name: example.snapshot for name, example in reports.items()}))

@@ -11,6 +11,8 @@ import { createAccount } from '../../fixtures';
 
 export const PASSWORD = 'cheval agrafe pile correct';
 
+export const VIEWFINDER_PATH = path.resolve(__dirname, '../../../.cache/viewfinder.mjpeg');
+
 type ReportName = 'draft' | 'complete' | 'signed' | 'issued' | 'large';
 
 export type Agency = {
@@ -42,7 +44,8 @@ export default async function seedAgency() {
     data: { name: 'Marchand Immobilier', address: '2 place du Marché\n69001 Lyon' },
   });
 
-  const output = execFileSync('node', ['scripts/runPython.mjs', '-m', 'dev.screen_data', apiUrl], {
+  const command = ['scripts/runPython.mjs', '-m', 'dev.screen_data', apiUrl, VIEWFINDER_PATH];
+  const output = execFileSync('node', command, {
     cwd: path.resolve(__dirname, '../../..'),
     env: { ...process.env, SESSION_TOKEN: owner.token },
     encoding: 'utf8',

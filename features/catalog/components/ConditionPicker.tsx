@@ -1,6 +1,13 @@
 import { View } from 'react-native';
 
-import { Badge, type Tone, toneStyles, Touchable, Typography } from '@/components/ui';
+import {
+  Badge,
+  type TextColor,
+  type Tone,
+  toneStyles,
+  Touchable,
+  Typography,
+} from '@/components/ui';
 import { useLanguage } from '@/hooks';
 import { type Condition, conditions } from '@/services/database';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -24,6 +31,10 @@ export function ConditionBadge({ condition }: { condition: Condition }) {
   );
 }
 
+function getCheckedColor(condition: Condition): TextColor {
+  return conditionTones[condition] === 'warning' ? 'onWarningFill' : 'onAccent';
+}
+
 type Props = {
   /** Names the group for screen readers, usually after the item. */
   label: string;
@@ -37,7 +48,7 @@ export function ConditionPicker({ label, value, onChange }: Props) {
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
       {conditions.map((condition) => {
         const isChecked = condition === value;
-        const { fill, border } = toneStyles[conditionTones[condition]];
+        const { fill } = toneStyles[conditionTones[condition]];
         return (
           <Touchable
             key={condition}
@@ -50,11 +61,11 @@ export function ConditionPicker({ label, value, onChange }: Props) {
               playSelectionHaptic();
               onChange(condition);
             }}
-            className={`min-h-11 min-w-11 grow items-center justify-center rounded-input border px-1 ${isChecked ? `${fill} ${border}` : 'border-border bg-background'}`}
+            className={`min-h-11 min-w-11 grow items-center justify-center rounded-input border px-1 ${isChecked ? `${fill} border-transparent` : 'border-border bg-background'}`}
           >
             <Typography
               variant="badge"
-              color={isChecked ? 'onAccent' : 'secondary'}
+              color={isChecked ? getCheckedColor(condition) : 'secondary'}
               className="min-w-[38px] text-center"
             >
               {getConditionShortName(condition, language)}

@@ -44,7 +44,7 @@ function PartyRow({ party: { contactId, role }, representedContactId, onRemove }
   const navigation = useRootNavigation();
   const contact = useRecord('contact', contactId);
   const representedContact = useRecord('contact', representedContactId);
-  if (contact === undefined) return <View className="min-h-[52px]" />;
+  if (contact === undefined) return <View aria-busy className="min-h-[52px]" />;
   const name = contact?.fullName ?? t('preparation.deletedContact');
   return (
     <View className="flex-row items-center border-b border-border">

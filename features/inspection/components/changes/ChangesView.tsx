@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Badge,
   Banner,
   ListRow,
   MissingRecordScreen,
@@ -33,6 +34,7 @@ export function ChangesView({ report, variant, onOpenStep }: StepViewProps) {
   const hasBaseline = hasMoveInBaseline(items);
   const changedItems = hasBaseline ? items.filter(isItemChanged) : [];
   const pendingCount = items.filter((item) => !isItemAnswered(item)).length;
+  const areKeysCounted = report.status !== 'draft' || progress.keys.some((key) => key.count > 0);
   const meters = progress.meters.filter((meter) => meter.status !== 'none');
 
   return (
@@ -82,7 +84,13 @@ export function ChangesView({ report, variant, onOpenStep }: StepViewProps) {
               t('inspection.moveIn.before', { text: key.previousCount }),
             t('inspection.moveIn.after', { text: key.count }),
           )}
-          trailing={<KeyChangeBadge keyEntry={key} />}
+          trailing={
+            areKeysCounted ? (
+              <KeyChangeBadge keyEntry={key} />
+            ) : (
+              <Badge label={t('inspection.editor.toCheck')} />
+            )
+          }
           onPress={() => onOpenStep({ type: 'keys' })}
         />
       ))}

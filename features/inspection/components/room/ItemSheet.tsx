@@ -55,6 +55,9 @@ export function ItemSheet({ report, item, onClose }: Props) {
       ) : (
         <>
           {!item.isMissing && <ItemChips item={item} />}
+          <Typography variant="cardTitle" className="-mb-1.5">
+            {t('inspection.item.description')}
+          </Typography>
           <NotesField
             isLabelHidden
             label={t('inspection.item.description')}
@@ -98,7 +101,7 @@ function RenameAndDelete({ item, onDeleted }: { item: Item; onDeleted: () => voi
     <View className="-mx-3 -my-1.5 flex-row flex-wrap justify-between">
       <Button
         variant="text"
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('inspection.room.rename')}
         onPress={() => setIsRenaming(true)}
       />

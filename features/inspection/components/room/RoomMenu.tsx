@@ -39,7 +39,7 @@ export function RoomMenu({ roomId, isOpen, onClose, onDeleted }: Props) {
   const actions: (MenuAction | false)[] = [
     {
       label: t('inspection.room.rename'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => setIsRenaming(true),
     },
     {
