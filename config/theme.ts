@@ -45,7 +45,7 @@ const dark: Palette = {
   accent: '#8FAEDF',
   onAccent: '#000000',
   border: 'rgba(95, 127, 184, 0.35)',
-  tint: 'rgba(143, 174, 223, 0.16)',
+  tint: 'rgba(96, 150, 245, 0.18)',
   scrim: 'rgba(0, 0, 0, 0.55)',
   paper: '#FFFFFF',
   info: '#67E8F9',

@@ -44,7 +44,7 @@ export function Chip({
       className="min-h-11 min-w-11 max-w-full justify-center rounded-full py-1"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-[18px] border px-3.5 ${isChecked ? 'border-accent bg-tint' : `bg-background ${idleClasses}`}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-[18px] border px-3 ${isChecked ? 'border-accent bg-tint' : `bg-background ${idleClasses}`}`}
       >
         {icon && <Icon name={icon} size={16} />}
         <Typography variant="label" color={color} className="shrink">

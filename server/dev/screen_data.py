@@ -52,6 +52,8 @@ def clear_later_answers(example: ExampleReport) -> None:
     for item in rooms[2]["items"][4:] + [item for room in rooms[3:] for item in room["items"]]:
         item.update(condition=None, description="", materials=[], defects=[], workingOrder=None)
     example.snapshot["meters"][1].update(status=None, value=None)
+    for media in example.snapshot["meterMedia"]:
+        media["capturedAt"] = example.snapshot["inspectedAt"]
 
 
 def build_large_example(example: ExampleReport) -> ExampleReport:

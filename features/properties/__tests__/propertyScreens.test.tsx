@@ -25,7 +25,7 @@ test('search ignores case and accents', async () => {
   await insertProperty(workspace, { addressLine1: '8 quai Ney' });
   renderScreen(PropertiesScreen, { workspace });
 
-  fireEvent.changeText(await screen.findByLabelText('Address, city or postcode'), 'ERABLE');
+  fireEvent.changeText(await screen.findByLabelText('Address or city'), 'ERABLE');
 
   expect(await screen.findByText('3 allée des Érables')).toBeOnTheScreen();
   expect(screen.queryByText('8 quai Ney')).toBeNull();

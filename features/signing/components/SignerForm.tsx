@@ -137,7 +137,7 @@ export function SignerForm({ document, signer, number, signerCount }: Props) {
           icon="create-outline"
           isLabelHidden
           label={t('signing.sign.reservation')}
-          placeholder={t('signing.sign.reservation')}
+          placeholder={t('signing.sign.reservationPlaceholder')}
           multiline
           numberOfLines={form.values.comment ? 4 : 1}
           style={form.values.comment ? undefined : { minHeight: 46 }}

@@ -14,7 +14,7 @@ export function CompanyCard({ team, isOwner }: { team: Team; isOwner: boolean })
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center gap-3">
         <TeamLogo fileId={team.logoFileId} />
-        <View className="grow basis-1/2 gap-0.5">
+        <View className="grow basis-2/5 gap-0.5">
           <Typography variant="section">{team.name || t('team.unnamed')}</Typography>
           <Typography variant="metadata">
             {team.address || t(isOwner ? 'team.company.purpose' : 'team.company.ownerOnly')}

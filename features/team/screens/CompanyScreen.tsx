@@ -30,7 +30,7 @@ function LogoEditor({ fileId, isOwner }: { fileId: string | null; isOwner: boole
   return (
     <Card className="flex-row flex-wrap items-center gap-3">
       <TeamLogo fileId={fileId} />
-      <View className="grow basis-1/2">
+      <View className="grow basis-2/5">
         <Typography variant="cardTitle">{t('team.company.logo')}</Typography>
         <Typography variant="metadata">{t('team.company.logoRule')}</Typography>
         {isOwner && (
