@@ -1,3 +1,4 @@
 export { ConditionBadge, ConditionPicker, conditionTones } from './components/ConditionPicker';
 export { getRoomIcon } from './components/roomIcons';
 export * from './domain/catalog';
+export * from './domain/translation';

@@ -1,6 +1,7 @@
 export { ReportStatusBadge } from './components/ReportStatusBadge';
 export { StepIndicator, stepsByStatus } from './components/StepIndicator';
 export * from './data/addRooms';
+export { findSnapshot } from './data/findSnapshot';
 export * from './domain/meters';
 export { createUniqueRoomName } from './domain/roomNames';
 export { useReportHeading } from './hooks/useReportHeading';

@@ -14,6 +14,9 @@ import { migrateDatabase } from './migrate';
 import { acquireStorageLock } from './storageLock';
 import { deleteDatabaseKey, unlockDatabase } from './unlockDatabase';
 
+/** Random ids spread a pull over every index page, which the default cache of 2 MB cannot hold. */
+const MEMORY_SETTINGS = 'PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY;';
+
 function adaptConnection(database: SQLiteDatabase): SqliteConnection {
   return {
     executeScript: (sql) => database.execAsync(sql),
@@ -54,6 +57,7 @@ async function connectToFile(name: string): Promise<SqliteConnection | undefined
   let isReady = false;
   try {
     if (!(await unlockDatabase(file, name))) return undefined;
+    await connection.executeScript(MEMORY_SETTINGS);
     await migrateDatabase(connection);
     isReady = true;
     return connection;

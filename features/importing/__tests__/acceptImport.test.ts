@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { items, keyEntries, meterReadings, rooms } from '@/services/database';
-import {
-  createWorkspace,
+import { reportImports } from '@/services/database/schema/importing';
+import { createWorkspace,
   insertItem,
   insertRecord,
   insertReport,
@@ -21,6 +21,8 @@ import { buildImportedItem, buildImportedReport, importedSink } from './factorie
 async function createDraft(fields = {}) {
   const workspace = await createWorkspace();
   const reportId = await insertReport(workspace, fields);
+  const file = { id: randomUUID(), fileName: 'report.pdf', byteCount: 1, wrappedKey: 'key' };
+  await workspace.database.write((transaction) => transaction.insert(reportImports).values({ ...file, reportId, status: 'answered' }));
   return {
     workspace,
     reportId,
@@ -132,4 +134,14 @@ test('no existing row is paired with two proposals', () => {
       expect(new Set(pairs.values()).size).toBe(Math.min(proposed.length, existing.length));
     }),
   );
+});
+
+test('a double tap on Accept adds no second copy of rooms that share a name', async () => {
+  const { workspace, accept } = await createDraft();
+  const room = { name: 'Bedroom', roomType: 'bedroom', items: [buildImportedItem()] };
+  const report = { ...buildImportedReport(), rooms: [room, room] };
+
+  await Promise.all([accept(report), accept(report)]);
+
+  expect(await readTable(workspace, rooms)).toHaveLength(2);
 });

@@ -45,7 +45,10 @@ export async function selectExistingRooms(
   }));
 }
 
-/** Writes the included part of `proposal`. Returns false, and writes nothing, unless a draft. */
+/**
+ * Writes the included part of `proposal`, once. Returns false, and writes nothing, unless the
+ * report is a draft.
+ */
 export async function acceptImport(
   transaction: Transaction,
   reportId: string,
@@ -53,6 +56,9 @@ export async function acceptImport(
 ): Promise<boolean> {
   const report = await findRecord(transaction, 'report', reportId);
   if (!report || report.deleted || report.status !== 'draft') return false;
+  const deletedImports = await transaction.delete(reportImports).where(eq(reportImports.reportId, reportId)).returning({ id: reportImports.id });
+  const isAlreadyAccepted = deletedImports.length === 0;
+  if (isAlreadyAccepted) return true;
   const included = getIncludedPart(proposal);
   await writeRooms(transaction, report, included);
   await writeMeters(transaction, report, included);
@@ -63,7 +69,6 @@ export async function acceptImport(
       hasNoMoveInReport: false,
     });
   }
-  await transaction.delete(reportImports).where(eq(reportImports.reportId, reportId));
   return true;
 }
 

@@ -9,13 +9,15 @@ import {
 import { getNextOrder } from './order';
 import { listKeys } from './queries';
 
+/** Returns the existing entry instead of a second identical one, as after a double tap. */
 export async function addKey(
   transaction: Transaction,
   reportId: string,
   key: Pick<KeyEntry, 'label' | 'purpose'>,
 ): Promise<string> {
-  const order = getNextOrder(await listKeys(transaction, reportId));
-  return createRecord(transaction, 'key_entry', { ...key, reportId, order });
+  const keys = await listKeys(transaction, reportId);
+  const duplicate = keys.find(({ label, purpose }) => label === key.label && purpose === key.purpose);
+  return duplicate?.id ?? createRecord(transaction, 'key_entry', { ...key, reportId, order: getNextOrder(keys) });
 }
 
 /** Adds to the stored count, so that quick successive taps all count. */

@@ -16,7 +16,7 @@ import { renderScreen } from '@/testing/renderScreen';
 
 import { NewReportScreen } from '../screens/NewReportScreen';
 
-async function insertFinalisedMoveIn(workspace) {
+async function insertFinalisedMoveIn(workspace, content = JSON.stringify(moveIn)) {
   const propertyId = await insertProperty(workspace);
   const reportId = await insertReport(workspace, { id: moveIn.reportId, propertyId });
   for (const role of ['tenant', 'landlord']) {
@@ -24,8 +24,7 @@ async function insertFinalisedMoveIn(workspace) {
     await insertRecord(workspace, 'report_party', { reportId, contactId, role });
   }
   await workspace.database.write((transaction) =>
-    finaliseReport(transaction, reportId, {
-      content: JSON.stringify(moveIn),
+    finaliseReport(transaction, reportId, { content,
       sha256: '0'.repeat(64),
     }),
   );
@@ -122,3 +121,15 @@ test('a tenant is created without leaving the screen', async () => {
 
   expect(await screen.findByRole('button', { name: 'Remove: Hélène Noël' })).toBeOnTheScreen();
 });
+
+test.each(['{"rooms": [', '{"schemaVersion": 2, "rooms": []}'])(
+  'a move-out starts from templates when the move-in snapshot is %s',
+  async (content) => {
+    const workspace = await createWorkspace();
+    const propertyId = await insertFinalisedMoveIn(workspace, content);
+
+    const reportId = await startVisit(renderScreen(NewReportScreen, { workspace, params: { propertyId } }));
+
+    expect(await readRecord(workspace, 'report', reportId)).toMatchObject({ type: 'move_out', previousReportId: null });
+  },
+);

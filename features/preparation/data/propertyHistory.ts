@@ -1,9 +1,10 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
+import { findSnapshot } from '@/features/reports';
 import type { Schemas } from '@/services/api';
 import {
   contacts,
-  findRecord,
+  
   type Queries,
   type Report,
   reportParties,
@@ -12,28 +13,24 @@ import {
 
 export type PreviousReport = { report: Report; snapshot: Schemas['ReportSnapshot'] };
 
-export async function listParties(queries: Queries, reportId: string) {
-  const rows = await queries
-    .select({ party: reportParties })
-    .from(reportParties)
-    .innerJoin(contacts, eq(contacts.id, reportParties.contactId))
-    .where(
-      and(
-        eq(reportParties.reportId, reportId),
-        eq(reportParties.deleted, false),
-        eq(contacts.deleted, false),
-      ),
-    )
+function selectParties(queries: Queries, reportId: string, condition?: SQL) {
+  return queries.select(getTableColumns(reportParties)).from(reportParties)
+    .leftJoin(contacts, eq(contacts.id, reportParties.contactId))
+    .where(and(eq(reportParties.reportId, reportId), eq(reportParties.deleted, false), condition))
     .orderBy(reportParties.order);
-  return rows.map(({ party }) => party);
+}
+
+/** Includes the parties whose contact is deleted, so that the user can replace them. */
+export function listParties(queries: Queries, reportId: string) {
+  return selectParties(queries, reportId);
 }
 
 async function readPreviousReport(
   queries: Queries,
   report: Report | undefined,
 ): Promise<PreviousReport | null> {
-  const snapshot = report?.snapshotId && (await findRecord(queries, 'snapshot', report.snapshotId));
-  return report && snapshot ? { report, snapshot: JSON.parse(snapshot.content) } : null;
+  const finalised = await findSnapshot(queries, report);
+  return report && finalised ? { report, snapshot: finalised.snapshot } : null;
 }
 
 /** What the earlier reports of a property suggest for its next one. */
@@ -52,7 +49,7 @@ export async function readPropertyHistory(queries: Queries, propertyId: string) 
   const latestReport = finalisedReports[0] ?? allReports[0];
   return {
     latestFinalisedType: finalisedReports[0]?.type ?? null,
-    latestParties: latestReport ? await listParties(queries, latestReport.id) : [],
+    latestParties: latestReport ? await selectParties(queries, latestReport.id, eq(contacts.deleted, false)) : [],
     move_in: await findLatest('move_in'),
     move_out: await findLatest('move_out'),
   };

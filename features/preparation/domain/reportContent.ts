@@ -1,5 +1,7 @@
 import { pick } from 'es-toolkit';
 
+import type { Language } from '@/config/i18n';
+import { translateItemName, translateKey, translateRoomName } from '@/features/catalog';
 import { meterUnits, type NewItem, type NewRoom, requiredMeterKinds } from '@/features/reports';
 import type { Schemas } from '@/services/api';
 import type { EntityFields } from '@/services/database';
@@ -24,8 +26,12 @@ function listMediaIds(room: SnapshotRoom, itemId: string | null): string[] {
   return room.media.filter((media) => media.itemId === itemId).map((media) => media.id);
 }
 
-function copyItem(item: SnapshotItem): NewItem {
-  return pick(item, ['name', 'catalogKey', 'category', 'quantity', 'materials']);
+function copyRoom(room: SnapshotRoom, language: Language) {
+  return { name: translateRoomName(room, language), roomType: room.roomType };
+}
+
+function copyItem(item: SnapshotItem, language: Language): NewItem {
+  return { ...pick(item, ['catalogKey', 'category', 'quantity', 'materials']), name: translateItemName(item, language) };
 }
 
 function copyMeter(meter: Snapshot['meters'][number]) {
@@ -35,14 +41,14 @@ function copyMeter(meter: Snapshot['meters'][number]) {
   };
 }
 
-export function createMoveOutContent(moveIn: Snapshot): ReportContent {
+export function createMoveOutContent(moveIn: Snapshot, language: Language): ReportContent {
   return {
     rooms: moveIn.rooms.map((room) => ({
-      ...pick(room, ['name', 'roomType']),
+      ...copyRoom(room, language),
       previousRoomId: room.id,
       moveInMediaIds: listMediaIds(room, null),
       items: room.items.map((item) => ({
-        ...copyItem(item),
+        ...copyItem(item, language),
         previousItemId: item.id,
         moveIn: {
           ...pick(item, [
@@ -64,26 +70,23 @@ export function createMoveOutContent(moveIn: Snapshot): ReportContent {
       previousOffPeakValue: meter.status === 'read' ? meter.offPeakValue : null,
     })),
     // No key counts as returned until the inspector says so.
-    keyEntries: moveIn.keyEntries.map(({ label, purpose, count }) => ({
-      label,
-      purpose,
-      count: 0,
-      previousCount: count,
+    keyEntries: moveIn.keyEntries.map((keyEntry) => ({
+ ...translateKey(keyEntry, language), count: 0, previousCount: keyEntry.count,
     })),
   };
 }
 
-export function createMoveInContent(moveOut: Snapshot): ReportContent {
+export function createMoveInContent(moveOut: Snapshot, language: Language): ReportContent {
   return {
     rooms: moveOut.rooms.map((room) => ({
-      ...pick(room, ['name', 'roomType']),
+      ...copyRoom(room, language),
       items: room.items
         .filter((item) => !item.isMissing)
-        .map((item) => ({ ...copyItem(item), ...pick(item, ['description', 'defects']) })),
+        .map((item) => ({ ...copyItem(item, language), ...pick(item, ['description', 'defects']) })),
     })),
     meters: moveOut.meters.map(copyMeter),
     keyEntries: moveOut.keyEntries
       .filter(({ count }) => count > 0)
-      .map((keyEntry) => pick(keyEntry, ['label', 'purpose', 'count'])),
+      .map((keyEntry) => ({ ...translateKey(keyEntry, language), count: keyEntry.count })),
   };
 }

@@ -79,8 +79,8 @@ export function useReportPlan({ property, history, templates, inspector }: PlanI
   function buildContent() {
     if (choices.source === 'previous' && previous) {
       return isMoveOut
-        ? createMoveOutContent(previous.snapshot)
-        : createMoveInContent(previous.snapshot);
+        ? createMoveOutContent(previous.snapshot, language)
+        : createMoveInContent(previous.snapshot, language);
     }
     const outlines = choices.source === 'templates' ? choices.rooms : [];
     return createBlankContent(outlines.map((outline) => createRoomFromTemplate(outline, language)));

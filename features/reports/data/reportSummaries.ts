@@ -55,7 +55,8 @@ export type ReportSummary = Awaited<ReturnType<typeof selectSummaries>>[number];
 
 /** Newest first. Without `limit`, returns every report. */
 export function listReportSummaries(queries: Queries, filter: StatusFilter, limit?: number) {
-  const query = selectSummaries(queries, inArray(reports.status, statusFilters[filter]));
+  const hasStatus = filter === 'all' ? undefined : inArray(reports.status, statusFilters[filter]);
+ const query = selectSummaries(queries, hasStatus);
   return limit === undefined ? query : query.limit(limit);
 }
 

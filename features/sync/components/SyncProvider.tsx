@@ -26,13 +26,11 @@ function FirstSyncScreen() {
   );
 }
 
-/** Keeps the workspace in sync. The app opens after the first sync, or as soon as that fails. */
+/** Keeps the workspace in sync. The app opens after the first page, or as soon as that fails. */
 export function SyncProvider({ children }: { children: ReactNode }) {
   useSyncTriggers();
   const hasFailed = useSyncActivity((activity) => activity.failure !== null);
-  const hasData = useLiveQuery(['hasCompletedFirstSync'], async (queries) =>
-    Boolean((await readSyncState(queries))?.firstSyncedAt),
-  );
+  const hasData = useLiveQuery(['hasPulledFirstPage'], async (queries) => Boolean((await readSyncState(queries))?.syncEpoch));
   const [isOpen, setIsOpen] = useState(false);
   if (!isOpen && (hasData || hasFailed)) setIsOpen(true);
 

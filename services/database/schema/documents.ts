@@ -34,7 +34,7 @@ export const signatures = sqliteTable(
     imageFileId: text(),
     imageSha256: text(),
   },
-  (table) => [index('signature_report').on(table.reportId)],
+  (table) => [index('signature_snapshot').on(table.snapshotId)],
 );
 
 export const payments = sqliteTable('payment', {

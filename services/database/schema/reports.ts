@@ -25,6 +25,7 @@ export const reports = sqliteTable(
   (table) => [
     index('report_property').on(table.propertyId),
     index('report_inspected_at').on(table.inspectedAt),
+index('report_status').on(table.status, table.inspectedAt),
   ],
 );
 
@@ -40,7 +41,7 @@ export const reportParties = sqliteTable(
     forwardingAddress: text(),
     isForwardingAddressWithheld: integer({ mode: 'boolean' }).notNull().default(false),
   },
-  (table) => [index('report_party_report').on(table.reportId)],
+  (table) => [index('report_party_report').on(table.reportId), index('report_party_contact').on(table.contactId)],
 );
 
 export const rooms = sqliteTable(
