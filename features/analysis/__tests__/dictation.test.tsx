@@ -4,8 +4,9 @@ import { ExpoSpeechRecognitionModule as nativeModule } from 'expo-speech-recogni
 import { Platform } from 'react-native';
 
 import { insertItem, readRecord } from '@/testing/factories';
+import { serveResponses } from '@/testing/fakeServer';
 
-import { buildItemProposal, createRoom, stubServer } from './roomFixture';
+import { buildItemProposal, createRoom } from './roomFixture';
 
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-GB' }]),
@@ -106,14 +107,14 @@ test('closing the sheet releases the microphone and keeps the text', async () =>
 });
 
 test('only the transcript is sent, in the interface language', async () => {
-  const requests = stubServer(200, { items: [buildItemProposal()] });
+  const requests = serveResponses({ '*': [200, { items: [buildItemProposal()] }] });
   await startDictation();
   emitResult('two radiators');
 
   fireEvent.press(screen.getByRole('button', { name: 'Propose items' }));
 
   await screen.findByText('Radiator × 2');
-  expect(JSON.parse(requests[0].data)).toEqual({ transcript: 'two radiators', language: 'en' });
+  expect(requests[0].body).toEqual({ transcript: 'two radiators', language: 'en' });
 });
 
 test('one tap saves the transcript as a remark', async () => {

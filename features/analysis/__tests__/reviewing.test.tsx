@@ -4,17 +4,18 @@ import { getMediaServices } from '@/features/media';
 import { updateRecord } from '@/services/database';
 import { analysisRequests } from '@/services/database/schema/analysis';
 import { insertItem, readRecord, readTable } from '@/testing/factories';
+import { serveResponses } from '@/testing/fakeServer';
 
 import { acceptProposals } from '../data/reviewing';
 import { reviewProposals } from '../domain/proposals';
-import { buildItemProposal, createRoom, stubServer } from './roomFixture';
+import { buildItemProposal, createRoom } from './roomFixture';
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openProposals(room, fields = {}) {
-  stubServer(200, { items: [buildItemProposal(fields)] });
+  serveResponses({ '*': [200, { items: [buildItemProposal(fields)] }] });
   await room.enqueue();
   room.renderRoom();
   await pressButton(/Results ready/);
@@ -120,13 +121,13 @@ describe('a proposal', () => {
 describe('a request', () => {
   test('made offline is sent after a restart', async () => {
     const room = await createRoom();
-    stubServer(0);
+    serveResponses({});
     await room.enqueue();
     room.renderRoom();
     await screen.findByText('Waiting for a connection');
 
     screen.unmount();
-    stubServer(200, { items: [buildItemProposal()] });
+    serveResponses({ '*': [200, { items: [buildItemProposal()] }] });
     room.renderRoom();
 
     expect(await screen.findByText('Results ready')).toBeOnTheScreen();
@@ -137,7 +138,7 @@ describe('a request', () => {
     ['a rate limit', 429, {}],
   ])('keeps waiting after %s', async (_, status, data) => {
     const room = await createRoom();
-    stubServer(status, data);
+    serveResponses({ '*': [status, data] });
     await room.enqueue();
 
     room.renderRoom();
@@ -147,12 +148,12 @@ describe('a request', () => {
 
   test('that failed can be retried', async () => {
     const room = await createRoom();
-    stubServer(503);
+    serveResponses({ '*': [503, {}] });
     await room.enqueue();
     room.renderRoom();
     await pressButton(/Analysis unavailable, add items manually/);
 
-    stubServer(200, { items: [buildItemProposal()] });
+    serveResponses({ '*': [200, { items: [buildItemProposal()] }] });
     await pressButton('Retry');
 
     expect(await screen.findByText('Radiator × 2')).toBeOnTheScreen();
@@ -162,7 +163,7 @@ describe('a request', () => {
     const room = await createRoom();
     const { files } = getMediaServices(room.workspace);
     jest.spyOn(files, 'readResizedJpeg').mockResolvedValue(Uint8Array.of(0, 1, 2).subarray(1));
-    const requests = stubServer(200, { items: [] });
+    const requests = serveResponses({ '*': [200, { items: [] }] });
     await room.enqueue({ mediaId: 'photo' });
 
     room.renderRoom();
@@ -170,12 +171,12 @@ describe('a request', () => {
 
     expect(files.readResizedJpeg).toHaveBeenCalledWith('photo', 1600);
     expect(requests).toMatchObject([{ params: { language: 'en', roomType: 'kitchen' } }]);
-    expect([...new Uint8Array(requests[0].data)]).toEqual([1, 2]);
+    expect([...new Uint8Array(requests[0].body)]).toEqual([1, 2]);
   });
 
   test('that is waiting is listed at Review, where one tap saves its transcript', async () => {
     const room = await createRoom();
-    stubServer(0);
+    serveResponses({});
     await room.enqueue();
     room.renderReview();
     await screen.findByText('1 analysis waiting');

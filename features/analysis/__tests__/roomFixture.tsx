@@ -1,6 +1,3 @@
-import { AxiosError } from 'axios';
-
-import { api } from '@/services/api';
 import { items } from '@/services/database';
 import { useSessionStore } from '@/services/session';
 import { createWorkspace, insertReport, insertRoom, readTable } from '@/testing/factories';
@@ -19,18 +16,6 @@ export function buildItemProposal(fields = {}) {
     confidence: 0.9,
     ...fields,
   };
-}
-
-/** Replaces the network. `status` 0 is no connection. Returns the requests that were sent. */
-export function stubServer(status, data = {}) {
-  const requests = [];
-  api.defaults.adapter = async (config) => {
-    requests.push(config);
-    const response = status ? { status, data, config, headers: {} } : undefined;
-    if (status === 200) return response;
-    throw new AxiosError('Request failed', undefined, config, undefined, response);
-  };
-  return requests;
 }
 
 export async function createRoom() {

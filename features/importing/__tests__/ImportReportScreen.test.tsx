@@ -4,11 +4,11 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 
-import { stubServer } from '@/features/analysis/__tests__/roomFixture';
 import { items, rooms } from '@/services/database';
 import { useSessionStore } from '@/services/session';
 import { createFileStorage } from '@/services/storage';
 import { createWorkspace, insertReport, readTable } from '@/testing/factories';
+import { serveResponses } from '@/testing/fakeServer';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { ImportBanner, ImportProvider } from '..';
@@ -45,7 +45,7 @@ async function pickFile(content = pdfBytes) {
 }
 
 async function openReview() {
-  stubServer(200, buildImportedReport());
+  serveResponses({ '*': [200, buildImportedReport()] });
   const context = await openScreen();
   await pickFile();
   await screen.findByRole('button', { name: 'Accept 2 items' });
@@ -98,7 +98,7 @@ test('the choices of a review survive a restart', async () => {
 });
 
 test('no copy of the PDF remains once it is read', async () => {
-  stubServer(200, buildImportedReport());
+  serveResponses({ '*': [200, buildImportedReport()] });
   const { workspace } = await openScreen();
 
   const pickedFile = await pickFile();
@@ -109,7 +109,7 @@ test('no copy of the PDF remains once it is read', async () => {
 });
 
 test('a file over 20 MB is refused without being sent', async () => {
-  const requests = stubServer(200, buildImportedReport());
+  const requests = serveResponses({ '*': [200, buildImportedReport()] });
   await openScreen();
 
   await pickFile(new Uint8Array(25_000_000));
@@ -119,16 +119,16 @@ test('a file over 20 MB is refused without being sent', async () => {
 });
 
 test('a PDF picked offline is sent intact after a restart', async () => {
-  stubServer(0);
+  serveResponses({});
   const { reportId, restartApp } = await openScreen();
   await pickFile();
   await screen.findByText('PDF waiting for a connection');
 
-  const requests = stubServer(200, buildImportedReport());
+  const requests = serveResponses({ '*': [200, buildImportedReport()] });
   restartApp(() => <ImportBanner reportId={reportId} />);
 
   expect(await screen.findByText('Import ready to review')).toBeOnTheScreen();
-  expect([...new Uint8Array(requests[0].data)]).toEqual([...pdfBytes]);
+  expect([...new Uint8Array(requests[0].body)]).toEqual([...pdfBytes]);
 });
 
 test.each([
@@ -140,7 +140,7 @@ test.each([
 ])(
   'status %i with %j explains itself and keeps the blank report',
   async (status, body, message) => {
-    stubServer(status, { message: '', ...body });
+    serveResponses({ '*': [status, { message: '', ...body }] });
     const { workspace } = await openScreen();
 
     await pickFile();
@@ -151,12 +151,12 @@ test.each([
 );
 
 test('a failed analysis can be retried without picking the file again', async () => {
-  stubServer(503, { code: 'analysis_unavailable', message: '' });
+  serveResponses({ '*': [503, { code: 'analysis_unavailable', message: '' }] });
   await openScreen();
   await pickFile();
   await screen.findByText('Analysis unavailable, add items manually');
 
-  stubServer(200, buildImportedReport());
+  serveResponses({ '*': [200, buildImportedReport()] });
   await press('Retry');
 
   expect(await screen.findByRole('button', { name: 'Accept 2 items' })).toBeOnTheScreen();

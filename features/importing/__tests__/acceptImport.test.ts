@@ -4,7 +4,8 @@ import fc from 'fast-check';
 
 import { items, keyEntries, meterReadings, rooms } from '@/services/database';
 import { reportImports } from '@/services/database/schema/importing';
-import { createWorkspace,
+import {
+  createWorkspace,
   insertItem,
   insertRecord,
   insertReport,
@@ -22,7 +23,9 @@ async function createDraft(fields = {}) {
   const workspace = await createWorkspace();
   const reportId = await insertReport(workspace, fields);
   const file = { id: randomUUID(), fileName: 'report.pdf', byteCount: 1, wrappedKey: 'key' };
-  await workspace.database.write((transaction) => transaction.insert(reportImports).values({ ...file, reportId, status: 'answered' }));
+  await workspace.database.write((transaction) =>
+    transaction.insert(reportImports).values({ ...file, reportId, status: 'answered' }),
+  );
   return {
     workspace,
     reportId,

@@ -56,7 +56,10 @@ export async function acceptImport(
 ): Promise<boolean> {
   const report = await findRecord(transaction, 'report', reportId);
   if (!report || report.deleted || report.status !== 'draft') return false;
-  const deletedImports = await transaction.delete(reportImports).where(eq(reportImports.reportId, reportId)).returning({ id: reportImports.id });
+  const deletedImports = await transaction
+    .delete(reportImports)
+    .where(eq(reportImports.reportId, reportId))
+    .returning({ id: reportImports.id });
   const isAlreadyAccepted = deletedImports.length === 0;
   if (isAlreadyAccepted) return true;
   const included = getIncludedPart(proposal);

@@ -54,3 +54,14 @@ it('shows how many keys are missing', async () => {
 
   expect(await screen.findByText('1 missing')).toBeOnTheScreen();
 });
+
+it('adds one key on a double tap', async () => {
+  const workspace = await renderKeys('move_in');
+  const chip = await findButton('Letterbox');
+
+  fireEvent.press(chip);
+  fireEvent.press(chip);
+
+  await screen.findByText('1 handed over');
+  expect(await readTable(workspace, keyEntries)).toHaveLength(1);
+});

@@ -16,8 +16,13 @@ export async function addKey(
   key: Pick<KeyEntry, 'label' | 'purpose'>,
 ): Promise<string> {
   const keys = await listKeys(transaction, reportId);
-  const duplicate = keys.find(({ label, purpose }) => label === key.label && purpose === key.purpose);
-  return duplicate?.id ?? createRecord(transaction, 'key_entry', { ...key, reportId, order: getNextOrder(keys) });
+  const duplicate = keys.find(
+    ({ label, purpose }) => label === key.label && purpose === key.purpose,
+  );
+  return (
+    duplicate?.id ??
+    createRecord(transaction, 'key_entry', { ...key, reportId, order: getNextOrder(keys) })
+  );
 }
 
 /** Adds to the stored count, so that quick successive taps all count. */

@@ -21,12 +21,7 @@ export function useBalance() {
   const isFocused = useIsScreenFocused();
   const stored = useLiveQuery(['knownBalance'], async (queries) => ({
     known: await queries.select().from(knownBalances).get(),
-    captureCount: (
-      await queries
-        .select({ id: payments.id })
-        .from(payments)
-        .where(eq(payments.status, 'captured'))
-    ).length,
+    captureCount: await queries.$count(payments, eq(payments.status, 'captured')),
   }));
 
   const request = useQuery({

@@ -24,9 +24,7 @@ async function insertFinalisedMoveIn(workspace, content = JSON.stringify(moveIn)
     await insertRecord(workspace, 'report_party', { reportId, contactId, role });
   }
   await workspace.database.write((transaction) =>
-    finaliseReport(transaction, reportId, { content,
-      sha256: '0'.repeat(64),
-    }),
+    finaliseReport(transaction, reportId, { content, sha256: '0'.repeat(64) }),
   );
   return propertyId;
 }
@@ -128,8 +126,13 @@ test.each(['{"rooms": [', '{"schemaVersion": 2, "rooms": []}'])(
     const workspace = await createWorkspace();
     const propertyId = await insertFinalisedMoveIn(workspace, content);
 
-    const reportId = await startVisit(renderScreen(NewReportScreen, { workspace, params: { propertyId } }));
+    const reportId = await startVisit(
+      renderScreen(NewReportScreen, { workspace, params: { propertyId } }),
+    );
 
-    expect(await readRecord(workspace, 'report', reportId)).toMatchObject({ type: 'move_out', previousReportId: null });
+    expect(await readRecord(workspace, 'report', reportId)).toMatchObject({
+      type: 'move_out',
+      previousReportId: null,
+    });
   },
 );

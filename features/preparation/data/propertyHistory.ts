@@ -2,19 +2,14 @@ import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
 import { findSnapshot } from '@/features/reports';
 import type { Schemas } from '@/services/api';
-import {
-  contacts,
-  
-  type Queries,
-  type Report,
-  reportParties,
-  reports,
-} from '@/services/database';
+import { contacts, type Queries, type Report, reportParties, reports } from '@/services/database';
 
 export type PreviousReport = { report: Report; snapshot: Schemas['ReportSnapshot'] };
 
 function selectParties(queries: Queries, reportId: string, condition?: SQL) {
-  return queries.select(getTableColumns(reportParties)).from(reportParties)
+  return queries
+    .select(getTableColumns(reportParties))
+    .from(reportParties)
     .leftJoin(contacts, eq(contacts.id, reportParties.contactId))
     .where(and(eq(reportParties.reportId, reportId), eq(reportParties.deleted, false), condition))
     .orderBy(reportParties.order);
@@ -49,7 +44,9 @@ export async function readPropertyHistory(queries: Queries, propertyId: string) 
   const latestReport = finalisedReports[0] ?? allReports[0];
   return {
     latestFinalisedType: finalisedReports[0]?.type ?? null,
-    latestParties: latestReport ? await selectParties(queries, latestReport.id, eq(contacts.deleted, false)) : [],
+    latestParties: latestReport
+      ? await selectParties(queries, latestReport.id, eq(contacts.deleted, false))
+      : [],
     move_in: await findLatest('move_in'),
     move_out: await findLatest('move_out'),
   };

@@ -31,7 +31,10 @@ function copyRoom(room: SnapshotRoom, language: Language) {
 }
 
 function copyItem(item: SnapshotItem, language: Language): NewItem {
-  return { ...pick(item, ['catalogKey', 'category', 'quantity', 'materials']), name: translateItemName(item, language) };
+  return {
+    ...pick(item, ['catalogKey', 'category', 'quantity', 'materials']),
+    name: translateItemName(item, language),
+  };
 }
 
 function copyMeter(meter: Snapshot['meters'][number]) {
@@ -71,7 +74,9 @@ export function createMoveOutContent(moveIn: Snapshot, language: Language): Repo
     })),
     // No key counts as returned until the inspector says so.
     keyEntries: moveIn.keyEntries.map((keyEntry) => ({
- ...translateKey(keyEntry, language), count: 0, previousCount: keyEntry.count,
+      ...translateKey(keyEntry, language),
+      count: 0,
+      previousCount: keyEntry.count,
     })),
   };
 }
@@ -82,7 +87,10 @@ export function createMoveInContent(moveOut: Snapshot, language: Language): Repo
       ...copyRoom(room, language),
       items: room.items
         .filter((item) => !item.isMissing)
-        .map((item) => ({ ...copyItem(item, language), ...pick(item, ['description', 'defects']) })),
+        .map((item) => ({
+          ...copyItem(item, language),
+          ...pick(item, ['description', 'defects']),
+        })),
     })),
     meters: moveOut.meters.map(copyMeter),
     keyEntries: moveOut.keyEntries

@@ -56,7 +56,7 @@ export type ReportSummary = Awaited<ReturnType<typeof selectSummaries>>[number];
 /** Newest first. Without `limit`, returns every report. */
 export function listReportSummaries(queries: Queries, filter: StatusFilter, limit?: number) {
   const hasStatus = filter === 'all' ? undefined : inArray(reports.status, statusFilters[filter]);
- const query = selectSummaries(queries, hasStatus);
+  const query = selectSummaries(queries, hasStatus);
   return limit === undefined ? query : query.limit(limit);
 }
 

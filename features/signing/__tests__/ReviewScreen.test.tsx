@@ -122,3 +122,13 @@ test('prints a signed report without its signatures', async () => {
   await waitFor(() => expect(printAsync).toHaveBeenCalled());
   expect(printAsync.mock.lastCall[0].html).toContain('No signature yet.');
 });
+
+test('warns that a report prepared ahead of the visit has another date', async () => {
+  const { workspace, reportId } = await createCompleteDraft({
+    inspectedAt: '2020-03-02T12:00:00.000Z',
+  });
+
+  renderScreen(ReviewScreen, { workspace, params: { reportId } });
+
+  expect(await screen.findByText('The report is dated 2 March 2020, not today')).toBeVisible();
+});

@@ -5,11 +5,18 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getMediaServices } from '@/features/media';
 import { signatures } from '@/services/database';
 import { sharePlaintextCopy } from '@/services/storage';
-import { readRecord, readTable } from '@/testing/factories';
+import { insertContact, insertRecord, readRecord, readTable } from '@/testing/factories';
 import { renderScreen } from '@/testing/renderScreen';
 
+import { finaliseDraft } from '../data/finaliseDraft';
 import { SignScreen } from '../screens/SignScreen';
-import { createReadyReport, createSignedReport, insertSignature } from './factories';
+import {
+  createCompleteDraft,
+  createReadyReport,
+  createSignedReport,
+  insertParty,
+  insertSignature,
+} from './factories';
 
 jest.mock('../data/exportPng', () => ({ exportPng: async () => new Uint8Array([137, 80]) }));
 jest.mock('@/services/storage/plaintextCopies');
@@ -222,4 +229,26 @@ test('shares the text copy', async () => {
   await waitFor(() => expect(sharePlaintextCopy).toHaveBeenCalled());
   const bytes = await sharePlaintextCopy.mock.lastCall[0].readChunk(0);
   expect(Buffer.from(bytes).toString()).toContain('- Camille Exemple (Tenant)');
+});
+
+test('has an agent sign once for two landlords', async () => {
+  const report = await createCompleteDraft();
+  const { workspace, reportId } = report;
+  const contact = { fullName: 'Claude Martin', address: '2 place Bellecour' };
+  const secondLandlordId = await insertParty(workspace, reportId, { role: 'landlord', contact });
+  const contactId = await insertContact(workspace, { fullName: 'Alex Agent', role: 'agent' });
+  for (const representedPartyId of [report.landlordId, secondLandlordId]) {
+    const party = { reportId, contactId, role: 'representative', representedPartyId };
+    await insertRecord(workspace, 'report_party', party);
+  }
+  await finaliseDraft(workspace.database, reportId);
+  await insertSignature(report, report.tenantId);
+  await renderSign(report);
+
+  drawLine();
+  await consentAndSign();
+
+  await waitFor(async () =>
+    expect((await readRecord(workspace, 'report', reportId)).status).toBe('signed'),
+  );
 });

@@ -28,8 +28,9 @@ export function DraftChecks({ snapshot, wasFinaliseBlocked }: Props) {
   const navigation = useRootNavigation();
   const write = useWrite();
   const { reportId } = snapshot;
-  const missingFields = listMissingFields(snapshot, t);
-  const warnings = listWarnings(snapshot, useLanguage(), t);
+  const language = useLanguage();
+  const missingFields = listMissingFields(snapshot, language, t);
+  const warnings = listWarnings(snapshot, language, t);
   const leavingTenants = snapshot.parties.filter(
     (party) => snapshot.isMoveOut && party.role === 'tenant',
   );
@@ -61,8 +62,10 @@ export function DraftChecks({ snapshot, wasFinaliseBlocked }: Props) {
           label={t('signing.review.language')}
           options={languageOptions}
           value={snapshot.language}
-          onChange={(language) =>
-            write((transaction) => updateRecord(transaction, 'report', reportId, { language }))
+          onChange={(value) =>
+            write((transaction) =>
+              updateRecord(transaction, 'report', reportId, { language: value }),
+            )
           }
         />
       </View>

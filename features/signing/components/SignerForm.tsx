@@ -36,7 +36,7 @@ export function SignerForm({ document, signer, number, signerCount }: Props) {
   const { database } = useWorkspace();
   const files = useFiles();
   const { snapshot } = document;
-  const { party, principal } = signer;
+  const { party, principals } = signer;
   const drawing = useRef<Svg>(null);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [wasSignPressed, setWasSignPressed] = useState(false);
@@ -87,8 +87,9 @@ export function SignerForm({ document, signer, number, signerCount }: Props) {
   }
 
   const { roomCount, itemCount, flaggedCount } = snapshot.totals;
-  const capacity = principal
-    ? t('signing.sign.onBehalfOf', { name: principal.fullName })
+  const principalNames = principals.map(({ fullName }) => fullName).join(', ');
+  const capacity = principalNames
+    ? t('signing.sign.onBehalfOf', { name: principalNames })
     : t(`reports.role.${party.role}`);
   const isBusy = saving.isPending || saving.isSuccess;
 

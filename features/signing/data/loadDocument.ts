@@ -1,11 +1,14 @@
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { keyBy } from 'es-toolkit';
 
+import { findSnapshot } from '@/features/reports';
 import { listSignatures } from '@/features/sync';
 import {
   contacts,
   findRecord,
   items,
   keyEntries,
+  type Media,
   media,
   meterReadings,
   type Queries,
@@ -17,7 +20,23 @@ import {
 
 import { buildSnapshot } from '../domain/buildSnapshot';
 import type { ReportDocument } from '../domain/renderDocument';
-import type { Snapshot, SnapshotSource } from '../domain/snapshot';
+import { listSnapshotMedia, type SnapshotSource } from '../domain/snapshot';
+
+/** The annotations are those of the move-in's snapshot, since its rows may have changed since. */
+async function loadMoveInMedia(
+  queries: Queries,
+  { previousReportId }: Report,
+  mediaIds: string[],
+): Promise<Media[]> {
+  if (!previousReportId || mediaIds.length === 0) return [];
+  const moveIn = await findSnapshot(queries, await findRecord(queries, 'report', previousReportId));
+  const signedMediaById = keyBy(moveIn ? listSnapshotMedia(moveIn.snapshot) : [], ({ id }) => id);
+  const rows = await queries
+    .select()
+    .from(media)
+    .where(and(inArray(media.id, mediaIds), eq(media.deleted, false)));
+  return rows.map((row) => ({ ...row, annotations: (signedMediaById[row.id] ?? row).annotations }));
+}
 
 async function loadSnapshotSource(
   queries: Queries,
@@ -39,9 +58,12 @@ async function loadSnapshotSource(
     .select()
     .from(contacts)
     .where(
-      inArray(
-        contacts.id,
-        partyRows.map((party) => party.contactId),
+      and(
+        inArray(
+          contacts.id,
+          partyRows.map((party) => party.contactId),
+        ),
+        eq(contacts.deleted, false),
       ),
     );
   const itemRows = await queries
@@ -81,16 +103,13 @@ async function loadSnapshotSource(
       .from(media)
       .where(isInReport(media))
       .orderBy(media.capturedAt, media.id),
-    moveInMedia: await queries
-      .select()
-      .from(media)
-      .where(and(inArray(media.id, moveInMediaIds), eq(media.deleted, false))),
+    moveInMedia: await loadMoveInMedia(queries, report, moveInMediaIds),
   };
 }
 
 /**
  * A draft is built from its rows; a finalised report is read from its snapshot alone. Returns null
- * when the report is deleted, or when a row that it needs has not reached this device.
+ * when the report is deleted, or when a row that it needs is absent or unreadable.
  */
 export async function loadDocument(
   queries: Queries,
@@ -104,11 +123,8 @@ export async function loadDocument(
     return source && { snapshot: buildSnapshot(source), snapshotRecord: null, signatures: [] };
   }
 
-  const record = report.snapshotId && (await findRecord(queries, 'snapshot', report.snapshotId));
-  if (!record) return null;
-  return {
-    snapshot: JSON.parse(record.content) as Snapshot,
-    snapshotRecord: { id: record.id, sha256: record.sha256 },
-    signatures: await listSignatures(queries, record.id),
-  };
+  const finalised = await findSnapshot(queries, report);
+  return (
+    finalised && { ...finalised, signatures: await listSignatures(queries, report.snapshotId) }
+  );
 }

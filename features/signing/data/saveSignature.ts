@@ -4,7 +4,7 @@ import type { LocalDatabase } from '@/services/database';
 import type { Bytes } from '@/services/encryption';
 
 import type { FinalisedDocument } from '../domain/renderDocument';
-import type { Signer } from '../domain/signers';
+import { describeCapacity, type Signer } from '../domain/signers';
 import { getDocumentLabels } from '../domain/snapshot';
 
 type SignatureInput = {
@@ -26,23 +26,24 @@ export async function saveSignature(
   const image = png && (await files.storeBytes(png, 'image/png', { reportId }));
   await database.write(async (transaction) => {
     const signatures = await listSignatures(transaction, document.snapshotRecord.id);
-    if (
-      signatures.some(({ partyId, outcome }) => partyId === signer.party.id && outcome === 'signed')
-    )
-      return;
-    await addSignature(transaction, {
-      snapshotId: document.snapshotRecord.id,
-      partyId: signer.party.id,
-      outcome: image ? 'signed' : 'refused',
-      signerName: signer.party.fullName,
-      signerCapacity: signer.capacityText,
-      signerEmail: email,
-      signerComment: comment,
-      consentText: image ? getDocumentLabels(language).consent : '',
-      signedAt: new Date().toISOString(),
-      timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
-      imageFileId: image?.fileId ?? null,
-      imageSha256: image?.sha256 ?? null,
-    });
+    const signedPartyIds = signatures
+      .filter(({ outcome }) => outcome === 'signed')
+      .map(({ partyId }) => partyId);
+    for (const party of signer.parties.filter(({ id }) => !signedPartyIds.includes(id))) {
+      await addSignature(transaction, {
+        snapshotId: document.snapshotRecord.id,
+        partyId: party.id,
+        outcome: image ? 'signed' : 'refused',
+        signerName: party.fullName,
+        signerCapacity: describeCapacity(party),
+        signerEmail: email,
+        signerComment: comment,
+        consentText: image ? getDocumentLabels(language).consent : '',
+        signedAt: new Date().toISOString(),
+        timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+        imageFileId: image?.fileId ?? null,
+        imageSha256: image?.sha256 ?? null,
+      });
+    }
   });
 }

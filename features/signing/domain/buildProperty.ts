@@ -35,7 +35,7 @@ export function buildProperty(property: Property, language: Language): SnapshotP
   ];
   return {
     // The notes are private to the team.
-    ...omit(property, ['notes', 'version', 'deleted', 'createdBy', 'updatedAt']),
+    ...omit(property, ['notes', 'version', 'deleted', 'deletionId', 'createdBy', 'updatedAt']),
     summaryText: joinDetails(typeText, surfaceText, lettingText),
     facts: facts.filter((fact) => fact.text !== ''),
   };

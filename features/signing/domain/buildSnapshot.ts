@@ -1,5 +1,10 @@
 import type { Language } from '@/config/i18n';
-import { getConditionName } from '@/features/catalog';
+import {
+  getConditionName,
+  translateItemName,
+  translateKey,
+  translateRoomName,
+} from '@/features/catalog';
 import { conditions, type KeyEntry, type Report } from '@/services/database';
 import { formatDateTime, formatLongDate } from '@/utils/format';
 
@@ -58,8 +63,20 @@ function countTotals(
   };
 }
 
+/** Catalog names were picked in the interface language, which may not be the document's. */
+function translateNames(source: SnapshotSource): SnapshotSource {
+  const { language } = source.report;
+  return {
+    ...source,
+    rooms: source.rooms.map((room) => ({ ...room, name: translateRoomName(room, language) })),
+    items: source.items.map((item) => ({ ...item, name: translateItemName(item, language) })),
+    keyEntries: source.keyEntries.map((key) => ({ ...key, ...translateKey(key, language) })),
+  };
+}
+
 /** Also accepts an incomplete draft, for the preview; `findFinalisingIssues` lists what it lacks. */
-export function buildSnapshot(source: SnapshotSource): Snapshot {
+export function buildSnapshot(storedSource: SnapshotSource): Snapshot {
+  const source = translateNames(storedSource);
   const { report, team } = source;
   const { language, smokeDetectorStatus } = report;
   const labels = getDocumentLabels(language);

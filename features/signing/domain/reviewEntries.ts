@@ -1,9 +1,10 @@
+import { isToday } from 'date-fns/isToday';
 import type { TFunction } from 'i18next';
 
 import type { Language } from '@/config/i18n';
-import { catalog } from '@/features/catalog';
+import { catalog, translateItemName, translateKey, translateRoomName } from '@/features/catalog';
 import type { RouteName, RouteParameters } from '@/services/navigation';
-import { joinDetails } from '@/utils/format';
+import { formatLongDate, joinDetails } from '@/utils/format';
 
 import { type FinalisingIssue, findFinalisingIssues } from './finalisingRules';
 import { listSnapshotItems, type Snapshot, type SnapshotMeter } from './snapshot';
@@ -15,6 +16,7 @@ export type ReviewEntry = { title: string; hint: string; destination: Destinatio
 function locateIssue(
   { code, target }: FinalisingIssue,
   snapshot: Snapshot,
+  language: Language,
   t: TFunction,
 ): Omit<ReviewEntry, 'hint'> {
   const { reportId } = snapshot;
@@ -61,13 +63,16 @@ function locateIssue(
     case 'walls_missing':
     case 'ceiling_missing': {
       const room = findTarget(snapshot.rooms);
-      return { title: room.name, destination: ['Room', { reportId, roomId: room.id }] };
+      return {
+        title: translateRoomName(room, language),
+        destination: ['Room', { reportId, roomId: room.id }],
+      };
     }
     case 'item_condition_missing': {
       const room = snapshot.rooms.find(({ items }) => items.some((item) => item.id === target))!;
       const item = findTarget(room.items);
       return {
-        title: joinDetails(room.name, item.name),
+        title: joinDetails(translateRoomName(room, language), translateItemName(item, language)),
         destination: ['Room', { reportId, roomId: room.id, itemId: item.id }],
       };
     }
@@ -83,7 +88,7 @@ function locateIssue(
       return {
         title: joinDetails(
           t('signing.review.sections.keys'),
-          findTarget(snapshot.keyEntries).label,
+          translateKey(findTarget(snapshot.keyEntries), language).label,
         ),
         destination: ['Keys', { reportId }],
       };
@@ -91,11 +96,15 @@ function locateIssue(
 }
 
 /** What blocks Finalise, except forwarding addresses, which Review edits in its own card. */
-export function listMissingFields(snapshot: Snapshot, t: TFunction): ReviewEntry[] {
+export function listMissingFields(
+  snapshot: Snapshot,
+  language: Language,
+  t: TFunction,
+): ReviewEntry[] {
   return findFinalisingIssues(snapshot)
     .filter((issue) => issue.code !== 'forwarding_address_missing')
     .map((issue) => ({
-      ...locateIssue(issue, snapshot, t),
+      ...locateIssue(issue, snapshot, language, t),
       hint: t(`signing.review.hints.${issue.code}`),
     }));
 }
@@ -112,6 +121,16 @@ function listMissingFurniture(snapshot: Snapshot, language: Language): string[] 
 export function listWarnings(snapshot: Snapshot, language: Language, t: TFunction): ReviewEntry[] {
   const { reportId, keyEntries } = snapshot;
   const warnings: ReviewEntry[] = [];
+  // A report that was prepared ahead of the visit still has the date of its creation.
+  if (!isToday(snapshot.inspectedAt)) {
+    warnings.push({
+      title: t('preparation.details.date'),
+      hint: t('signing.review.warnings.date', {
+        date: formatLongDate(snapshot.inspectedAt, language),
+      }),
+      destination: ['ReportDetails', { reportId }],
+    });
+  }
   if (snapshot.smokeDetectorStatus !== 'working') {
     warnings.push({
       title: t('signing.review.sections.smokeDetector'),

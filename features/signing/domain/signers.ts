@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { compact, groupBy, sortBy } from 'es-toolkit';
 
 import { listSigningParties } from '@/features/sync';
 import type { Signature } from '@/services/database';
@@ -6,30 +6,48 @@ import { joinDetails } from '@/utils/format';
 
 import type { Snapshot, SnapshotParty } from './snapshot';
 
+/** A person who signs once. An agent is one party for each party that it represents. */
 export type Signer = {
+  /** The first of `parties`. */
   party: SnapshotParty;
-  /** The party that an agent signs for. */
-  principal: SnapshotParty | undefined;
-  /** In the snapshot's language. */
-  capacityText: string;
-  /** The signature, or else the latest refusal. */
+  parties: SnapshotParty[];
+  /** The parties that an agent signs for. */
+  principals: SnapshotParty[];
+  /** The signature, or else the latest refusal. Undefined until all of `parties` have one. */
   signature: Signature | undefined;
 };
 
-export function isOnTenantSide({ party, principal }: Signer): boolean {
-  return (principal ?? party).role === 'tenant';
+export function isOnTenantSide({ party, principals }: Signer): boolean {
+  return [party, ...principals].some(({ role }) => role === 'tenant');
+}
+
+/** In the snapshot's language. */
+export function describeCapacity(party: SnapshotParty): string {
+  return joinDetails(party.roleText, party.representationText);
+}
+
+function findSignature(parties: SnapshotParty[], signatures: Signature[]): Signature | undefined {
+  const standingSignatures = parties.map((party) => {
+    const ownSignatures = signatures.filter((signature) => signature.partyId === party.id);
+    return ownSignatures.find(({ outcome }) => outcome === 'signed') ?? ownSignatures.at(-1);
+  });
+  if (standingSignatures.includes(undefined)) return undefined;
+  return standingSignatures.find((entry) => entry?.outcome === 'refused') ?? standingSignatures[0];
 }
 
 /** The parties that no agent represents, with the tenants and their agents first. */
 export function listSigners(snapshot: Snapshot, signatures: Signature[]): Signer[] {
-  const signers = listSigningParties(snapshot.parties).map((party) => {
-    const ownSignatures = signatures.filter((signature) => signature.partyId === party.id);
-    return {
-      party,
-      principal: snapshot.parties.find((other) => other.id === party.representedPartyId),
-      capacityText: joinDetails(party.roleText, party.representationText),
-      signature: ownSignatures.find(({ outcome }) => outcome === 'signed') ?? ownSignatures.at(-1),
-    };
-  });
+  const findPrincipal = (party: SnapshotParty) =>
+    snapshot.parties.find((other) => other.id === party.representedPartyId);
+  // An agent of both sides signs once for each, since a reservation belongs to one side.
+  const partiesBySigner = groupBy(listSigningParties(snapshot.parties), (party) =>
+    party.role === 'representative' ? `${party.contactId}/${findPrincipal(party)?.role}` : party.id,
+  );
+  const signers = Object.values(partiesBySigner).map((parties) => ({
+    party: parties[0]!,
+    parties,
+    principals: compact(parties.map(findPrincipal)),
+    signature: findSignature(parties, signatures),
+  }));
   return sortBy(signers, [(signer) => !isOnTenantSide(signer)]);
 }

@@ -43,7 +43,7 @@ test('text typed after a lost response is not folded into the op already sent', 
 test('a device that joins later receives the full history, page by page', async () => {
   const server = new InMemorySyncServer(2);
   const [first, newcomer] = [await createDevice(server), await createDevice(server)];
-  for (const _ of range(5)) await insertContact(first).then(() => first.sync());
+  for (let count = 0; count < 5; count += 1) await insertContact(first).then(() => first.sync());
   const onProgress = jest.fn();
 
   await newcomer.sync({}, onProgress);
@@ -88,7 +88,7 @@ test('100 edits made while a pull fails and rolls back all persist', async () =>
     const page = await first.transport.pullChanges(since);
     page.changes[0].payload.fullName = null;
     edits = range(100).map(async (index) => {
-      for (const _ of range(index)) await Promise.resolve();
+      for (let count = 0; count < index; count += 1) await Promise.resolve();
       await insertItem(first, roomId);
     });
     return page;

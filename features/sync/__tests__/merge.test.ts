@@ -44,7 +44,8 @@ test('two devices converge under any order of edits, syncs and choices', async (
 
       for (const device of devices) {
         await device.sync();
-        for (const _ of await device.listConflicts()) await device.resolve(side);
+        const conflictCount = (await device.listConflicts()).length;
+        for (let count = 0; count < conflictCount; count += 1) await device.resolve(side);
         await device.sync();
       }
       await syncInOrder(first, second);

@@ -6,6 +6,7 @@ import type { BadgeState } from '../domain/badgeState';
 export const badgeStyles: Record<BadgeState['name'], { tone: Tone; icon: IconName }> = {
   synced: { tone: 'success', icon: 'cloud-done-outline' },
   connecting: { tone: 'neutral', icon: 'sync-outline' },
+  downloading: { tone: 'accent', icon: 'cloud-download-outline' },
   pending: { tone: 'accent', icon: 'cloud-upload-outline' },
   offline: { tone: 'neutral', icon: 'cloud-offline-outline' },
   offlinePending: { tone: 'neutral', icon: 'cloud-offline-outline' },

@@ -34,14 +34,14 @@ export async function pullChanges(
 ): Promise<void> {
   let knownEpoch = state.syncEpoch;
   for await (const page of iteratePages(transport, state.cursor, onProgress)) {
-    const { changes, cursor, hasMore, syncEpoch } = page;
+    const { changes, cursor, syncEpoch } = page;
     knownEpoch ??= syncEpoch;
     if (syncEpoch !== knownEpoch) throw new SyncError('epochChanged');
-    if (state.firstSyncedAt && cursor === state.cursor) return;
-    const firstSyncedAt = state.firstSyncedAt ?? (hasMore ? null : new Date().toISOString());
+    if (state.syncEpoch && cursor === state.cursor) return;
+
     await database.write(async (transaction) => {
       await storeChanges(transaction, changes);
-      await transaction.update(syncStates).set({ cursor, syncEpoch, firstSyncedAt });
+      await transaction.update(syncStates).set({ cursor, syncEpoch });
     });
   }
 }

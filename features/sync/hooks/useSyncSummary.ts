@@ -34,6 +34,9 @@ export function useSyncSummary(): SyncSummary | undefined {
   const rejections = useRejectedOps();
   const failure = useSyncActivity((activity) => activity.failure);
   const hasSynced = useSyncActivity((activity) => activity.lastSyncedAt !== null);
+  const pulledPercent = useSyncActivity(
+    ({ progress }) => progress && Math.floor((100 * progress.pulledCount) / progress.totalCount),
+  );
   if (editCount === undefined || !conflicts || !rejections) return undefined;
   return {
     pendingCount: editCount + uploads.pendingCount,
@@ -41,5 +44,6 @@ export function useSyncSummary(): SyncSummary | undefined {
     failureCount: rejections.length + uploads.failedCount,
     failure,
     hasSynced,
+    pulledPercent,
   };
 }

@@ -120,7 +120,7 @@ CREATE TABLE `signature` (
 	`imageSha256` text
 );
 --> statement-breakpoint
-CREATE INDEX `signature_report` ON `signature` (`reportId`);--> statement-breakpoint
+CREATE INDEX `signature_snapshot` ON `signature` (`snapshotId`);--> statement-breakpoint
 CREATE TABLE `snapshot` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
@@ -217,6 +217,7 @@ CREATE TABLE `media` (
 --> statement-breakpoint
 CREATE INDEX `media_report` ON `media` (`reportId`);--> statement-breakpoint
 CREATE INDEX `media_room` ON `media` (`roomId`);--> statement-breakpoint
+CREATE INDEX `media_item` ON `media` (`itemId`);--> statement-breakpoint
 CREATE TABLE `item` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
@@ -301,6 +302,7 @@ CREATE TABLE `report_party` (
 );
 --> statement-breakpoint
 CREATE INDEX `report_party_report` ON `report_party` (`reportId`);--> statement-breakpoint
+CREATE INDEX `report_party_contact` ON `report_party` (`contactId`);--> statement-breakpoint
 CREATE TABLE `report` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
@@ -323,6 +325,7 @@ CREATE TABLE `report` (
 --> statement-breakpoint
 CREATE INDEX `report_property` ON `report` (`propertyId`);--> statement-breakpoint
 CREATE INDEX `report_inspected_at` ON `report` (`inspectedAt`);--> statement-breakpoint
+CREATE INDEX `report_status` ON `report` (`status`,`inspectedAt`);--> statement-breakpoint
 CREATE TABLE `room` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer DEFAULT 0 NOT NULL,
@@ -384,8 +387,7 @@ CREATE INDEX `sync_op_entity` ON `sync_op` (`entityId`);--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`deviceId` text PRIMARY KEY NOT NULL,
 	`cursor` integer DEFAULT 0 NOT NULL,
-	`syncEpoch` text,
-	`firstSyncedAt` text
+	`syncEpoch` text
 );
 --> statement-breakpoint
 CREATE TABLE `membership` (

@@ -29,7 +29,11 @@ export const media = sqliteTable(
     thumbnailSha256: text(),
     remoteKey: text(),
   },
-  (table) => [index('media_report').on(table.reportId), index('media_room').on(table.roomId), index('media_item').on(table.itemId)],
+  (table) => [
+    index('media_report').on(table.reportId),
+    index('media_room').on(table.roomId),
+    index('media_item').on(table.itemId),
+  ],
 );
 
 export type Media = typeof media.$inferSelect;

@@ -25,7 +25,7 @@ export const reports = sqliteTable(
   (table) => [
     index('report_property').on(table.propertyId),
     index('report_inspected_at').on(table.inspectedAt),
-index('report_status').on(table.status, table.inspectedAt),
+    index('report_status').on(table.status, table.inspectedAt),
   ],
 );
 
@@ -41,7 +41,10 @@ export const reportParties = sqliteTable(
     forwardingAddress: text(),
     isForwardingAddressWithheld: integer({ mode: 'boolean' }).notNull().default(false),
   },
-  (table) => [index('report_party_report').on(table.reportId), index('report_party_contact').on(table.contactId)],
+  (table) => [
+    index('report_party_report').on(table.reportId),
+    index('report_party_contact').on(table.contactId),
+  ],
 );
 
 export const rooms = sqliteTable(

@@ -58,9 +58,8 @@ export const confirmedEdits = sqliteTable('confirmed_edit', {
 export const syncStates = sqliteTable('sync_state', {
   deviceId: text().primaryKey(),
   cursor: integer().notNull().default(0),
+  /** Null until the first page is stored. */
   syncEpoch: text(),
-  /** Null until the first sync has pulled every page. */
-  firstSyncedAt: text(),
 });
 
 export type SyncOp = typeof syncOps.$inferSelect;
