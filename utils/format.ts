@@ -35,6 +35,13 @@ export function formatNumber(value: number, language = getLanguage()): string {
   return getFormatters(language).number.format(value);
 }
 
+/** Groups digits with spaces, since `parseDecimal` finds the English `1,234` ambiguous. */
+export function formatEditableNumber(value: number | null, language: Language): string {
+  if (value === null) return '';
+  const text = formatNumber(value, language);
+  return language === 'en' ? text.replaceAll(',', '\u202f') : text;
+}
+
 export function formatPrice(amountCents: number, language = getLanguage()): string {
   return getFormatters(language).price.format(amountCents / 100);
 }

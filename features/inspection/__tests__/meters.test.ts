@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import { formatEditableNumber } from '@/utils/format';
 import { parseDecimal } from '@/utils/parseDecimal';
 
-import { formatReading, listMeterIndexes } from '../domain/meters';
+import { listMeterIndexes } from '../domain/meters';
 
 it.each(['fr', 'en'])('in %s, parses every displayed reading back to its value', (language) => {
   const readings = fc
@@ -11,7 +12,7 @@ it.each(['fr', 'en'])('in %s, parses every displayed reading back to its value',
 
   fc.assert(
     fc.property(readings, (value) => {
-      expect(parseDecimal(formatReading(value, language), language)).toEqual({
+      expect(parseDecimal(formatEditableNumber(value, language), language)).toEqual({
         type: 'number',
         value,
       });

@@ -1,7 +1,5 @@
-import type { Language } from '@/config/i18n';
 import { type MeterKind, requiredMeterKinds } from '@/features/reports';
 import type { MeterReading } from '@/services/database';
-import { formatNumber } from '@/utils/format';
 
 export type MeterIndex = {
   field: 'value' | 'offPeakValue';
@@ -52,11 +50,4 @@ export function countMeters(meters: MeterReading[]): { completeCount: number; to
     completeCount: meters.filter(isMeterComplete).length,
     total: meters.length + findAbsentMeterKinds(meters).length,
   };
-}
-
-/** Groups digits with spaces, since `parseDecimal` finds the English `1,234` ambiguous. */
-export function formatReading(value: number | null, language: Language): string {
-  if (value === null) return '';
-  const text = formatNumber(value, language);
-  return language === 'en' ? text.replaceAll(',', '\u202f') : text;
 }

@@ -2,7 +2,7 @@ import { object, string } from 'yup';
 
 import type { Language } from '@/config/i18n';
 import type { EntityFields, Property } from '@/services/database';
-import { formatNumber } from '@/utils/format';
+import { formatEditableNumber } from '@/utils/format';
 import { parseDecimal } from '@/utils/parseDecimal';
 import { cleanOptionalText, cleanText } from '@/utils/text';
 
@@ -13,7 +13,7 @@ export function createPropertyFormValues(property: Partial<Property>, language: 
     postcode: property.postcode ?? '',
     city: property.city ?? '',
     type: property.type ?? 'flat',
-    surfaceM2: property.surfaceM2 ? formatNumber(property.surfaceM2, language) : '',
+    surfaceM2: formatEditableNumber(property.surfaceM2 ?? null, language),
     roomCount: property.roomCount?.toString() ?? '',
     isFurnished: property.isFurnished ?? false,
     floorNumber: property.floorNumber ?? '',

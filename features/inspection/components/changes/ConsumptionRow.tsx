@@ -5,9 +5,10 @@ import { Badge, ListRow, Typography } from '@/components/ui';
 import { useLanguage } from '@/hooks';
 import documentLabels from '@/services/api/generated/documentLabels.json';
 import type { MeterReading } from '@/services/database';
+import { formatEditableNumber } from '@/utils/format';
 
 import { getConsumption } from '../../domain/comparison';
-import { formatReading, listMeterIndexes } from '../../domain/meters';
+import { listMeterIndexes } from '../../domain/meters';
 import { meterIcons } from '../meters/meterIcons';
 
 export function ConsumptionRow({ meter, onPress }: { meter: MeterReading; onPress: () => void }) {
@@ -26,7 +27,7 @@ export function ConsumptionRow({ meter, onPress }: { meter: MeterReading; onPres
   }
 
   const indexes = listMeterIndexes(meter);
-  const formatIndex = (value: number | null) => formatReading(value, language) || '?';
+  const formatIndex = (value: number | null) => formatEditableNumber(value, language) || '?';
   const subtitle = indexes
     .map(({ previousValue, value }) => `${formatIndex(previousValue)} → ${formatIndex(value)}`)
     .join('\n');

@@ -5,11 +5,12 @@ import { TextField, type TextFieldProps, Typography } from '@/components/ui';
 import { useLanguage } from '@/hooks';
 import documentLabels from '@/services/api/generated/documentLabels.json';
 import type { MeterReading } from '@/services/database';
+import { formatEditableNumber } from '@/utils/format';
 import { parseDecimal } from '@/utils/parseDecimal';
 import { useAutosavedField } from '@/components/autosave';
 
 import { getConsumption } from '../../domain/comparison';
-import { formatReading, type MeterIndex } from '../../domain/meters';
+import { type MeterIndex } from '../../domain/meters';
 
 const MAX_READING_LENGTH = 24;
 const readingStyle = { fontSize: 18, fontWeight: '700' } as const;
@@ -22,11 +23,12 @@ type Props = Pick<TextFieldProps, 'ref' | 'editable' | 'autoFocus' | 'onSubmitEd
 export function ReadingField({ meter, index, ...props }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formatQuantity = (value: number) => `${formatReading(value, language)}\u00a0${meter.unit}`;
+  const formatQuantity = (value: number) =>
+    `${formatEditableNumber(value, language)}\u00a0${meter.unit}`;
   const { fieldProps, isFocused } = useAutosavedField<number | null>({
     reference: { entity: 'meter_reading', id: meter.id, field: index.field },
     storedValue: index.value,
-    formatValue: (value) => formatReading(value, language),
+    formatValue: (value) => formatEditableNumber(value, language),
     // Unreadable text clears the reading, so that an earlier keystroke is never signed for.
     parseText: (text) => {
       const result = parseDecimal(text, language);
