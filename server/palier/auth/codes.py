@@ -44,7 +44,7 @@ def create_code(session: Session, attempt: AddressAttempt, invitation_id: UUID |
 
 
 def consume_code(attempt: AddressAttempt, code: str) -> SignInCode:
-    """Use up the code or count a wrong attempt, in a transaction that a refusal does not undo."""
+    """Delete a valid code or count a wrong one, in a transaction that a refusal does not undo."""
     settings = get_settings()
     attempt.enforce_limit(settings.guess_rate_limit, "code_guess")
     with open_transaction() as session:

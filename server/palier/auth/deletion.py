@@ -27,7 +27,7 @@ from palier.teams.queries import list_active_members, lock_user_memberships, sel
 RETAINED_TABLE_NAMES = {IssuedDocument.__tablename__, StoredFile.__tablename__}
 
 
-def list_tables_with(column_name: str) -> list[Table]:
+def list_tables_with_column(column_name: str) -> list[Table]:
     """Derive the list from the schema, so that a new table is covered by default."""
     return [table for table in reversed(metadata.sorted_tables) if column_name in table.c]
 
@@ -37,14 +37,14 @@ def erase_team(session: Session, team_id: UUID) -> None:
     if session.scalar(select(paid_reports.exists())):
         raise ApiError(409, "issuing_in_progress", "A paid report is still being issued.")
     delete_team_files(session, team_id)
-    for table in list_tables_with("team_id"):
+    for table in list_tables_with_column("team_id"):
         if table.name not in RETAINED_TABLE_NAMES:
             session.exec(delete(table).where(table.c.team_id == team_id))
 
 
 def clear_authorship(session: Session, user_id: UUID) -> None:
     """Clear `created_by` in every team, including those that the user has left."""
-    for table in list_tables_with("created_by"):
+    for table in list_tables_with_column("created_by"):
         is_authored = table.c.created_by == user_id
         for team_id in session.scalars(select(table.c.team_id).where(is_authored).distinct()).all():
             session.exec(

@@ -94,7 +94,7 @@ CurrentOwner = Annotated[Member, Depends(get_current_owner)]
 
 
 def get_current_device(token: BearerToken, session: DatabaseSession) -> SignedInDevice:
-    """Authenticate an account route, and lock the account so that such requests take turns."""
+    """Authenticate an account route, and lock the account to serialise such requests."""
     claims = decode_token(token)
     row = session.exec(
         select(Account, DeviceSession)

@@ -25,7 +25,7 @@ from palier.settings import get_settings
 
 logger = logging.getLogger(__name__)
 
-CLIENT_SHARE_COUNT = 3
+ADDRESS_LIMIT_MULTIPLIER = 3
 """An e-mail address has the allowance of this many clients."""
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
@@ -93,7 +93,8 @@ class AddressAttempt:
     def _list_counters(self, limit: str) -> list[tuple[list[RateLimitItem], str]]:
         client_items = parse_many(limit)
         address_items = [
-            type(item)(item.amount * CLIENT_SHARE_COUNT, item.multiples) for item in client_items
+            type(item)(item.amount * ADDRESS_LIMIT_MULTIPLIER, item.multiples)
+            for item in client_items
         ]
         return [(client_items, f"{self.email} {self.client_id}"), (address_items, self.email)]
 

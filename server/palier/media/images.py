@@ -3,7 +3,7 @@
 from io import BytesIO
 from threading import BoundedSemaphore
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from palier.errors import ApiError
 
@@ -15,12 +15,12 @@ MAX_PRINT_BYTE_COUNT = 150_000
 PRINT_QUALITY = 72
 
 # A decoded image takes up to 200 MB.
-_decoding_slots = BoundedSemaphore(2)
+_decoding_semaphore = BoundedSemaphore(2)
 
 
 def render_print_jpeg(content: bytes, mime_type: str) -> bytes:
     """Return an upright JPEG without metadata. Raise `ApiError` if `content` is not valid."""
-    with _decoding_slots:
+    with _decoding_semaphore:
         image = _decode_image(content, mime_type)
     while True:
         output = BytesIO()
@@ -32,19 +32,39 @@ def render_print_jpeg(content: bytes, mime_type: str) -> bytes:
 
 
 def _decode_image(content: bytes, mime_type: str) -> Image.Image:
-    too_large = ApiError(
+    too_large_error = ApiError(
         413, "photo_too_large", f"The image exceeds the limit of {MAX_PIXEL_COUNT} pixels."
     )
     try:
         with Image.open(BytesIO(content), formats=[IMAGE_FORMATS[mime_type]]) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
-                raise too_large
+                raise too_large_error
             image.thumbnail((MAX_PRINT_EDGE, MAX_PRINT_EDGE))
-            upright = ImageOps.exif_transpose(image).convert("RGBA")
+            orientation = _read_orientation(image)
+            opaque = _convert_to_rgb(image)
     except Image.DecompressionBombError as error:
-        raise too_large from error
+        raise too_large_error from error
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(422, "invalid_media", f"The content is not valid {mime_type}.") from error
-    opaque = Image.new("RGB", upright.size, "white")
-    opaque.paste(upright, mask=upright)
+    # Only the orientation is copied: `exif_transpose` rewrites every tag, and fails on a bad one.
+    opaque.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(opaque)
+
+
+def _read_orientation(image: Image.Image) -> object:
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation)
+    except IndexError:
+        # Pillow raises it for a tag that holds no value.
+        return None
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    """Return a copy without metadata, on a white background."""
+    if image.mode == "I;16":
+        # `convert` clips 16-bit grey instead of scaling it.
+        image = image.point(lambda value: value / 256)
+    transparent = image.convert("RGBA")
+    opaque = Image.new("RGB", image.size, "white")
+    opaque.paste(transparent, mask=transparent)
     return opaque

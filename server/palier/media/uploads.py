@@ -110,7 +110,7 @@ def _has_video_signature(first_segment: bytes, mime_type: str) -> bool:
 
 
 def _lock_file(session: Session, team_id: UUID, header: SegmentHeader) -> StoredFile:
-    """Create the file's row if needed, and lock it so that concurrent retries take turns."""
+    """Create the file's row if needed, and lock it to serialise concurrent retries."""
     cipher = header.cipher
     # A media row reserves its id, or a former member could take it before the upload starts.
     if media := session.get(Media, cipher.file_id):

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.accounts import create_member
 from tests.api.operations import OPERATIONS, fill_path
 from tests.auth.steps import get_refusal
 
@@ -18,6 +19,13 @@ PRIVATE_OPERATIONS = [
 ]
 
 
+@pytest.fixture(scope="module")
+def signed_out_user(client):
+    user = create_member()
+    client.post("/auth/sign-out", headers=user.headers).raise_for_status()
+    return user
+
+
 @pytest.mark.parametrize(("method", "path"), PRIVATE_OPERATIONS)
 def test_private_route_refuses_a_missing_token(client, method, path):
     response = client.request(method, fill_path(path, uuid4()))
@@ -26,10 +34,8 @@ def test_private_route_refuses_a_missing_token(client, method, path):
 
 
 @pytest.mark.parametrize(("method", "path"), PRIVATE_OPERATIONS)
-def test_private_route_refuses_a_revoked_token(client, owner, method, path):
-    client.post("/auth/sign-out", headers=owner.headers)
-
-    response = client.request(method, fill_path(path, uuid4()), headers=owner.headers)
+def test_private_route_refuses_a_revoked_token(client, signed_out_user, method, path):
+    response = client.request(method, fill_path(path, uuid4()), headers=signed_out_user.headers)
 
     assert get_refusal(response) == (401, "invalid_token")
 

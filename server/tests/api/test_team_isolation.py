@@ -33,6 +33,12 @@ def other_team(client):
     return PopulatedTeam(client, create_member())
 
 
+@pytest.fixture(scope="module")
+def own_team(client):
+    """The only team whose records a test may change."""
+    return PopulatedTeam(client, create_member())
+
+
 def build_link_value(field, record_id):
     if field == "moveIn":
         return {"mediaIds": [record_id]}
@@ -75,8 +81,7 @@ def test_another_team_cannot_attach_a_file(team, other_team, entity, field):
 
 
 @pytest.mark.parametrize("entity", WRITABLE_ENTITIES)
-def test_client_cannot_write_a_server_owned_field(client, team, owner, entity):
-    own_team = PopulatedTeam(client, owner)
+def test_client_cannot_write_a_server_owned_field(team, own_team, entity):
     forged_values = {
         "teamId": str(team.device.user.team_id),
         "createdBy": str(team.device.user.user_id),

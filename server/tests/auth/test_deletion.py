@@ -9,7 +9,8 @@ from tests.auth.steps import get_account, get_refusal, request_code, sign_in_by_
 from tests.documents.factories import SyncedReport
 from tests.media.factories import build_jpeg, download_file
 from tests.sync.devices import Device, DraftReport
-from tests.teams.steps import invite, remove_member, transfer_team, upload_logo
+from tests.sync.test_hints import open_hint_socket, wait_for_close_code
+from tests.teams.steps import invite_member, remove_member, transfer_team, upload_logo
 
 
 def delete_account(client, user, email=None):
@@ -21,7 +22,7 @@ def list_file_ids_on_disk(team_id):
     return {path.name for path in get_team_directory(team_id).iterdir()}
 
 
-def find_traces(*values):
+def find_tables_containing_any(*values):
     return {table for value in values for table in find_tables_containing(value)}
 
 
@@ -29,14 +30,14 @@ def test_sole_owners_deletion_leaves_no_row_and_no_file(client, mail_sink, other
     user = sign_in_by_code(client, mail_sink)
     team = PopulatedTeam(client, user)
     upload_logo(client, user, build_jpeg())
-    invite(client, other_team_owner, user.email)
+    invite_member(client, other_team_owner, user.email)
     request_code(client, mail_sink, user.email)
     assert len(list_file_ids_on_disk(user.team_id)) == 2
 
     delete_account(client, user).raise_for_status()
 
     record_ids = [row["id"] for row in team.rows.values()]
-    assert find_traces(user.email, user.user_id, user.team_id, *record_ids) == set()
+    assert find_tables_containing_any(user.email, user.user_id, user.team_id, *record_ids) == set()
     assert not get_team_directory(user.team_id).exists()
 
 
@@ -47,8 +48,13 @@ def test_deletion_keeps_only_the_issued_pdf_and_its_record(client, mail_sink, ow
 
     delete_account(client, owner).raise_for_status()
 
-    assert find_traces(owner.email, owner.user_id, party["email"], party["id"]) == set()
-    assert find_traces(owner.team_id, report.id) == {"issued_document", "stored_file"}
+    assert (
+        find_tables_containing_any(owner.email, owner.user_id, party["email"], party["id"]) == set()
+    )
+    assert find_tables_containing_any(owner.team_id, report.id) == {
+        "issued_document",
+        "stored_file",
+    }
     assert list_file_ids_on_disk(owner.team_id) == {pdf_file_id}
     assert client.get(report.find_download_path(mail_sink)).content == pdf
 
@@ -74,7 +80,7 @@ def test_members_deletion_leaves_the_records_without_them(client, owner, member,
     changes = Device(client, owner).pull(since=report.cursor)["changes"]
     (row,) = [change for change in changes if change["entityId"] == report.id]
     assert (row["deleted"], row["payload"]["createdBy"]) == (False, None)
-    assert find_traces(member.email, member.user_id, "Ondine Kervella") == set()
+    assert find_tables_containing_any(member.email, member.user_id, "Ondine Kervella") == set()
 
 
 @pytest.mark.usefixtures("member")
@@ -89,6 +95,13 @@ def test_previous_owner_can_be_deleted(client, owner, member):
 
     assert get_account(client, owner).status_code == 401
     assert get_account(client, member).json()["teams"][0]["memberCount"] == 1
+
+
+def test_deletion_closes_the_users_websocket(client, member):
+    with open_hint_socket(client, member) as websocket:
+        delete_account(client, member).raise_for_status()
+
+        assert wait_for_close_code(websocket) == 4401
 
 
 def test_deletion_requires_the_accounts_address(client, owner):

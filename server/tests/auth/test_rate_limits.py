@@ -82,22 +82,22 @@ def test_limits_hold_while_redis_is_down(client, monkeypatch):
     assert request_codes(client, [create_address()] * 6) == [204] * 5 + [429]
 
 
-def test_a_stranger_cannot_block_sign_in_by_code(client, mail_sink, owner, override_settings):
+def test_another_client_cannot_block_sign_in_by_code(client, mail_sink, owner, override_settings):
     override_settings(mail_rate_limit="1/hour", guess_rate_limit="1/hour")
-    stranger = create_remote_client(client)
+    other_client = create_remote_client(client)
     for _ in range(4):
-        request_codes(stranger, [owner.email])
-        verify_code(stranger, owner.email, "000000")
+        request_codes(other_client, [owner.email])
+        verify_code(other_client, owner.email, "000000")
 
     assert sign_in_by_code(client, mail_sink, owner.email).user_id == owner.user_id
 
 
-def test_a_stranger_cannot_block_sign_in_by_password(client, mail_sink, override_settings):
+def test_another_client_cannot_block_sign_in_by_password(client, mail_sink, override_settings):
     override_settings(guess_rate_limit="1/hour")
     user = sign_in_by_code(client, mail_sink, password=PASSWORD)
-    stranger = create_remote_client(client)
+    other_client = create_remote_client(client)
     for _ in range(4):
-        submit_password(stranger, user.email, "wrong password")
+        submit_password(other_client, user.email, "wrong password")
 
     assert submit_password(client, user.email, PASSWORD).status_code == 200
 

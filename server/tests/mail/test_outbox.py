@@ -15,7 +15,7 @@ from tests.accounts import create_address
 from tests.mail.factories import build_mail
 
 
-def send(mail):
+def send_mail(mail):
     with open_transaction() as session:
         queue_mail(session, mail)
 
@@ -26,10 +26,10 @@ def send_during_outage(mail):
 
     with pytest.MonkeyPatch.context() as patch:
         patch.setattr(delivery, "send_over_smtp", refuse_connection)
-        send(mail)
+        send_mail(mail)
 
 
-def retry_now(**values):
+def retry_queued_mail(**values):
     with open_transaction() as session:
         session.exec(update(OutgoingMail).values(next_attempt_at=get_current_time(), **values))
     tasks.retry_due_mail()
@@ -43,7 +43,7 @@ def list_queued_content():
 def test_sent_mail_leaves_the_database(mail_sink):
     mail, previous_content = build_mail(), list_queued_content()
 
-    send(mail)
+    send_mail(mail)
 
     assert len(mail_sink.list_mails(mail.recipient)) == 1
     assert list_queued_content() == previous_content
@@ -63,8 +63,8 @@ def test_mail_is_sent_once_after_a_relay_outage(mail_sink):
     mail = build_mail()
     send_during_outage(mail)
 
-    retry_now()
-    retry_now()
+    retry_queued_mail()
+    retry_queued_mail()
 
     assert len(mail_sink.list_mails(mail.recipient)) == 1
 
@@ -82,7 +82,7 @@ def test_expired_mail_is_dropped(mail_sink):
     mail = build_mail()
     send_during_outage(mail)
 
-    retry_now(expires_at=get_current_time() - timedelta(seconds=1))
+    retry_queued_mail(expires_at=get_current_time() - timedelta(seconds=1))
 
     assert mail_sink.list_mails(mail.recipient) == list_queued_content() == []
 
@@ -94,7 +94,7 @@ def test_mail_is_sent_while_the_broker_is_down(mail_sink, monkeypatch):
     monkeypatch.setattr(tasks.send_mail, "delay", fail_to_publish)
     mail = build_mail()
 
-    send(mail)
+    send_mail(mail)
 
     assert len(mail_sink.list_mails(mail.recipient)) == 1
 
@@ -103,7 +103,7 @@ def test_user_text_adds_no_markup_and_no_header(mail_sink):
     text = "<b>Dupont</b> & fils\r\nBcc: other@example.com"
     mail = build_mail(subject=text, heading=text, paragraphs=[text])
 
-    send(mail)
+    send_mail(mail)
 
     (received,) = mail_sink.list_mails(mail.recipient)
     assert received.recipients == [mail.recipient]
@@ -114,7 +114,7 @@ def test_user_text_adds_no_markup_and_no_header(mail_sink):
 def test_address_with_an_accented_name_is_delivered(mail_sink):
     mail = build_mail(recipient=f"hélène.{create_address()}")
 
-    send(mail)
+    send_mail(mail)
 
     assert len(mail_sink.list_mails(mail.recipient)) == 1
 
@@ -126,7 +126,7 @@ def test_action_and_attachment_arrive_intact(mail_sink):
         attachment=MailAttachment(filename="état.txt", text="empreinte é\n"),
     )
 
-    send(mail)
+    send_mail(mail)
 
     (received,) = mail_sink.list_mails(mail.recipient)
     assert url in received.text

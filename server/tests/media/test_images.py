@@ -2,13 +2,16 @@ import os
 from io import BytesIO
 
 import pytest
-from PIL import Image
+from hypothesis import given
+from hypothesis import strategies as st
+from PIL import ExifTags, Image
 
 from palier.database import open_transaction
 from palier.media import files
 from palier.media.images import MAX_PRINT_BYTE_COUNT, render_print_jpeg
 from tests.media.factories import DeviceFile, build_jpeg, encode_image, store_file
 
+EXIF_HEADER_BYTE_COUNT = 14
 # How a camera stores an upright scene under each EXIF orientation.
 SENSOR_TRANSFORMS = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
@@ -47,6 +50,31 @@ def test_transparency_prints_as_white():
     image = Image.open(BytesIO(render_print_jpeg(png, "image/png")))
 
     assert image.getpixel((4, 4)) == (255, 255, 255)
+
+
+def test_sixteen_bit_grey_keeps_its_tone():
+    png = encode_image(Image.new("I;16", (8, 8), 2**15), "PNG")
+
+    image = Image.open(BytesIO(render_print_jpeg(png, "image/png")))
+
+    assert image.getpixel((4, 4)) == (128, 128, 128)
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+@given(data=st.data())
+def test_a_damaged_exif_tag_does_not_refuse_the_image(data):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Maker"})
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (48.0, 51.0, 24.0)
+    damaged_exif = bytearray(exif.tobytes())
+    index = data.draw(st.integers(EXIF_HEADER_BYTE_COUNT, len(damaged_exif) - 1))
+    damaged_exif[index] = data.draw(st.integers(0, 12))
+    png = BytesIO()
+    Image.new("RGB", (8, 8)).save(png, "PNG", exif=bytes(damaged_exif))
+
+    print_jpeg = render_print_jpeg(png.getvalue(), "image/png")
+
+    assert Image.open(BytesIO(print_jpeg)).size == (8, 8)
 
 
 def test_an_upload_prepares_the_print_copy(client, owner, monkeypatch):

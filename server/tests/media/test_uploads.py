@@ -12,6 +12,7 @@ from palier.media.models import Media
 from palier.media.segments import SEGMENT_BYTE_COUNT, FileCipher, generate_key
 from palier.settings import get_settings
 from palier.sync.cursor import save_synced_row
+from tests.auth.steps import get_refusal
 from tests.media.factories import DeviceFile, build_jpeg, build_video, download_file, encode_image
 
 
@@ -33,10 +34,6 @@ def create_media_row(user, file):
     with open_transaction() as session:
         save_synced_row(session, media)
     return media
-
-
-def assert_refused(response, status, code):
-    assert (response.status_code, response.json()["code"]) == (status, code)
 
 
 def test_a_team_member_downloads_what_another_uploaded(client, owner, member, video):
@@ -75,7 +72,10 @@ def test_the_status_names_the_segment_to_resume_from(client, owner, video):
 def test_a_partial_file_is_not_served(client, owner, video):
     video.put_segment(client, owner, 0)
 
-    assert_refused(client.get(f"/media/{video.id}", headers=owner.headers), 404, "file_not_found")
+    assert get_refusal(client.get(f"/media/{video.id}", headers=owner.headers)) == (
+        404,
+        "file_not_found",
+    )
 
 
 def test_concurrent_retries_of_a_segment_have_one_effect(client, owner, video):
@@ -86,7 +86,7 @@ def test_concurrent_retries_of_a_segment_have_one_effect(client, owner, video):
 
 
 def test_a_skipped_segment_is_refused(client, owner, video):
-    assert_refused(video.put_segment(client, owner, 1), 409, "segment_out_of_order")
+    assert get_refusal(video.put_segment(client, owner, 1)) == (409, "segment_out_of_order")
 
 
 @pytest.mark.parametrize("change", [{"content": build_jpeg(colour="red")}, {"key": generate_key()}])
@@ -95,7 +95,7 @@ def test_a_complete_file_cannot_be_replaced(client, owner, change):
 
     response = replace(photo, **change).put_segment(client, owner)
 
-    assert_refused(response, 409, "file_mismatch")
+    assert get_refusal(response) == (409, "file_mismatch")
     assert download_file(client, owner, photo.id) == photo.content
 
 
@@ -114,8 +114,8 @@ def test_another_team_can_neither_read_nor_write_the_file(client, owner, other_t
 
     download = client.get(f"/media/{photo.id}", headers=other_team_owner.headers)
 
-    assert_refused(download, 404, "file_not_found")
-    assert_refused(photo.put_segment(client, other_team_owner), 404, "file_not_found")
+    assert get_refusal(download) == (404, "file_not_found")
+    assert get_refusal(photo.put_segment(client, other_team_owner)) == (404, "file_not_found")
     assert get_status(client, other_team_owner, photo)["code"] == "file_not_found"
 
 
@@ -123,7 +123,7 @@ def test_another_team_cannot_take_the_id_of_a_pending_upload(client, owner, othe
     photo = DeviceFile()
     create_media_row(owner, photo)
 
-    assert_refused(photo.put_segment(client, other_team_owner), 404, "file_not_found")
+    assert get_refusal(photo.put_segment(client, other_team_owner)) == (404, "file_not_found")
     assert photo.put_segment(client, owner).status_code == 200
 
 
@@ -143,7 +143,7 @@ def test_a_body_that_does_not_decrypt_is_refused(client, owner, body):
 
     response = client.put(f"/media/{photo.id}", content=body, headers=photo.build_headers(owner, 0))
 
-    assert_refused(response, 422, "invalid_segment")
+    assert get_refusal(response) == (422, "invalid_segment")
 
 
 def test_a_short_segment_before_the_last_is_refused(client, owner, video):
@@ -151,7 +151,7 @@ def test_a_short_segment_before_the_last_is_refused(client, owner, video):
 
     response = client.put(f"/media/{video.id}", content=body, headers=video.build_headers(owner, 0))
 
-    assert_refused(response, 422, "invalid_segment")
+    assert get_refusal(response) == (422, "invalid_segment")
 
 
 @pytest.mark.parametrize(
@@ -168,26 +168,26 @@ def test_a_short_segment_before_the_last_is_refused(client, owner, video):
 def test_content_that_is_not_of_the_declared_type_is_refused(client, owner, content, mime_type):
     file = DeviceFile(content, mime_type)
 
-    assert_refused(file.put_segment(client, owner), 422, "invalid_media")
+    assert get_refusal(file.put_segment(client, owner)) == (422, "invalid_media")
     assert list_stored_paths(owner, file) == []
 
 
 def test_a_device_cannot_upload_a_pdf(client, owner):
     response = DeviceFile(b"%PDF-1.7", "application/pdf").put_segment(client, owner)
 
-    assert_refused(response, 422, "invalid_request")
+    assert get_refusal(response) == (422, "invalid_request")
 
 
 def test_an_image_over_50_megapixels_is_refused(client, owner):
     photo = DeviceFile(encode_image(Image.new("1", (8000, 6300)), "PNG"), "image/png")
 
-    assert_refused(photo.put_segment(client, owner), 413, "photo_too_large")
+    assert get_refusal(photo.put_segment(client, owner)) == (413, "photo_too_large")
 
 
 def test_a_video_over_1_gb_is_refused_at_its_first_segment(client, owner, video):
     response = video.put_segment(client, owner, 0, {"X-Segment-Count": "257"})
 
-    assert_refused(response, 413, "video_too_large")
+    assert get_refusal(response) == (413, "video_too_large")
 
 
 def test_an_oversized_segment_is_refused(client, owner, video):
@@ -195,7 +195,7 @@ def test_an_oversized_segment_is_refused(client, owner, video):
 
     response = client.put(f"/media/{video.id}", content=body, headers=video.build_headers(owner, 0))
 
-    assert_refused(response, 413, "segment_too_large")
+    assert get_refusal(response) == (413, "segment_too_large")
 
 
 def test_a_full_volume_is_reported_and_keeps_earlier_segments(client, owner, video, monkeypatch):
@@ -207,5 +207,5 @@ def test_a_full_volume_is_reported_and_keeps_earlier_segments(client, owner, vid
 
     response = video.put_segment(client, owner, 1)
 
-    assert_refused(response, 507, "storage_full")
+    assert get_refusal(response) == (507, "storage_full")
     assert [path.name for path in list_stored_paths(owner, video)] == ["0"]

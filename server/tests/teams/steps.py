@@ -14,7 +14,7 @@ def get_membership(team_id, email):
         return session.exec(select(Membership).filter_by(team_id=team_id, email=email)).one()
 
 
-def invite(client, owner, email):
+def invite_member(client, owner, email):
     return client.post("/team/invitations", json={"email": email}, headers=owner.headers)
 
 

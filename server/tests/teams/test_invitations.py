@@ -12,20 +12,20 @@ from tests.auth.steps import (
     sign_in_by_code,
     verify_code,
 )
-from tests.teams.steps import get_membership, invite
+from tests.teams.steps import get_membership, invite_member
 
 
 @pytest.fixture
 def invitation(client, owner, other_team_owner):
-    invite(client, owner, other_team_owner.email).raise_for_status()
+    invite_member(client, owner, other_team_owner.email).raise_for_status()
     return get_membership(owner.team_id, other_team_owner.email)
 
 
-def accept(client, user, invitation):
+def accept_invitation(client, user, invitation):
     return client.post(f"/account/invitations/{invitation.id}/accept", headers=user.headers)
 
 
-def expire(invitation):
+def expire_invitation(invitation):
     with open_transaction() as session:
         invitation.updated_at -= timedelta(days=15)
         session.add(invitation)
@@ -33,7 +33,7 @@ def expire(invitation):
 
 def test_invited_newcomer_joins_the_inviting_team_only(client, mail_sink, owner):
     email = create_address()
-    invite(client, owner, f" {email.upper()}")
+    invite_member(client, owner, f" {email.upper()}")
 
     newcomer = sign_in_by_code(client, mail_sink, email)
 
@@ -43,7 +43,7 @@ def test_invited_newcomer_joins_the_inviting_team_only(client, mail_sink, owner)
 
 def test_newcomers_code_mail_names_the_team_that_they_will_join(client, mail_sink, owner):
     email = create_address()
-    invite(client, owner, email)
+    invite_member(client, owner, email)
 
     request_code(client, mail_sink, email)
 
@@ -52,9 +52,9 @@ def test_newcomers_code_mail_names_the_team_that_they_will_join(client, mail_sin
 
 def test_later_invitation_does_not_divert_a_newcomer(client, mail_sink, owner, other_team_owner):
     email = create_address()
-    invite(client, owner, email)
+    invite_member(client, owner, email)
     code = request_code(client, mail_sink, email)
-    invite(client, other_team_owner, email)
+    invite_member(client, other_team_owner, email)
 
     newcomer = read_user(verify_code(client, email, code), email)
 
@@ -63,7 +63,7 @@ def test_later_invitation_does_not_divert_a_newcomer(client, mail_sink, owner, o
 
 def test_newcomer_whose_invitation_was_revoked_gets_a_new_team(client, mail_sink, owner):
     email = create_address()
-    invite(client, owner, email)
+    invite_member(client, owner, email)
     code = request_code(client, mail_sink, email)
     invitation_id = get_membership(owner.team_id, email).id
     client.delete(f"/team/invitations/{invitation_id}", headers=owner.headers)
@@ -78,7 +78,7 @@ def test_any_company_name_can_be_mailed(client, mail_sink, owner, name):
     email = create_address()
     client.put("/team", json={"name": name, "address": ""}, headers=owner.headers)
 
-    invite(client, owner, email)
+    invite_member(client, owner, email)
 
     (mail,) = mail_sink.list_mails(email)
     assert mail.subject == f"Rejoignez {' '.join(name.split())} sur Palier"
@@ -92,7 +92,9 @@ def test_existing_user_is_asked_instead_of_added(client, other_team_owner, invit
 
 
 def test_user_in_two_teams_switches_between_them(client, owner, other_team_owner, invitation):
-    joined = read_user(accept(client, other_team_owner, invitation), other_team_owner.email)
+    joined = read_user(
+        accept_invitation(client, other_team_owner, invitation), other_team_owner.email
+    )
 
     body = {"teamId": str(other_team_owner.team_id)}
     switched = client.post("/auth/token", json=body, headers=joined.headers).json()
@@ -102,13 +104,16 @@ def test_user_in_two_teams_switches_between_them(client, owner, other_team_owner
 
 
 def test_only_the_invited_address_can_accept(client, member, invitation):
-    assert get_refusal(accept(client, member, invitation)) == (404, "invitation_unavailable")
+    assert get_refusal(accept_invitation(client, member, invitation)) == (
+        404,
+        "invitation_unavailable",
+    )
 
 
 def test_revoked_invitation_cannot_be_accepted(client, owner, other_team_owner, invitation):
     client.delete(f"/team/invitations/{invitation.id}", headers=owner.headers)
 
-    assert accept(client, other_team_owner, invitation).status_code == 404
+    assert accept_invitation(client, other_team_owner, invitation).status_code == 404
 
 
 def test_declined_invitation_disappears(client, other_team_owner, invitation):
@@ -118,22 +123,22 @@ def test_declined_invitation_disappears(client, other_team_owner, invitation):
 
 
 def test_expired_invitation_cannot_be_accepted(client, other_team_owner, invitation):
-    expire(invitation)
+    expire_invitation(invitation)
 
-    assert accept(client, other_team_owner, invitation).status_code == 404
+    assert accept_invitation(client, other_team_owner, invitation).status_code == 404
 
 
 def test_resending_renews_the_invitation(client, mail_sink, owner, other_team_owner, invitation):
-    expire(invitation)
+    expire_invitation(invitation)
 
-    invite(client, owner, other_team_owner.email)
+    invite_member(client, owner, other_team_owner.email)
 
     assert len(mail_sink.list_mails(other_team_owner.email)) == 2
-    assert accept(client, other_team_owner, invitation).status_code == 200
+    assert accept_invitation(client, other_team_owner, invitation).status_code == 200
 
 
 def test_member_cannot_be_invited_again(client, owner, member):
-    assert get_refusal(invite(client, owner, member.email)) == (409, "already_member")
+    assert get_refusal(invite_member(client, owner, member.email)) == (409, "already_member")
 
 
 def test_another_team_cannot_revoke_an_invitation(client, other_team_owner, invitation):

@@ -6,7 +6,7 @@ import pytest
 
 from tests.accounts import create_address, create_member
 from tests.auth.steps import get_account, get_refusal, read_user
-from tests.teams.steps import get_membership, invite, remove_member, transfer_team
+from tests.teams.steps import get_membership, invite_member, remove_member, transfer_team
 
 
 @pytest.mark.parametrize(
@@ -78,7 +78,7 @@ def test_only_one_of_two_concurrent_transfers_applies(client, owner, member):
 
 def test_team_cannot_be_transferred_to_an_invitation(client, owner):
     email = create_address()
-    invite(client, owner, email)
+    invite_member(client, owner, email)
 
     assert transfer_team(client, owner, email).status_code == 404
 
