@@ -26,7 +26,11 @@ export function EmptyState({ icon, title, message, tone = 'accent', action, chil
       <Typography color="secondary" className="text-center">
         {message}
       </Typography>
-      {action && <Button className="mt-3" {...action} />}
+      {action && (
+        <View className="mt-3 min-w-40 max-w-full">
+          <Button {...action} />
+        </View>
+      )}
       {children}
     </View>
   );

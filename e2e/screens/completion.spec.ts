@@ -26,6 +26,12 @@ test('signing and issuing', async ({ page, context, tour, agency }) => {
   await tour.capture('sign', 'Signature 1 sur', MAIN);
   await signPage.signButton.click();
   await page.getByText('Signature 2 sur').waitFor();
+  await signPage.sign({ reservation: 'La fenêtre de la chambre ferme mal.' });
+  await tour.capture('sign-after-reservation', 'Réserve de');
+  await tour.press('Je refuse de signer');
+  await tour.press('Noter mon refus');
+  await tour.capture('signature-refused', 'Signature refusée');
+  await tour.press('Signer en tant que');
   await signPage.signAll();
   await tour.capture('signed', 'Tout le monde a signé', MAIN);
 

@@ -1,5 +1,5 @@
 import { delayRequests, failRequests } from './support/network';
-import { LOADING, MAIN, test } from './support/Tour';
+import { LOADING, MAIN, test, Tour } from './support/Tour';
 
 test('home, properties, contacts and templates', async ({ page, tour, agency }) => {
   await tour.signIn(agency.email);
@@ -66,7 +66,7 @@ test('team and settings', async ({ context, tour, agency }) => {
   await tour.open('/settings/devices');
   await tour.capture('devices-loading', 'Appareils connectés', LOADING);
   releaseRequests();
-  await tour.capture('devices-error', 'Réessayer');
+  await tour.capture('devices-error', 'Un problème est survenu');
   await context.unrouteAll();
   await tour.press('Réessayer');
   await tour.capture('devices', 'Cet appareil');
@@ -74,12 +74,17 @@ test('team and settings', async ({ context, tour, agency }) => {
 
 test('a member', async ({ context, tour, agency }) => {
   await tour.signIn(agency.memberEmail);
-  await tour.open('/team');
-  await tour.capture('team-read-only', 'Quitter l’équipe');
   await tour.open('/templates');
   await tour.press(/^Balcon/);
   await tour.capture('template-read-only', 'modifie les modèles');
   await context.setOffline(true);
   await tour.open('/settings/devices');
   await tour.capture('devices-offline', 'Connexion Internet nécessaire');
+  await context.setOffline(false);
+
+  await tour.open('/team');
+  await tour.capture('team-read-only', 'Quitter l’équipe');
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await new Tour(secondTab).capture('second-tab', 'ouvert dans un autre onglet');
 });

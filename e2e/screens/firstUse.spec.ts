@@ -30,7 +30,7 @@ test('sign-in', async ({ page, context, tour }) => {
   await signInPage.enterCode(code);
   await tour.capture('first-sync-loading', 'Téléchargement de vos données', LOADING);
   releaseRequests();
-  await tour.capture('home-empty', 'Aucun état des lieux', MAIN);
+  await tour.capture('home-empty', 'Gratuit jusqu’à la signature', MAIN);
 
   await tour.open('/properties');
   await tour.capture('properties-empty', 'Aucun bien');
@@ -83,6 +83,8 @@ test('a private landlord prepares a furnished studio', async ({ page, account, t
   await tour.capture('keys-empty', 'Aucune clé');
   await tour.open(`${editorAddress}/gallery`);
   await tour.capture('gallery-empty', 'Aucune photo');
+  await tour.open(`${editorAddress}/review`);
+  await tour.capture('review-new', 'points à compléter');
 });
 
 test('import', async ({ page, context, browser, account, tour }) => {

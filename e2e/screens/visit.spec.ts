@@ -115,6 +115,10 @@ test('an agent does a move-out with two tenants, offline', async ({
   await context.setOffline(true);
   await tour.press(/^Séjour/);
   await page.getByRole('group', { name: 'Sol' }).getByRole('radio', { name: 'Mauvais' }).click();
+  await tour.press('Prendre une photo : Sol');
+  await new CameraPage(page).shutter.click({ trial: true });
+  await tour.capture('camera-move-in-overlay', 'Photo d’entrée');
+  await new CameraPage(page).takeSingleShot();
   await tour.capture('move-out-room', 'Dégradé', MAIN);
   await tour.press(/^Murs/);
   await tour.capture('move-out-item-sheet', 'Comme à l’entrée');
@@ -125,8 +129,10 @@ test('an agent does a move-out with two tenants, offline', async ({
   await tour.capture('move-out-keys', 'clés sont rendues');
   await tour.open(`${editorAddress}/changes`);
   await tour.capture('move-out-changes', 'Consommations', MAIN);
+  await tour.open(`${editorAddress}/review`);
+  await tour.capture('move-out-review', 'Nouvelle adresse de');
   await tour.open(editorAddress);
-  await tour.capture('editor-offline', 'Hors ligne', MAIN);
+  await tour.capture('editor-offline', 'Compteurs', MAIN);
   await tour.open('/');
   await tour.capture('home-offline', 'Hors ligne');
   await tour.open('/sync');

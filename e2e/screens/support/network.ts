@@ -10,6 +10,10 @@ export async function delayRequests(context: BrowserContext, url: string): Promi
 
 export async function failRequests(context: BrowserContext, url: string): Promise<void> {
   await context.route(url, (route) =>
-    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    route.fulfill({
+      status: 500,
+      json: { code: 'internal_error' },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
   );
 }

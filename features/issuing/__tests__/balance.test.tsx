@@ -45,6 +45,14 @@ test('flags a low last known balance offline', async () => {
   expect(await screen.findByText('Low balance: €9.89')).toBeVisible();
 });
 
+test('tells a team that never had funds the price, without a warning', async () => {
+  const known = { ...sampleBalance, balanceCents: 0, entries: [] };
+
+  await renderWithBalances(LowBalanceBanner, { known });
+
+  expect(await screen.findByText('Free up to the signatures')).toBeVisible();
+});
+
 test('does not flag a balance that pays for exactly one report', async () => {
   function BannerAboveBalance() {
     return (

@@ -80,12 +80,15 @@ export function HomeScreen() {
   if (!overview.hasReports) {
     return (
       <Screen width="form" header={header}>
-        <EmptyState
-          icon="clipboard-outline"
-          title={t('reports.home.emptyTitle')}
-          message={t('reports.home.emptyMessage')}
-          action={{ ...newReportAction, icon: 'add' }}
-        />
+        {/* Not centred, so that a notice that arrives later does not move the button. */}
+        <View className="pt-2">
+          <EmptyState
+            icon="clipboard-outline"
+            title={t('reports.home.emptyTitle')}
+            message={t('reports.home.emptyMessage')}
+            action={{ ...newReportAction, icon: 'add' }}
+          />
+        </View>
         {notices}
       </Screen>
     );
@@ -112,8 +115,8 @@ export function HomeScreen() {
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         ListHeaderComponent={
           <View className="gap-3 pb-2">
-            {notices}
             {overview.reportToResume && <ResumeCard report={overview.reportToResume} />}
+            {notices}
             <View className="gap-2">
               <SearchField label={t('reports.home.search')} value={query} onChangeText={setQuery} />
               <ChoiceChips

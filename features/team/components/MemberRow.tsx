@@ -8,10 +8,12 @@ import {
   ListRow,
   type MenuAction,
   MenuSheet,
+  Typography,
 } from '@/components/ui';
 import { useWorkspace } from '@/context';
 import { api } from '@/services/api';
 import type { Membership } from '@/services/database';
+import { useRootNavigation } from '@/services/navigation';
 import { joinDetails } from '@/utils/format';
 
 import { getMemberName, isInvitationExpired } from '../domain/members';
@@ -19,6 +21,7 @@ import { useTeamAction } from '../hooks/useTeam';
 
 export function MemberRow({ member, canManage }: { member: Membership; canManage: boolean }) {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const { runTeamAction, isPending } = useTeamAction();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isSelf = member.userId === useWorkspace().userId;
@@ -79,6 +82,7 @@ export function MemberRow({ member, canManage }: { member: Membership; canManage
           t(`team.standing.${standing}`),
           isSelf ? t('team.you') : member.fullName && member.email,
         )}
+        onPress={isSelf ? () => navigation.navigate('Settings') : undefined}
         actions={
           canManage &&
           !isSelf && (
@@ -91,7 +95,13 @@ export function MemberRow({ member, canManage }: { member: Membership; canManage
             />
           )
         }
-      />
+      >
+        {isSelf && !member.fullName && (
+          <Typography variant="label" color="accent">
+            {t('settings.name.add')}
+          </Typography>
+        )}
+      </ListRow>
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

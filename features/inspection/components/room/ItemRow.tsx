@@ -77,7 +77,7 @@ export const ItemRow = memo(function ItemRow({
       borderTone={isHighlighted && !isItemAnswered(item) ? 'accent' : idleTone}
       className="gap-1.5 pt-1.5"
     >
-      <View className="-mr-2 flex-row items-center gap-1">
+      <View className={`flex-row items-center ${isReadOnly ? 'gap-2' : '-mr-2 gap-1'}`}>
         <Touchable
           accessibilityHint={t('inspection.item.openHint')}
           onPress={() => onOpen(itemId)}
