@@ -14,6 +14,8 @@ FONT_PATHS = [FONT_DIRECTORY / "Inter-Regular.otf", *sorted(FONT_DIRECTORY.glob(
 LAYOUT_CHARACTERS = frozenset("\t\n\r\u200c\u200d\ufe0e\ufe0f")
 # Phones insert these when text is pasted. An override would also reorder the text that follows.
 INVISIBLE_CATEGORY = "Cf"
+# Word processors paste these line breaks, and iOS dictation leaves U+FFFC behind.
+SUBSTITUTIONS = dict.fromkeys("\v\f\x85\u2028\u2029", "\n") | {"\ufffc": ""}
 
 
 @cache
@@ -32,7 +34,9 @@ def replace_unprintable_characters(text: str) -> str:
     """Drop invisible formatting, and print the code point of a character that has no glyph."""
     replacements = {}
     for character in set(text) - LAYOUT_CHARACTERS:
-        if unicodedata.category(character) == INVISIBLE_CATEGORY:
+        if character in SUBSTITUTIONS:
+            replacements[ord(character)] = SUBSTITUTIONS[character]
+        elif unicodedata.category(character) == INVISIBLE_CATEGORY:
             replacements[ord(character)] = ""
         elif not has_glyph(character):
             replacements[ord(character)] = f"[U+{ord(character):04X}]"

@@ -4,11 +4,15 @@ from hypothesis import strategies as st
 from palier.documents.typography import LAYOUT_CHARACTERS, has_glyph, replace_unprintable_characters
 
 
-@given(st.text())
+@given(st.text(st.characters()))
 def test_every_character_that_remains_can_be_printed(text):
     printed = replace_unprintable_characters(text)
 
     assert all(has_glyph(character) for character in set(printed) - LAYOUT_CHARACTERS)
+
+
+def test_pasted_line_separators_become_line_breaks():
+    assert replace_unprintable_characters("a\u2028b\u2029c\vd\ufffc") == "a\nb\nc\nd"
 
 
 def test_french_typography_is_left_alone():
