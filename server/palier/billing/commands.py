@@ -25,7 +25,13 @@ def parse_euros(text: str) -> int:
     return int(euros * 100)
 
 
+def normalize_reference(text: str) -> str:
+    """Banks change the case of a transfer's reference and drop or replace its hyphen."""
+    return re.sub(r"[\s-]", "", text).upper()
+
+
 def find_team_ids(session: Session, identifier: str) -> set[UUID]:
+    reference = normalize_reference(identifier)
     owned_team_ids = select(Membership.team_id).where(
         Membership.email == identifier.lower(),
         Membership.role == "owner",
@@ -34,7 +40,8 @@ def find_team_ids(session: Session, identifier: str) -> set[UUID]:
     return set(session.exec(owned_team_ids)) | {
         team_id
         for team_id in session.exec(select(Team.id))
-        if identifier.upper() in (str(team_id).upper(), ledger.format_payment_reference(team_id))
+        if reference
+        in (team_id.hex.upper(), normalize_reference(ledger.format_payment_reference(team_id)))
     }
 
 

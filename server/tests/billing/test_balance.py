@@ -66,6 +66,13 @@ def test_credit_team_finds_a_team_by_payment_reference(client, owner):
     assert get_balance(client, owner)["entries"][0]["note"] == "F-12"
 
 
+@pytest.mark.parametrize("separator", ["", " "])
+def test_credit_team_reads_a_reference_as_a_bank_prints_it(client, owner, separator):
+    run_credit_team(get_balance(client, owner)["paymentReference"].replace("-", separator), "10")
+
+    assert get_balance(client, owner)["balanceCents"] == 1000
+
+
 def test_credit_team_finds_a_team_by_its_owner(client, owner):
     run_credit_team(owner.email.upper(), "10")
 
