@@ -32,9 +32,9 @@ def encode_video(jpeg: bytes) -> bytes:
     with tempfile.TemporaryDirectory() as directory:
         input_path, output_path = Path(directory, "room.jpg"), Path(directory, "room.mp4")
         input_path.write_bytes(jpeg)
-        command = ["ffmpeg", "-v", "error", "-loop", "1", "-i", str(input_path), "-t", "3"]
+        command = ["ffmpeg", "-nostdin", "-v", "error", "-loop", "1", "-i", str(input_path)]
         filters = "crop=1280:960:100*t:120,scale=640:480,format=yuv420p"
-        subprocess.run([*command, "-vf", filters, str(output_path)], check=True)
+        subprocess.run([*command, "-t", "3", "-vf", filters, str(output_path)], check=True)
         return output_path.read_bytes()
 
 
