@@ -4,6 +4,7 @@ import base64
 import hashlib
 from collections.abc import Iterator
 
+from cryptography.exceptions import InvalidTag
 from sqlmodel import Session, col, select
 
 from palier.documents.models import ArchivedVideo, DocumentVersion, IssuedDocument
@@ -53,8 +54,10 @@ def find_damage(session: Session, document: IssuedDocument) -> Iterator[str]:
                 damage = find_video_damage(session, document, row)
             else:
                 damage = find_version_damage(session, document, row)
+        except InvalidTag:
+            damage = "MASTER_KEY does not decrypt the file's key."
         except (ApiError, OSError, ValueError) as error:
-            damage = str(error)
+            damage = str(error) or repr(error)
         if damage:
             yield f"{name}, file {row.file_id}: {damage}"
 

@@ -9,10 +9,11 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from sqlmodel import Session
 
+from palier.documents.content import SignedReport
 from palier.documents.models import DownloadLink, IssuedDocument, SignedCopy
 from palier.documents.rendering import get_labels, get_messages, render_template
 from palier.documents.seal import DocumentVideo
-from palier.documents.signed_report import SignedReport, build_signed_report
+from palier.documents.signed_report import build_signed_report
 from palier.documents.snapshot import ReportSnapshot, parse_snapshot
 from palier.mail.outbox import queue_mail
 from palier.mail.schemas import Mail, MailAction, MailAttachment
@@ -74,6 +75,10 @@ def queue_signed_copy_mails(session: Session, snapshot_id: UUID) -> None:
         logger.error("Snapshot %s is malformed, so its copy cannot be mailed", snapshot_id)
         return
     report = build_signed_report(session, row, snapshot)
+    if not report.is_fully_signed():
+        # The report was reopened since. If sync restores the signatures, it queues the copy again.
+        session.delete(copy)
+        return
     name = get_messages(snapshot.language)["fileName"].format(date=snapshot.inspected_at.date())
     text = render_template("copy.txt.mustache", report)
     for recipient in list_recipients(report):

@@ -14,15 +14,14 @@ from weasyprint.text.fonts import FontConfiguration
 from weasyprint.urls import FatalURLFetchingError, URLFetcher, URLFetcherResponse
 
 from palier.documents import typography
+from palier.documents.content import SignedReport
 from palier.documents.rendering import render_template
-from palier.documents.seal import Seal, build_seal_context, format_video_file_name
-from palier.documents.signed_report import SignedReport
-from palier.media import files
+from palier.documents.seal import VIDEO_EXTENSIONS, Seal, build_seal_context, format_video_file_name
 
 FILE_URL_PREFIX = "palier-file:"
 SNAPSHOT_FILE_NAME = "snapshot.json"
 
-ImageReader = Callable[[UUID], bytes]
+FileReader = Callable[[UUID], bytes]
 
 
 class RenderingError(Exception):
@@ -32,14 +31,14 @@ class RenderingError(Exception):
 class DocumentFetcher(URLFetcher):  # type: ignore[misc]
     """Serves the report's images and nothing else."""
 
-    def __init__(self, read_image: ImageReader) -> None:
+    def __init__(self, read_file: FileReader) -> None:
         super().__init__(allowed_protocols=(), fail_on_errors=True)
-        self.read_image = read_image
+        self.read_file = read_file
 
     def fetch(self, url: str, headers: object = None) -> URLFetcherResponse:
         if not url.startswith(FILE_URL_PREFIX):
             raise ValueError(f"The document may not load {url}.")
-        return URLFetcherResponse(url, self.read_image(UUID(url.removeprefix(FILE_URL_PREFIX))))
+        return URLFetcherResponse(url, self.read_file(UUID(url.removeprefix(FILE_URL_PREFIX))))
 
 
 class RaisingLogHandler(logging.Handler):
@@ -89,10 +88,10 @@ def render_html(report: SignedReport, seal: Seal) -> str:
     return typography.replace_unprintable_characters(html)
 
 
-def build_attachments(report: SignedReport, seal: Seal) -> list[Attachment]:
+def build_attachments(report: SignedReport, seal: Seal, read_file: FileReader) -> list[Attachment]:
     videos = [
         Attachment(
-            string=files.read_file(video.file),
+            string=read_file(video.file.id),
             name=format_video_file_name(video.number, video.file),
             relationship="Supplement",
         )
@@ -105,21 +104,26 @@ def build_attachments(report: SignedReport, seal: Seal) -> list[Attachment]:
 
 def store_videos_uncompressed(_document: Any, pdf: pydyf.PDF) -> None:
     """Deflating a video is slow and saves nothing."""
+    subtypes = [pydyf.name(mime_type) for mime_type in VIDEO_EXTENSIONS]
     for pdf_object in pdf.objects:
-        is_stream = isinstance(pdf_object, pydyf.Stream)
-        if is_stream and str(pdf_object.extra.get("Subtype")).startswith("/video"):
+        if isinstance(pdf_object, pydyf.Stream) and pdf_object.extra.get("Subtype") in subtypes:
             pdf_object.compress = False
 
 
-def write_pdf(report: SignedReport, seal: Seal, read_image: ImageReader, output: IO[bytes]) -> int:
-    """Return the page count. Raises `RenderingError` if an image is missing or corrupt."""
-    with raise_rendering_errors(), pause_garbage_collection():
-        html = HTML(string=render_html(report, seal), url_fetcher=DocumentFetcher(read_image))
-        document = html.render(font_config=load_bundled_fonts())
-        document.write_pdf(
-            output,
-            pdf_variant="pdf/a-3b",
-            attachments=build_attachments(report, seal),
-            finisher=store_videos_uncompressed,
-        )
+def render_pages(report: SignedReport, seal: Seal, read_file: FileReader, output: IO[bytes]) -> int:
+    html = HTML(string=render_html(report, seal), url_fetcher=DocumentFetcher(read_file))
+    document = html.render(font_config=load_bundled_fonts())
+    document.write_pdf(
+        output,
+        pdf_variant="pdf/a-3b",
+        attachments=build_attachments(report, seal, read_file),
+        finisher=store_videos_uncompressed,
+    )
     return len(document.pages)
+
+
+def write_pdf(report: SignedReport, seal: Seal, read_file: FileReader, output: IO[bytes]) -> int:
+    """Return the page count. Raises `RenderingError` if an image is missing or corrupt."""
+    # The layout is unreachable when collection resumes, so the first pass frees it.
+    with raise_rendering_errors(), pause_garbage_collection():
+        return render_pages(report, seal, read_file, output)

@@ -19,7 +19,12 @@ from palier.documents.authority import TimestampAuthority
 from palier.documents.models import ArchivedVideo, DocumentVersion, IssuedDocument, IssuingJob
 from palier.documents.retention import compute_retention_date
 from palier.documents.seal import DocumentVideo, Seal, list_videos
-from palier.documents.signed_report import get_report, load_files, load_signed_report
+from palier.documents.signed_report import (
+    get_report,
+    load_files,
+    load_signed_report,
+    read_embedded_file,
+)
 from palier.documents.snapshot import list_media
 from palier.media import files
 from palier.sync.cursor import lock_team, save_synced_row
@@ -89,7 +94,7 @@ def run_attempt(session: Session, job: IssuingJob) -> None:
     )
 
     page_count = pdf.write_pdf(
-        report, seal, lambda file_id: files.read_print_jpeg(stored_files[file_id]), output
+        report, seal, lambda file_id: read_embedded_file(stored_files[file_id]), output
     )
     timestamps.add_document_timestamp(output, authority)
     proof = versions.create_proof(output, authority)

@@ -10,7 +10,7 @@ from zoneinfo import ZoneInfo, available_timezones
 import chevron
 from chevron.tokenizer import tokenize
 
-from palier.documents.signed_report import SignedReport
+from palier.documents.content import SignedReport
 from palier.reports.models import Signature
 from palier.schemas import Language
 

@@ -12,7 +12,7 @@ from palier.media.models import StoredFile
 from palier.schemas import Language
 
 MAX_ATTACHED_VIDEO_BYTE_COUNT = 200_000_000
-VIDEO_EXTENSIONS = {"video/quicktime": "mov", "video/webm": "webm"}
+VIDEO_EXTENSIONS = {"video/mp4": "mp4", "video/quicktime": "mov", "video/webm": "webm"}
 
 
 @dataclass(frozen=True)

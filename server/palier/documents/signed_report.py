@@ -1,34 +1,17 @@
 """Loads and checks everything that a signed report's documents are built from."""
 
-from dataclasses import dataclass
 from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from palier.documents.content import SignedReport
 from palier.documents.finalising import parse_finalised_snapshot
-from palier.documents.snapshot import (
-    ReportSnapshot,
-    list_file_digests,
-    list_media,
-    list_signer_ids,
-)
+from palier.documents.snapshot import ReportSnapshot, list_file_digests, list_media
 from palier.errors import ApiError
 from palier.media import files
 from palier.media.models import StoredFile
 from palier.reports.models import Report, Signature, Snapshot
 from palier.teams.models import Membership
-
-
-@dataclass(frozen=True)
-class SignedReport:
-    team_id: UUID
-    content: str
-    """The exact text that was signed."""
-    sha256: str
-    snapshot: ReportSnapshot
-    signatures: list[Signature]
-    inspector_emails: dict[UUID | None, str]
-    """By user id."""
 
 
 def get_report(session: Session, team_id: UUID, report_id: UUID) -> Report:
@@ -46,12 +29,14 @@ def get_signed_snapshot(session: Session, report: Report) -> Snapshot:
 
 
 def list_signatures(session: Session, row: Snapshot) -> list[Signature]:
+    """A row without an image is no drawn signature, whatever its `outcome`."""
     signatures = select(Signature).where(
         Signature.team_id == row.team_id,
         Signature.report_id == row.report_id,
         Signature.snapshot_id == row.id,
         Signature.snapshot_sha256 == row.sha256,
         Signature.outcome == "signed",
+        col(Signature.image_file_id).is_not(None),
         col(Signature.deleted_at).is_(None),
     )
     return list(session.exec(signatures.order_by(col(Signature.signed_at), col(Signature.id))))
@@ -78,8 +63,7 @@ def load_signed_report(session: Session, report: Report) -> SignedReport:
     if snapshot.report_id != report.id:
         raise ApiError(409, "snapshot_invalid", "The snapshot describes another report.")
     signed_report = build_signed_report(session, row, snapshot)
-    signer_ids = {signature.party_id for signature in signed_report.signatures}
-    if not list_signer_ids(snapshot) <= signer_ids:
+    if not signed_report.is_fully_signed():
         raise ApiError(409, "report_not_signed", "A party has not signed the snapshot.")
     return signed_report
 
@@ -101,6 +85,12 @@ def load_files(session: Session, report: SignedReport) -> dict[UUID, StoredFile]
         if not is_same or not file.mime_type.startswith(expected_type):
             raise ApiError(409, "media_damaged", f"File {file.id} is not the one that was signed.")
     return stored_files
+
+
+def read_embedded_file(file: StoredFile) -> bytes:
+    """Return the print-size copy of an image, or the whole of a video."""
+    is_image = file.mime_type.startswith("image/")
+    return files.read_print_jpeg(file) if is_image else files.read_file(file)
 
 
 def check_files_readable(stored_files: dict[UUID, StoredFile]) -> None:

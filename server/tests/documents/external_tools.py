@@ -1,5 +1,6 @@
 """Checks made by programs that share no code with the server."""
 
+import os
 import shutil
 import subprocess
 
@@ -14,7 +15,11 @@ def require_program(name):
 
 def run_verapdf(*paths):
     command = ["verapdf", "--flavour", "3b", "--format", "text", "--verbose", *paths]
-    return subprocess.run(command, capture_output=True, text=True, check=False).stdout
+    # The optimising compiler and the parallel collector cost more than they save in a short run.
+    environment = os.environ | {"JAVA_OPTS": "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC"}
+    return subprocess.run(
+        command, env=environment, capture_output=True, text=True, check=False
+    ).stdout
 
 
 def run_openssl_verification(directory, content, token):

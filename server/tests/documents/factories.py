@@ -2,27 +2,29 @@
 
 import json
 import re
+from functools import cache
 from io import BytesIO
 from uuid import UUID, uuid4
 
 from PIL import Image
 from pypdf import PdfReader
 
-from dev.sample_reports.device import Device
+from dev.sample_reports.device import Device, build_op
 from dev.sample_reports.examples import ExampleFile, load_examples
 from dev.sample_reports.ops import build_directory_ops, build_draft_ops, build_signing_ops
 from palier.billing import ledger
 from palier.columns import get_current_time
 from palier.database import open_transaction
 from palier.documents import pdf
+from palier.documents.content import SignedReport
 from palier.documents.models import IssuingJob
 from palier.documents.seal import Seal
-from palier.documents.signed_report import SignedReport
 from palier.documents.snapshot import parse_snapshot
 from palier.reports.models import Report
 from tests.media.factories import build_jpeg, build_video, encode_image
 
 LOGO_SIZE, PHOTO_SIZE, SIGNATURE_SIZE = (90, 30), (64, 48), (80, 20)
+SIGNATURE_FILE = ExampleFile(encode_image(Image.new("RGBA", SIGNATURE_SIZE), "PNG"), "image/png")
 
 
 def build_example(report_type="move_in", room_count=1):
@@ -46,6 +48,17 @@ def build_example(report_type="move_in", room_count=1):
     return example
 
 
+def build_minimal_example():
+    """Return the smallest report that can be issued: one outdoor room, one item, no photo."""
+    example = build_example()
+    room = example.snapshot["rooms"][0]
+    for media in room["media"]:
+        del example.files[media["id"]]
+    room.update(roomType="garden", items=room["items"][:1], media=[])
+    example.snapshot.update(keyEntries=[], notices=[])
+    return example
+
+
 def add_funds(user, amount_cents=5000):
     with open_transaction() as session:
         ledger.credit_team(session, user.team_id, amount_cents)
@@ -66,11 +79,10 @@ class SyncedReport:
 
     def __init__(self, client, user, example=None, reservation="", signature_count=3):
         self.client, self.user, self.device = client, user, Device(client, user.token)
-        self.example = example or build_example()
+        self.example = example or build_minimal_example()
         self.snapshot = self.example.snapshot
         self.id = self.snapshot["reportId"]
-        signature = encode_image(Image.new("RGBA", SIGNATURE_SIZE), "PNG")
-        ops = build_signing_ops(self.example, [ExampleFile(signature, "image/png")], reservation)
+        ops = build_signing_ops(self.example, [SIGNATURE_FILE], reservation)
         self.content, self.sha256 = ops[0]["payload"]["content"], ops[0]["payload"]["sha256"]
         self.signature_ops = ops[2:]
         draft_ops = [*build_directory_ops(self.example), *build_draft_ops(self.example)]
@@ -93,6 +105,20 @@ class SyncedReport:
         self.upload_files().approve("/dev").raise_for_status()
         self.request_issue().raise_for_status()
         return self
+
+    def reopen(self):
+        observed_state = {
+            "status": "signed",
+            "snapshotId": self.signature_ops[0]["payload"]["snapshotId"],
+            "signatureIds": [op["entityId"] for op in self.signature_ops],
+        }
+        draft = {"status": "draft", "snapshotId": None}
+        self.device.push([build_op("report", self.id, draft, observed_state)])
+
+    def sign_again(self):
+        ops = build_signing_ops(self.example, [SIGNATURE_FILE])
+        self.sha256 = ops[0]["payload"]["sha256"]
+        self.device.push(ops)
 
     def get_document(self):
         return self.request_issue().json()["document"]
@@ -133,8 +159,21 @@ def build_signed_report(snapshot):
     return SignedReport(uuid4(), content, "0" * 64, parse_snapshot(content), [], {})
 
 
-def render_pdf(snapshot, read_image=lambda _: build_jpeg(), level="test"):
+def render_pdf(snapshot, read_file=lambda _: build_jpeg(), level="test"):
     output = BytesIO()
     seal = Seal("https://palier.example/verify/1", level, [])
-    pdf.write_pdf(build_signed_report(snapshot), seal, read_image, output)
+    pdf.write_pdf(build_signed_report(snapshot), seal, read_file, output)
     return output.getvalue()
+
+
+@cache
+def create_replaying_renderer():
+    """Return a `render_pages` that writes one PDF rendered now, for tests that read no page."""
+    content = render_pdf(build_minimal_example().snapshot)
+    page_count = len(PdfReader(BytesIO(content)).pages)
+
+    def replay_pages(_report, _seal, _read_file, output):
+        output.write(content)
+        return page_count
+
+    return replay_pages

@@ -27,6 +27,8 @@ from tests.accounts import create_member
 from tests.documents.external_tools import require_program, run_openssl_verification, run_verapdf
 from tests.documents.factories import SyncedReport, change_one_byte
 
+pytestmark = pytest.mark.usefixtures("replayed_rendering")
+
 
 def find_document(report):
     with open_transaction() as session:
@@ -122,6 +124,17 @@ def test_a_missing_file_is_damage(issued_report, archived_file):
     with open_transaction() as session:
         [line] = audit.find_damage(session, find_document(issued_report))
 
+    assert str(archived_file.id) in line
+
+
+def test_a_damaged_key_is_damage(issued_report, archived_file):
+    with open_transaction() as session:
+        file = session.get(StoredFile, archived_file.id)
+        file.wrapped_key = change_one_byte(file.wrapped_key)
+
+        [line] = audit.find_damage(session, find_document(issued_report))
+
+        session.rollback()
     assert str(archived_file.id) in line
 
 

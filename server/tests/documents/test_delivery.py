@@ -4,9 +4,11 @@ from uuid import UUID, uuid4
 import pytest
 
 from palier.database import open_transaction
+from palier.documents import tasks
+from palier.documents.rendering import render_template
 from palier.documents.signed_copy import send_signed_copy
 from palier.reports.models import Report
-from tests.documents.factories import SyncedReport, build_example
+from tests.documents.factories import SyncedReport, build_example, build_signed_report
 
 
 def list_party_mails(mail_sink, report, index=0):
@@ -34,6 +36,29 @@ def test_the_copy_of_a_snapshot_is_sent_once(client, owner, mail_sink):
         send_signed_copy(session, session.get(Report, UUID(report.id)))
 
     assert len(list_party_mails(mail_sink, report)) == 1
+
+
+def test_no_copy_is_sent_for_a_report_reopened_before_the_mail_task(
+    client, owner, mail_sink, monkeypatch
+):
+    with monkeypatch.context() as patch:
+        patch.setattr(tasks.mail_signed_copy, "delay", lambda _: None)
+        report = SyncedReport(client, owner)
+    report.reopen()
+
+    tasks.mail_signed_copy(report.signature_ops[0]["payload"]["snapshotId"])
+
+    assert list_party_mails(mail_sink, report) == []
+
+
+@pytest.mark.parametrize("field", ["meterMedia", "generalMedia"])
+def test_the_copy_has_the_annotations_of_photos_outside_rooms(field):
+    snapshot = build_example(room_count=2).snapshot
+    snapshot[field] = snapshot["rooms"].pop()["media"]
+
+    copy = render_template("copy.txt.mustache", build_signed_report(snapshot))
+
+    assert "Rayure 20 cm" in copy
 
 
 def test_the_copy_is_not_escaped(client, owner, mail_sink):

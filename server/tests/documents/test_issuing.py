@@ -11,7 +11,7 @@ from typer.testing import CliRunner
 from dev.sample_reports.examples import ExampleFile
 from palier.cli import app
 from palier.database import open_transaction
-from palier.documents import tasks
+from palier.documents import issuing, tasks, versions
 from palier.documents.models import IssuingJob
 from palier.media import files
 from palier.media.volume import get_file_directory
@@ -26,6 +26,13 @@ from tests.documents.factories import (
     get_error,
 )
 from tests.media.factories import build_jpeg
+
+pytestmark = pytest.mark.usefixtures("replayed_rendering")
+
+
+def refund_report(report):
+    with open_transaction() as session:
+        issuing.cancel_issuing(session, UUID(report.id))
 
 
 @pytest.fixture
@@ -110,6 +117,37 @@ def test_two_approved_orders_cannot_overdraw_the_balance(client, owner):
     first.request_issue()
 
     assert get_error(second.request_issue()) == (402, "insufficient_balance")
+
+
+def test_a_report_reopened_after_approval_is_not_captured(client, owner):
+    report = SyncedReport(client, owner).upload_files()
+    report.approve("/dev")
+
+    report.reopen()
+
+    assert get_error(report.request_issue()) == (409, "report_not_signed")
+    assert report.list_ledger_amounts("charge") == []
+
+
+def test_an_approval_does_not_cover_a_later_snapshot(client, owner):
+    report = SyncedReport(client, owner)
+    report.approve("/dev")
+    report.reopen()
+    report.snapshot["generalRemarks"] = "Ajout après la signature."
+
+    report.sign_again()
+
+    assert get_error(report.upload_files().request_issue()) == (409, "snapshot_changed")
+    assert report.list_ledger_amounts("charge") == []
+
+
+def test_a_signature_without_a_drawing_blocks_the_capture(client, owner):
+    report = SyncedReport(client, owner, signature_count=2).upload_files()
+    report.signature_ops[2]["payload"].update(imageFileId=None, imageSha256=None)
+    report.device.push(report.signature_ops[2:])
+    report.approve("/dev")
+
+    assert get_error(report.request_issue()) == (409, "report_not_signed")
 
 
 def test_a_pending_upload_blocks_the_capture(client, owner):
@@ -197,6 +235,30 @@ def test_a_refunded_report_can_be_paid_again(stuck_report):
     stuck_report.request_issue()
 
     assert stuck_report.get_status() == "issued"
+
+
+def test_simultaneous_refunds_credit_once(stuck_report):
+    with ThreadPoolExecutor(4) as executor:
+        futures = [executor.submit(refund_report, stuck_report) for _ in range(4)]
+
+    assert sum(future.exception() is None for future in futures) == 1
+    assert stuck_report.list_ledger_amounts("refund") == [990]
+
+
+def test_a_refund_during_a_successful_attempt_is_refused(client, owner, monkeypatch):
+    report, futures = SyncedReport(client, owner), []
+    create_proof = versions.create_proof
+    with ThreadPoolExecutor(1) as executor:
+
+        def start_refund_and_create_proof(*arguments):
+            futures.append(executor.submit(refund_report, report))
+            return create_proof(*arguments)
+
+        monkeypatch.setattr(versions, "create_proof", start_refund_and_create_proof)
+        report.pay()
+
+    assert futures[0].exception().code == "report_not_paid"
+    assert (report.get_status(), report.list_ledger_amounts("refund")) == ("issued", [])
 
 
 def test_an_issued_report_is_not_refunded(issued_report):

@@ -13,7 +13,10 @@ from tests.documents.factories import SyncedReport, build_example, read_pdf_text
 from tests.media.factories import build_video
 
 MARKUP = '<img src="x"> <b>R&D</b> {{titleText}} </style>'
-OTHER_SCRIPTS = "Nguyễn Ψυχάρης Жуков 王小明 محمد שרה ⴰⵎⴰⵣⵉⵖ हिन्दी 🔑 👩‍🔧 ❤️ 🇫🇷"
+OTHER_SCRIPTS = (
+    "Nguyễn Ψυχάρης Жуков 王小明 김민준 محمد שרה ⴰⵎⴰⵣⵉⵖ हिन्दी "
+    "ਸਿੰਘ පෙරේරා សុខ ລາວ ပါ రావు ರಾವ್ രാജ પટેલ ⌀ ☐ 🔑 👩‍🔧 ❤️ 🇫🇷"
+)
 UNPRINTABLE = "\U00013000 \ue000 \x07 a\u202eb\u200bc"
 LONG_WORD = "Anticonstitutionnellement" * 12
 
@@ -29,7 +32,13 @@ def unusual_pdf():
     snapshot["generalRemarks"] = f"{UNPRINTABLE} {OTHER_SCRIPTS}"
     snapshot["rooms"][0]["items"][0]["description"] = "Très longue description. " * 200 + "FIN"
     snapshot["rooms"][1]["media"][1]["annotations"][1]["label"]["lines"][0]["text"] = "<a> & 王"
+    snapshot["rooms"][0]["items"][1].update(quantity=3, isChanged=True, isFlagged=True)
     return render_pdf(snapshot)
+
+
+@pytest.fixture(scope="module")
+def unusual_text(unusual_pdf):
+    return read_pdf_text(unusual_pdf)
 
 
 @pytest.fixture(scope="module")
@@ -43,22 +52,28 @@ def issued_reader(issued_report):
         pytest.param(MARKUP, id="markup"),
         pytest.param("<a> & 王", id="markup in an annotation"),
         pytest.param("Nguyễn Ψυχάρης Жуков 王小明", id="other scripts"),
+        pytest.param("김민준", id="Hangul"),
+        pytest.param("⌀", id="technical symbol"),
         pytest.param("🔑", id="emoji"),
         pytest.param("[U+13000] [U+E000] [U+0007] abc", id="characters without a glyph"),
         pytest.param("description. FIN", id="a cell longer than a page"),
         pytest.param("Reservations and signatures", id="English labels"),
     ],
 )
-def test_any_text_prints_as_text(unusual_pdf, expected_text):
-    assert expected_text in read_pdf_text(unusual_pdf)
+def test_any_text_prints_as_text(unusual_text, expected_text):
+    assert expected_text in unusual_text
 
 
-def test_the_summary_lists_a_key_that_was_not_returned(unusual_pdf):
-    assert "Badge: 2 → 1" in read_pdf_text(unusual_pdf)
+def test_the_summary_lists_a_key_that_was_not_returned(unusual_text):
+    assert "Badge: 2 → 1" in unusual_text
 
 
-def test_a_long_word_wraps_without_losing_letters(unusual_pdf):
-    assert LONG_WORD in read_pdf_text(unusual_pdf).replace(" ", "")
+def test_the_summary_shows_a_changed_quantity(unusual_text):
+    assert "Murs Entrée Bon état ×1 Bon état ×3" in unusual_text
+
+
+def test_a_long_word_wraps_without_losing_letters(unusual_text):
+    assert LONG_WORD in unusual_text.replace(" ", "")
 
 
 @require_program("verapdf")
@@ -96,6 +111,10 @@ def test_a_video_is_attached(issued_reader):
     assert issued_reader.attachments["video-8.mp4"] == [build_video(1)]
 
 
+def test_an_attached_video_is_not_deflated(issued_report):
+    assert build_video(1) in issued_report.download_pdf()
+
+
 def test_a_video_over_the_limit_is_archived_and_listed_by_digest(
     client, owner, mail_sink, monkeypatch
 ):
@@ -110,12 +129,12 @@ def test_a_video_over_the_limit_is_archived_and_listed_by_digest(
 
 
 @pytest.mark.parametrize(
-    "read_image",
+    "read_file",
     [pytest.param({}.__getitem__, id="missing"), pytest.param(lambda _: b"\xff\xd8", id="corrupt")],
 )
-def test_a_bad_image_fails_the_build(read_image):
+def test_a_bad_image_fails_the_build(read_file):
     with pytest.raises(pdf.RenderingError):
-        render_pdf(build_example().snapshot, read_image)
+        render_pdf(build_example().snapshot, read_file)
 
 
 def test_the_renderer_loads_nothing_but_the_files_of_the_report(tmp_path):

@@ -15,7 +15,7 @@ from palier.documents import tasks
 from palier.documents.models import IssuedDocument, IssuingJob
 from palier.media.models import StoredFile
 from palier.worker import DEFAULT_QUEUE, DOCUMENT_QUEUE, celery_app
-from tests.documents.factories import SyncedReport, build_example
+from tests.documents.factories import SyncedReport
 from tests.documents.pausing_worker import STEPS
 
 TIMEOUT_SECONDS = 120
@@ -46,9 +46,7 @@ def control_directory(tmp_path_factory):
 def test_a_killed_worker_ends_with_one_document_and_one_capture(
     client, owner, control_directory, monkeypatch, step
 ):
-    example = build_example()
-    example.snapshot["rooms"][0].update(roomType="garden", items=[], media=[])
-    report, pid_path = SyncedReport(client, owner, example), control_directory / f"{step}.pid"
+    report, pid_path = SyncedReport(client, owner), control_directory / f"{step}.pid"
     monkeypatch.setitem(celery_app.conf, "task_always_eager", False)
     (control_directory / f"{step}.request").touch()
     report.pay()

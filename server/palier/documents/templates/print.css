@@ -5,6 +5,7 @@
   font: 7pt Inter, system-ui, sans-serif;
   @top-left { content: string(title) " · " string(section, start); width: 100mm; color: #14284b; font-weight: 600; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
   @top-right { content: string(street); width: 74mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
+  @bottom-right { width: 30mm; }
   @bottom-left { content: string(team-name) " · " string(reference); width: 145mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
 }
 @page :first {
@@ -29,7 +30,7 @@
   .cover + section, .illustrated { margin-top: 0; }
   .hero { margin: 7mm -16mm 0; padding: 11mm 16mm 10mm; }
   .hero:has(+ .cover-facts) { padding: 38mm 16mm 35mm; }
-  .cover-photo { height: 52mm; margin: 0 -16mm; overflow: hidden; }
+  .cover-photo { height: 64mm; margin: 0 -16mm; overflow: hidden; }
   .frame { height: 42.6mm; }
   .large figure { width: 47.9%; }
   .large .frame { height: 65.2mm; }

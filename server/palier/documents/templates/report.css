@@ -1,4 +1,4 @@
-/* Shared by the PDF and the preview. Galleries use inline blocks, which WeasyPrint lays out fastest. */
+/* Shared by the PDF and the preview. WeasyPrint's time grows with the number of boxes, so rows and figures have few elements. */
 html { color: #171717; background: #fff; font: 8.5pt/1.4 Inter, system-ui, sans-serif; overflow-wrap: break-word; }
 body, h1, h2, h3, p, figure { margin: 0; }
 img { image-orientation: none; }
@@ -50,10 +50,13 @@ h1 { margin: 0.2em 0 0.65em; font-size: 3.7em; font-weight: 700; line-height: 1.
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
 th { padding: 0.5em 0.7em; color: #204079; background: #eaf0f9; font-size: 0.88em; font-weight: 600; text-align: left; }
 td { padding: 0.5em 0.62em; border-bottom: 0.5pt solid #d7dde7; vertical-align: top; }
+td.name { font-weight: 600; }
+td.name .muted { font-weight: 400; }
 th.wide { width: 37%; }
 th.name { width: 24%; }
 th.quantity { width: 4%; }
 th.condition { width: 14%; }
+.summary th.condition { width: 16%; }
 .number, .quantity { text-align: right; }
 td.number { padding-left: 0; }
 .comparison th.name { width: 16%; }
@@ -81,10 +84,10 @@ td.number { padding-left: 0; }
 
 .gallery { margin-right: -2%; orphans: 1; widows: 1; }
 figure { width: 31.3%; margin: 1.2em 2% 0 0; }
-.frame { position: relative; background: #f2f6fc; }
-.frame img { display: block; width: 100%; height: 100%; object-fit: contain; }
-.frame svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
-figcaption { margin-top: 0.45em; color: #5b6472; font-size: 0.85em; line-height: 1.3; }
+.frame { display: block; width: 100%; background: #f2f6fc; object-fit: contain; }
+.overlaid { position: relative; }
+svg.frame { position: absolute; top: 0; left: 0; background: none; }
+figcaption { margin-top: 0.45em; color: #5b6472; font-size: 0.85em; line-height: 1.3; white-space: pre-line; }
 figcaption b { color: #204079; }
 
 .key-change { margin-top: 0.8em; }

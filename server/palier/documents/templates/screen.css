@@ -5,7 +5,6 @@
   .hero { margin-top: 16px; padding: 2em; border-radius: 16px; }
   .cover-photo { margin-top: 12px; aspect-ratio: 5 / 2; overflow: hidden; border-radius: 16px; }
   .frame { aspect-ratio: 4 / 3; overflow: hidden; border-radius: 8px; }
-  .frame img { position: absolute; }
 }
 @media screen and (max-width: 640px) {
   section { margin-top: 2em; }
