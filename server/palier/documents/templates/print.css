@@ -30,7 +30,7 @@
   .cover + section, .illustrated { margin-top: 0; }
   .hero { margin: 7mm -16mm 0; padding: 11mm 16mm 10mm; }
   .hero:has(+ .cover-facts) { padding: 38mm 16mm 35mm; }
-  .cover-photo { height: 64mm; margin: 0 -16mm; overflow: hidden; }
+  .cover-photo { height: 58mm; margin: 0 -16mm; overflow: hidden; }
   .frame { height: 42.6mm; }
   .large figure { width: 47.9%; }
   .large .frame { height: 65.2mm; }
