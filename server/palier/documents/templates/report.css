@@ -56,7 +56,7 @@ th.wide { width: 37%; }
 th.name { width: 24%; }
 th.quantity { width: 4%; }
 th.condition { width: 14%; }
-.summary th.condition { width: 16%; }
+.changes th.condition { width: 16%; }
 .number, .quantity { text-align: right; }
 td.number { padding-left: 0; }
 .comparison th.name { width: 16%; }

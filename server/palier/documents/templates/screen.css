@@ -34,7 +34,7 @@
   .items tr, .meters tr { display: flex; flex-wrap: wrap; gap: 2px 10px; padding: 10px 0; border-top: 1px solid #d7dde7; }
   .items td, .meters td { min-width: 0; padding: 0; border: 0; background: none; }
   .items td.name { flex: 1; }
-  .items td.observations, .comparison td.name, .comparison td.state, .meters td:first-child { flex: 0 0 100%; }
+  .items td.observations, .changes td.name, .comparison td.name, .comparison td.state, .meters td:first-child { flex: 0 0 100%; }
   .items td.quantity::before { content: "×"; }
   .items td.before::after { content: " →"; }
   .items tr.changed { margin: 0 -8px; padding: 10px 8px; background: #fff7e6; }
