@@ -29,7 +29,7 @@ export function ScreenHeader({ title, subtitle, variant = 'screen', onBack, trai
         />
       )}
       <View className="flex-1">
-        <Typography variant={variant === 'tab' ? 'tabTitle' : 'screenTitle'} numberOfLines={2}>
+        <Typography variant={variant === 'tab' ? 'tabTitle' : 'screenTitle'} numberOfLines={3}>
           {title}
         </Typography>
         {subtitle ? (

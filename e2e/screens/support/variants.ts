@@ -41,6 +41,8 @@ const largeTextCss = [
   '[class*="text-[26px]"], [class*="text-[32px]"] { --scale: 1.3 }',
   '[role="tab"], [role="img"], [aria-hidden="true"]:not([inert]) { --scale: 1.2 }',
   'input, textarea { font-size: 32px !important }',
+  // The reading fields, whose width follows `fontScale`.
+  '[style*="min-width: 130px"] { min-width: 260px !important }',
   ...[12, 13, 15, 17, 20, 26, 32].map((size) => scaleClass('text', 'font-size', size)),
   ...[16, 18, 20, 21, 22, 25, 32, 38].map((size) => scaleClass('leading', 'line-height', size)),
 ].join('\n');

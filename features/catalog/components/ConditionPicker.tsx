@@ -45,7 +45,7 @@ type Props = {
 export function ConditionPicker({ label, value, onChange }: Props) {
   const language = useLanguage();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-[3px]">
       {conditions.map((condition) => {
         const isChecked = condition === value;
         const { fill } = toneStyles[conditionTones[condition]];
@@ -61,7 +61,7 @@ export function ConditionPicker({ label, value, onChange }: Props) {
               playSelectionHaptic();
               onChange(condition);
             }}
-            className={`min-h-11 min-w-11 grow items-center justify-center rounded-input border px-1 ${isChecked ? `${fill} border-transparent` : 'border-border bg-background'}`}
+            className={`min-h-11 min-w-11 grow items-center justify-center rounded-input border px-0.5 ${isChecked ? `${fill} border-transparent` : 'border-border bg-background'}`}
           >
             <Typography
               variant="badge"

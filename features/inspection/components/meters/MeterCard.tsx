@@ -38,9 +38,8 @@ export function MeterCard({ meter, isReadOnly, isHighlighted, canDelete }: Props
   const subtitle = joinDetails(
     status === null && t('inspection.meters.toRead'),
     (status === 'none' || status === 'inaccessible') && labels.meterStatus[status],
-    meter.meterNumber,
-    meter.location,
   );
+  const identification = joinDetails(meter.meterNumber, meter.location);
 
   const setHasOffPeak = (hasOffPeak: boolean) =>
     write((transaction) =>
@@ -88,6 +87,7 @@ export function MeterCard({ meter, isReadOnly, isHighlighted, canDelete }: Props
           />
         )}
       </View>
+      {identification !== '' && <Typography variant="metadata">{identification}</Typography>}
       {status === 'read' && (
         <View className="flex-row flex-wrap gap-2">
           {listMeterIndexes(meter).map((index) => (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { TextField, type TextFieldProps, Typography } from '@/components/ui';
 import { useLanguage } from '@/hooks';
@@ -13,6 +13,8 @@ import { getConsumption } from '../../domain/comparison';
 import { type MeterIndex } from '../../domain/meters';
 
 const MAX_READING_LENGTH = 24;
+/** Grows with the text, so that two readings stack instead of being clipped. */
+const MIN_WIDTH = 130;
 const readingStyle = { fontSize: 18, fontWeight: '700' } as const;
 
 type Props = Pick<TextFieldProps, 'ref' | 'editable' | 'autoFocus' | 'onSubmitEditing'> & {
@@ -23,6 +25,7 @@ type Props = Pick<TextFieldProps, 'ref' | 'editable' | 'autoFocus' | 'onSubmitEd
 export function ReadingField({ meter, index, ...props }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const formatQuantity = (value: number) =>
     `${formatEditableNumber(value, language)}\u00a0${meter.unit}`;
   const { fieldProps, isFocused } = useAutosavedField<number | null>({
@@ -43,7 +46,7 @@ export function ReadingField({ meter, index, ...props }: Props) {
   const isLower = consumption !== null && consumption < 0 && !isFocused;
 
   return (
-    <View className="min-w-[130px] flex-1 gap-1">
+    <View className="flex-1 gap-1" style={{ minWidth: MIN_WIDTH * Math.min(fontScale, 2) }}>
       <TextField
         {...props}
         {...fieldProps}
