@@ -41,8 +41,7 @@ export function ListRow({
       {/* A wide badge wraps under the text instead of squeezing it. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="grow basis-1/2">
-          {' '}
-          <Typography variant="cardTitle">{title}</Typography>{' '}
+          <Typography variant="cardTitle">{title}</Typography>
           {subtitle ? <Typography variant="metadata">{subtitle}</Typography> : null}
           {children}
         </View>
