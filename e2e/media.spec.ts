@@ -7,7 +7,10 @@ import {
   inspectImage,
   listUploadedMedia,
 } from './mediaFixtures';
+import { AnnotatorPage } from './pages/AnnotatorPage';
 import { CameraPage } from './pages/CameraPage';
+import { IssuePage } from './pages/IssuePage';
+import { completeAndSign, extractJpegs, startSmallReport } from './reportFlows';
 
 test('photos taken offline upload on reconnection and open on another device', async ({
   signedInPage: page,
@@ -31,7 +34,7 @@ test('photos taken offline upload on reconnection and open on another device', a
   await expect.poll(async () => (await inspectImage(photo)).width).toBeGreaterThan(480);
 });
 
-test('EXIF orientations 1 to 8 are stored upright, within 2,048 px and without metadata', async ({
+test('EXIF orientations 1 to 8 are upright and without metadata in the list, the viewer and the annotator', async ({
   signedInPage: page,
   account,
 }) => {
@@ -55,7 +58,37 @@ test('EXIF orientations 1 to 8 are stored upright, within 2,048 px and without m
     await expect(page.getByText(`${number} of 8`)).toBeVisible();
     const photo = page.getByRole('img', { name: 'Photo', exact: true }).locator('img').last();
     await expect.poll(() => inspectImage(photo)).toEqual({ width: 2048, height: 1024, ...upright });
+    await page.getByRole('button', { name: 'Annotate' }).click();
+    const canvasPhoto = new AnnotatorPage(page).canvas.locator('img');
+    expect(await inspectImage(canvasPhoto)).toEqual({ width: 2048, height: 1024, ...upright });
+    await page.getByRole('button', { name: 'Close' }).click();
     if (number < 8) await page.getByRole('button', { name: 'Next' }).click();
+  }
+});
+
+test('EXIF orientations 1 to 8 are upright in the issued PDF', async ({
+  signedInPage: page,
+  account,
+}, testInfo) => {
+  test.slow();
+  const kitchen = await (await startSmallReport(page)).openRoom('Kitchen');
+  const files = await Promise.all(range(1, 9).map((value) => createOrientedJpeg(page, value)));
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await new CameraPage(page).importFiles(files);
+  await new CameraPage(page).finish();
+  await expect.poll(() => listUploadedMedia(account), { timeout: 60_000 }).toHaveLength(8);
+  await kitchen.goBack();
+  await completeAndSign(page);
+
+  await new IssuePage(page).payAndIssue();
+  const jpegs = extractJpegs(await new IssuePage(page).downloadPdf(), testInfo.outputPath('pdf'));
+
+  expect(jpegs).toHaveLength(8);
+  for (const jpeg of jpegs) {
+    await page.setContent(`<img src="data:image/jpeg;base64,${jpeg.toString('base64')}">`);
+    const { width, height, ...content } = await inspectImage(page.locator('img'));
+    expect(content).toEqual({ isUpright: true, hasMetadata: false });
+    expect(width / height).toBeCloseTo(2, 1);
   }
 });
 

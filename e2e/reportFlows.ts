@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
@@ -45,4 +47,14 @@ export function listImageAspectRatios(pdf: Buffer): number[] {
     .map((line) => line.trim().split(/\s+/))
     .filter((columns) => columns[2] === 'image')
     .map((columns) => Number(columns[3]) / Number(columns[4]));
+}
+
+/** The embedded JPEG files, unchanged and in page order. Requires poppler-utils. */
+export function extractJpegs(pdf: Buffer, outputDirectory: string): Buffer[] {
+  mkdirSync(outputDirectory, { recursive: true });
+  execFileSync('pdfimages', ['-j', '-', path.join(outputDirectory, 'image')], { input: pdf });
+  return readdirSync(outputDirectory)
+    .filter((name) => name.endsWith('.jpg'))
+    .sort()
+    .map((name) => readFileSync(path.join(outputDirectory, name)));
 }

@@ -1,5 +1,6 @@
 export * from './useDeleteWithUndo';
 export * from './useDiscardConfirmation';
+export * from './useIsLandscape';
 export * from './useIsScreenFocused';
 export * from './useIsWideLayout';
 export * from './useLanguage';

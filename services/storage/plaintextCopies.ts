@@ -73,8 +73,28 @@ export async function savePlaintextCopy(
 ): Promise<boolean> {
   const directory = await pickDirectory();
   if (!directory) return false;
-  await reportFullDisk(() => writeChunks(directory.createFile(fileName, mimeType), source));
+  await reportFullDisk(() =>
+    Platform.OS === 'android'
+      ? appendChunks(directory.createFile(fileName, mimeType), source)
+      : writeChunks(directory.createFile(findUnusedName(directory, fileName), mimeType), source),
+  );
   return true;
+}
+
+/** Android's handle on a picked directory's file can be closed by the garbage collector. */
+async function appendChunks(file: File, source: ChunkSource): Promise<void> {
+  for (let index = 0; index < source.chunkCount; index += 1) {
+    file.write(await source.readChunk(index), { append: index > 0 });
+  }
+}
+
+/** Returns `report (2).pdf` if `report.pdf` exists. Android does this itself, and iOS throws. */
+function findUnusedName(directory: Directory, fileName: string): string {
+  let candidate = fileName;
+  for (let number = 2; new File(directory, candidate).exists; number += 1) {
+    candidate = fileName.replace(/(\.\w+)?$/, ` (${number})$1`);
+  }
+  return candidate;
 }
 
 async function pickDirectory(): Promise<Directory | null> {

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, EmptyState, IconButton, LoadingState } from '@/components/ui';
 import { ThemeScope } from '@/context';
-import { useDiscardConfirmation } from '@/hooks';
+import { useDiscardConfirmation, useIsLandscape } from '@/hooks';
 
 import { createEditorState, reduceEditor } from '../domain/editor';
 import type { Annotation, Size } from '../domain/types';
@@ -30,6 +30,7 @@ export function Annotator({ image, imageSize, initialAnnotations, onSave }: Prop
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const [state, dispatch] = useReducer(
     reduceEditor,
     createEditorState(initialAnnotations, imageSize),
@@ -84,10 +85,10 @@ export function Annotator({ image, imageSize, initialAnnotations, onSave }: Prop
           />
         </View>
         {image.uri ? (
-          <>
+          <View className={`flex-1 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
             <AnnotatorCanvas imageUri={image.uri} state={state} dispatch={dispatch} />
-            <AnnotatorToolbar state={state} dispatch={dispatch} />
-          </>
+            <AnnotatorToolbar state={state} dispatch={dispatch} isVertical={isLandscape} />
+          </View>
         ) : image.isError ? (
           <EmptyState
             icon="cloud-download-outline"

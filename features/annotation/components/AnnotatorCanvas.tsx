@@ -47,6 +47,7 @@ export function AnnotatorCanvas({ imageUri, state, dispatch }: Props) {
               source={imageUri}
               alt=""
               contentFit="contain"
+              allowDownscaling={false}
               cachePolicy="none"
               style={styles.image}
             />

@@ -23,11 +23,12 @@ const toolIcons: [Tool, IconName][] = [
 
 const colourNames = Object.keys(annotationColours) as (keyof typeof annotationColours)[];
 
-type Props = { state: EditorState; dispatch: Dispatch<EditorAction> };
+type Props = { state: EditorState; dispatch: Dispatch<EditorAction>; isVertical: boolean };
 
-export function AnnotatorToolbar({ state, dispatch }: Props) {
+export function AnnotatorToolbar({ state, dispatch, isVertical }: Props) {
   const { t } = useTranslation();
   const selection = state.selectedIndex === null ? null : state.annotations[state.selectedIndex];
+  const groupDirection = isVertical ? 'flex-col' : 'flex-row';
 
   function choose(action: EditorAction) {
     playSelectionHaptic();
@@ -35,11 +36,13 @@ export function AnnotatorToolbar({ state, dispatch }: Props) {
   }
 
   return (
-    <View className="w-full max-w-form gap-2 self-center px-4 pb-3 pt-1">
+    <View
+      className={`gap-2 self-center px-4 ${isVertical ? 'flex-row' : 'w-full max-w-form pb-3 pt-1'}`}
+    >
       <View
         role="radiogroup"
         aria-label={t('annotation.colours')}
-        className="flex-row justify-center"
+        className={`justify-center ${groupDirection}`}
       >
         {colourNames.map((name) => {
           const colour = annotationColours[name];
@@ -68,7 +71,7 @@ export function AnnotatorToolbar({ state, dispatch }: Props) {
       <View
         role="radiogroup"
         aria-label={t('annotation.tools')}
-        className="flex-row rounded-full border border-border bg-card p-2"
+        className={`rounded-full border border-border bg-card p-2 ${groupDirection}`}
       >
         {toolIcons.map(([tool, icon]) => (
           <Touchable
@@ -77,7 +80,7 @@ export function AnnotatorToolbar({ state, dispatch }: Props) {
             aria-checked={tool === state.tool}
             aria-label={t(`annotation.tool.${tool}`)}
             onPress={() => choose({ type: 'setTool', tool })}
-            className={`h-11 flex-1 items-center justify-center rounded-full ${tool === state.tool ? 'bg-primary' : 'bg-card'}`}
+            className={`h-11 items-center justify-center rounded-full ${isVertical ? 'w-11' : 'flex-1'} ${tool === state.tool ? 'bg-primary' : 'bg-card'}`}
           >
             <Icon name={icon} color="content" />
           </Touchable>

@@ -9,10 +9,14 @@ import { createFileStorage } from '@/services/storage';
 import { insertRecord, readRecord, readTable } from '@/testing/factories';
 
 import { createMediaServices } from '../data/mediaServices';
+import { readVideoPreview } from '../device/readVideoPreview';
 import { renderJpegs } from '../device/renderJpegs';
 import { capturePhoto, createDevice, createShot } from './support/devices';
 
 jest.mock('../device/renderJpegs');
+jest.mock('../device/readVideoPreview', () => ({
+  readVideoPreview: jest.fn().mockRejectedValue(new Error('The video has no frame.')),
+}));
 jest.mock('../data/imageDecoding', () => ({
   // Each simulated launch needs its own decoder, since a killed one never finishes.
   renderJpegsInTurn: (...parameters) =>
@@ -168,6 +172,18 @@ test('a recording is kept when its poster cannot be read', async () => {
     durationSeconds: 12,
     thumbnailFileId: null,
   });
+});
+
+test('an imported video is stored without its location', async () => {
+  const { captures, files, target } = await createDevice();
+  readVideoPreview.mockResolvedValueOnce({ width: 1280, height: 720, durationSeconds: 1 });
+  const content = new TextEncoder().encode('\0\0\0\x16moov\0\0\0\x0eudta+45.76');
+  const video = createShot({ origin: 'library', kind: 'video', mimeType: 'video/mp4' }, content);
+
+  const { mediaId, completion } = await captures.add(video, target);
+  await completion;
+
+  expect(new TextDecoder().decode(await files.readBytes(mediaId))).not.toContain('+45.76');
 });
 
 test('a new meter photo replaces the previous one', async () => {

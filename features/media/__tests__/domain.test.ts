@@ -39,6 +39,10 @@ test.each([
   expect(() => convertAsset(asset)).toThrow('too_large');
 });
 
+test('a phone’s 50-megapixel photo is accepted', () => {
+  expect(convertAsset({ type: 'image', width: 8160, height: 6144 }).kind).toBe('photo');
+});
+
 test('a list of ids survives a reload of its web address', () => {
   expect(parseIdList('a,b')).toEqual(parseIdList(['a', 'b']));
 });

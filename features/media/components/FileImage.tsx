@@ -10,6 +10,8 @@ export function FileImage({ uri, fit, recyclingKey }: Props) {
       source={{ uri }}
       alt=""
       accessibilityLabel=""
+      // A whole photo can be zoomed, which needs more pixels than its view has.
+      allowDownscaling={fit === 'cover'}
       cachePolicy="none"
       contentFit={fit}
       recyclingKey={recyclingKey}

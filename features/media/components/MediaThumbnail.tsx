@@ -52,7 +52,7 @@ export const MediaThumbnail = memo(function MediaThumbnail({
       {content}
     </Touchable>
   ) : (
-    <View {...frameProps} role="img">
+    <View {...frameProps} accessible role="img">
       {content}
     </View>
   );

@@ -23,7 +23,7 @@ export function PhotoView({ media, onSwipe, onTap }: Props) {
   return (
     <>
       <ZoomableView onSwipe={onSwipe} onTap={onTap}>
-        <View role="img" aria-label={t('media.kinds.photo')} className="flex-1">
+        <View accessible role="img" aria-label={t('media.kinds.photo')} className="flex-1">
           <AnnotatedImage media={media} uri={uri} fit="contain" />
         </View>
       </ZoomableView>

@@ -15,7 +15,11 @@ export function RecordingTimer({ startTime }: { startTime: number }) {
     return () => clearInterval(timer);
   }, [startTime]);
   return (
-    <View role="timer" className="absolute top-3 self-center rounded-full bg-red-700 px-3 py-1">
+    <View
+      accessible
+      role="timer"
+      className="absolute top-3 self-center rounded-full bg-red-700 px-3 py-1"
+    >
       <Typography variant="cardTitle">{formatClockTime(elapsedSeconds)}</Typography>
     </View>
   );

@@ -15,7 +15,9 @@ import { MediaUnavailable } from './MediaUnavailable';
 
 function Player({ uri }: { uri: string }) {
   const player = useVideoPlayer(uri);
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   return (
     <VideoView
       player={player}

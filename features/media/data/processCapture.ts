@@ -16,6 +16,7 @@ import { readVideoPreview } from '../device/readVideoPreview';
 import { CaptureError, isAcceptedMimeType } from '../domain/captures';
 import type { Jpeg, Size } from '../domain/images';
 import { MAX_PHOTO_EDGE, MAX_THUMBNAIL_EDGE, MAX_VIDEO_BYTE_COUNT } from '../domain/limits';
+import { removeVideoMetadata } from '../domain/videoMetadata';
 import {
   type EncryptedFiles,
   type NewLocalFile,
@@ -45,6 +46,8 @@ async function readVideo(
     // A recording cannot be repeated, so it is kept without a poster.
     if (origin === 'library') throw error;
   });
+  const readRange = (offset: number, length: number) => storage.readRange(path, offset, length);
+  const mayHaveLocation = origin === 'library' && mimeType !== 'video/webm';
   const isDurationKnown = preview && Number.isFinite(preview.durationSeconds);
   return {
     width: preview?.width ?? 0,
@@ -54,7 +57,7 @@ async function readVideo(
     plaintext: {
       mimeType,
       byteCount,
-      readRange: (offset, length) => storage.readRange(path, offset, length),
+      readRange: mayHaveLocation ? await removeVideoMetadata(readRange, byteCount) : readRange,
     },
   };
 }

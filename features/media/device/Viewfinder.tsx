@@ -1,5 +1,5 @@
 import { CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { SHOT_QUALITY } from '../domain/images';
@@ -10,10 +10,22 @@ const VIDEO_MIME_TYPE = Platform.OS === 'ios' ? 'video/quicktime' : 'video/mp4';
 
 export function Viewfinder({ ref, mode, isTorchOn, hasSound, onReady, onError }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
+  const [hasStarted, setHasStarted] = useState(false);
+  const reportReady = useEffectEvent(() => onReady({ hasTorch: true }));
+
+  // iOS reports readiness once, and not after a change of mode. Remounting the view instead would
+  // let Android release the camera that the new view has already opened.
+  useEffect(() => {
+    if (hasStarted) reportReady();
+  }, [hasStarted, mode]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const { uri } = await camera.current!.takePictureAsync({ quality: SHOT_QUALITY });
+      const { uri } = await camera.current!.takePictureAsync({
+        quality: SHOT_QUALITY,
+        // Android would otherwise decode, rotate and encode the full image before the next shot.
+        skipProcessing: Platform.OS === 'android',
+      });
       return { uri, mimeType: 'image/jpeg' };
     },
     async recordVideo(maxByteCount) {
@@ -37,7 +49,7 @@ export function Viewfinder({ ref, mode, isTorchOn, hasSound, onReady, onError }:
       videoQuality="720p"
       videoBitrate={VIDEO_BITS_PER_SECOND}
       responsiveOrientationWhenOrientationLocked
-      onCameraReady={() => onReady({ hasTorch: true })}
+      onCameraReady={() => setHasStarted(true)}
       onMountError={onError}
     />
   );

@@ -10,6 +10,8 @@ export async function pickFromLibrary(isSinglePhoto: boolean): Promise<ImagePick
     allowsMultipleSelection: !isSinglePhoto,
     orderedSelection: true,
     exif: true,
+    // iOS may keep only a preview on the device, and the original in iCloud.
+    shouldDownloadFromNetwork: true,
   });
   return assets ?? [];
 }

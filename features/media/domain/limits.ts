@@ -1,6 +1,7 @@
 export const MAX_PHOTO_EDGE = 2048;
 export const MAX_THUMBNAIL_EDGE = 480;
-export const MAX_PHOTO_PIXEL_COUNT = 50_000_000;
+/** A phone's “50 megapixel” photo measures up to 8,192 × 6,144. */
+export const MAX_PHOTO_PIXEL_COUNT = 8192 * 6144;
 export const MAX_VIDEO_BYTE_COUNT = 1024 ** 3;
 export const VIDEO_LOAD_TIMEOUT_MS = 20_000;
 /** A recorder overshoots its limit by the data that it has buffered. */

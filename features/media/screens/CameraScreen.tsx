@@ -1,13 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
-import { Button, IconButton, ScreenHeader, SegmentedControl } from '@/components/ui';
+import { IconButton, ScreenHeader } from '@/components/ui';
 import { animationDurations } from '@/config/theme';
-import { useIsScreenFocused } from '@/hooks';
+import { useIsLandscape, useIsScreenFocused } from '@/hooks';
 import type { ScreenProps } from '@/services/navigation';
 
+import { CameraControls } from '../components/CameraControls';
 import { CameraUnavailable } from '../components/CameraUnavailable';
 import { DarkScreen } from '../components/DarkScreen';
 import { LatestCapture } from '../components/LatestCapture';
@@ -29,6 +30,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
   const isSingleShot = Boolean(isOneRequested || target.meterId);
   const targetName = useTargetName(target);
   const isFocused = useIsScreenFocused();
+  const isLandscape = useIsLandscape();
   const viewfinder = useRef<ViewfinderHandle>(null);
   const { access, requestPermission } = useCameraAccess();
   const { mode, hasSound, selectMode } = useCameraMode();
@@ -36,7 +38,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
   const [capabilities, setCapabilities] = useState<{ hasTorch: boolean } | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const previewOpacity = useSharedValue(1);
+  const flashOpacity = useSharedValue(0);
   const isRecording = actions.recordingStartTime !== null;
   const idleAction = mode === 'photo' ? 'takePhoto' : 'startRecording';
   const shutterAction = isRecording ? 'stopRecording' : idleAction;
@@ -46,8 +48,8 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
 
   function pressShutter() {
     if (shutterAction === 'takePhoto') {
-      const restore = withTiming(1, { duration: animationDurations.medium });
-      previewOpacity.set(withSequence(withTiming(0.2, { duration: 0 }), restore));
+      const restore = withTiming(0, { duration: animationDurations.medium });
+      flashOpacity.set(withSequence(withTiming(0.8, { duration: 0 }), restore));
     }
     void actions[shutterAction]();
   }
@@ -98,39 +100,28 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
   );
 
   const controls = (
-    <>
-      {!isSingleShot && (
-        <View className={`w-56 self-center ${isRecording ? 'opacity-40' : 'opacity-100'}`}>
-          <SegmentedControl
-            label={t('media.camera.mode')}
-            value={mode}
-            onChange={changeMode}
-            options={[
-              { value: 'photo', label: t('media.kinds.photo') },
-              { value: 'video', label: t('media.kinds.video') },
-            ]}
-          />
-        </View>
-      )}
-      <View className="flex-row items-center py-1">
-        <View className="flex-1 items-start">
-          {!isSingleShot && !isRecording && <LatestCapture target={target} />}
-        </View>
+    <CameraControls
+      shutter={
         <ShutterButton action={shutterAction} isDisabled={!capabilities} onPress={pressShutter} />
-        <View className="flex-1 items-end">
-          {!isSingleShot && <Button label={t('common.done')} onPress={navigation.goBack} />}
-        </View>
-      </View>
-    </>
+      }
+      target={target}
+      mode={mode}
+      onModeChange={changeMode}
+      isSingleShot={isSingleShot}
+      isRecording={isRecording}
+      isLandscape={isLandscape}
+    />
   );
 
   return (
-    <DarkScreen header={<ScreenHeader title={title} trailing={tools} />} footer={controls}>
-      <ViewfinderFrame>
-        <Animated.View style={{ flex: 1, opacity: previewOpacity }}>
+    <DarkScreen
+      header={<ScreenHeader title={title} trailing={tools} />}
+      footer={!isLandscape && controls}
+    >
+      <View className="flex-1 flex-row">
+        <ViewfinderFrame>
           {access === 'granted' && isFocused && (
             <Viewfinder
-              key={mode}
               ref={viewfinder}
               mode={mode}
               hasSound={hasSound}
@@ -139,12 +130,17 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
               onError={() => setHasFailed(true)}
             />
           )}
-        </Animated.View>
-        {mode === 'photo' && <MoveInOverlay mediaIds={parseIdList(overlayMediaIds)} />}
-        {actions.recordingStartTime !== null && (
-          <RecordingTimer startTime={actions.recordingStartTime} />
-        )}
-      </ViewfinderFrame>
+          {/* Drawn above the preview, because Android's camera surface ignores opacity. */}
+          <Animated.View style={[StyleSheet.absoluteFill, { opacity: flashOpacity }]}>
+            <View className="flex-1 bg-background" />
+          </Animated.View>
+          {mode === 'photo' && <MoveInOverlay mediaIds={parseIdList(overlayMediaIds)} />}
+          {actions.recordingStartTime !== null && (
+            <RecordingTimer startTime={actions.recordingStartTime} />
+          )}
+        </ViewfinderFrame>
+        {isLandscape && controls}
+      </View>
     </DarkScreen>
   );
 }

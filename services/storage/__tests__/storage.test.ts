@@ -1,10 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import {
   createFileStorage,
   createPlaintextCopy,
   deletePlaintextCopies,
+  savePlaintextCopy,
   sharePlaintextCopy,
   StorageFullError,
 } from '..';
@@ -60,6 +62,32 @@ test('a plaintext copy joins its chunks', async () => {
   const copy = await createPlaintextCopy(source, description);
 
   expect([...(await new File(copy.uri).bytes())]).toEqual([0, 0, 1, 1]);
+});
+
+function pickDirectory(name) {
+  const directory = new Directory(Paths.document, name);
+  directory.create();
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+  return directory;
+}
+
+test.each(['ios', 'android'])('a file saved on %s joins its chunks', async (platform) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  const directory = pickDirectory(platform);
+
+  await savePlaintextCopy(source, description);
+
+  expect([...(await new File(directory, 'report.pdf').bytes())]).toEqual([0, 0, 1, 1]);
+});
+
+test('saving twice on iOS keeps both files', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const directory = pickDirectory('reports');
+
+  await savePlaintextCopy(source, description);
+  await savePlaintextCopy(source, description);
+
+  expect(directory.list()).toHaveLength(2);
 });
 
 test('a shared copy is deleted after use', async () => {
