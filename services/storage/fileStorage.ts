@@ -31,6 +31,7 @@ export function createFileStorage(owner: StorageOwner): FileStorage {
         handle.close();
       }
     },
+    getRequestBody: async (path) => ({ uri: getFile(path).uri }),
     getByteCount: async (path) => getFile(path).size,
     moveIn: (sourceUri, path) => reportFullDisk(() => new File(sourceUri).move(prepareFile(path))),
     open: async (path) => ({ uri: getFile(path).uri, release: async () => {} }),

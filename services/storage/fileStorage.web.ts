@@ -14,6 +14,7 @@ export function createFileStorage(owner: StorageOwner): FileStorage {
       const file = await readFile(resolvePath(path));
       return new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer());
     },
+    getRequestBody: (path) => readFile(resolvePath(path)),
     getByteCount: async (path) => (await readFile(resolvePath(path))).size,
     async moveIn(sourceUri, path) {
       // Asks the browser not to evict unsent photos. A refusal changes nothing else.

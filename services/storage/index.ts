@@ -11,5 +11,6 @@ export {
   type FileDescription,
   type FileLease,
   type FileStorage,
+  type RequestBody,
   type StorageOwner,
 } from './types';

@@ -88,11 +88,11 @@ async function appendChunks(file: File, source: ChunkSource): Promise<void> {
   }
 }
 
-/** Returns `report (2).pdf` if `report.pdf` exists. Android does this itself, and iOS throws. */
+/** Returns `report-2.pdf` if `report.pdf` exists. Android does this itself, and iOS throws. */
 function findUnusedName(directory: Directory, fileName: string): string {
   let candidate = fileName;
   for (let number = 2; new File(directory, candidate).exists; number += 1) {
-    candidate = fileName.replace(/(\.\w+)?$/, ` (${number})$1`);
+    candidate = fileName.replace(/(\.\w+)?$/, `-${number}$1`);
   }
   return candidate;
 }

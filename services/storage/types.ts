@@ -14,12 +14,17 @@ export type FileLease = {
 
 export type FileDescription = { fileName: string; mimeType: string };
 
+/** The form in which `XMLHttpRequest` sends a file from disk: a blob, or on a phone its address. */
+export type RequestBody = Blob | { uri: string };
+
 /** The durable files of one account in one team. Paths are relative and use `/`. */
 export type FileStorage = {
   /** Rejects with `StorageFullError` when the disk is full. */
   write(path: string, bytes: Bytes): Promise<void>;
   read(path: string): Promise<Bytes>;
   readRange(path: string, offset: number, byteCount: number): Promise<Bytes>;
+  /** The content never enters JavaScript, whose collector frees sent bodies too late. */
+  getRequestBody(path: string): Promise<RequestBody>;
   getByteCount(path: string): Promise<number>;
   /** Moves a temporary file, such as a camera shot, out of reach of the system's cache eviction. */
   moveIn(sourceUri: string, path: string): Promise<void>;

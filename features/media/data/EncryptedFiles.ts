@@ -16,7 +16,7 @@ import {
   unwrapKey,
   wrapKey,
 } from '@/services/encryption';
-import type { ChunkSource, FileStorage } from '@/services/storage';
+import type { ChunkSource, FileStorage, RequestBody } from '@/services/storage';
 
 import { deleteArchivedCopies } from './archivedCopies';
 import type { FileHeader, MediaApi } from './MediaApi';
@@ -44,6 +44,10 @@ export async function readHeader(file: LocalFile): Promise<FileHeader> {
   const key = await unwrapKey(file.wrappedKey);
   const cipher = { fileId: file.id, key, segmentCount: file.segmentCount };
   return { cipher, mimeType: file.mimeType };
+}
+
+function getSegmentPath(fileId: string, index: number): string {
+  return `${DIRECTORY_NAME}/${fileId}/${index}`;
 }
 
 async function buildRow({ cipher, mimeType }: FileHeader, byteCount: number) {
@@ -130,16 +134,16 @@ export class EncryptedFiles {
     return {
       chunkCount: file.segmentCount,
       readChunk: async (index) =>
-        decryptSegment(cipher, index, await this.readSegment(file.id, index)),
+        decryptSegment(cipher, index, await this.storage.read(getSegmentPath(file.id, index))),
     };
   }
 
-  readSegment(fileId: string, index: number): Promise<Bytes> {
-    return this.storage.read(`${DIRECTORY_NAME}/${fileId}/${index}`);
+  getSegmentBody(fileId: string, index: number): Promise<RequestBody> {
+    return this.storage.getRequestBody(getSegmentPath(fileId, index));
   }
 
   private writeSegment({ fileId }: FileCipher, index: number, segment: Bytes): Promise<void> {
-    return this.storage.write(`${DIRECTORY_NAME}/${fileId}/${index}`, segment);
+    return this.storage.write(getSegmentPath(fileId, index), segment);
   }
 
   private remove(fileId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { api, type Schemas } from '@/services/api';
 import type { Bytes, FileCipher } from '@/services/encryption';
-import type { StorageOwner } from '@/services/storage';
+import type { RequestBody, StorageOwner } from '@/services/storage';
 
 export type UploadStatus = Schemas['UploadStatus'];
 export type FileHeader = { cipher: FileCipher; mimeType: string };
@@ -32,11 +32,13 @@ export class MediaApi {
   async uploadSegment(
     { cipher, mimeType }: FileHeader,
     index: number,
-    segment: Bytes,
+    segment: RequestBody,
   ): Promise<UploadStatus> {
-    const response = await api.put<UploadStatus>(`/media/${cipher.fileId}`, segment.buffer, {
+    const response = await api.put<UploadStatus>(`/media/${cipher.fileId}`, segment, {
       workspace: this.workspace,
       timeout: SEGMENT_TIMEOUT_MS,
+      // axios would otherwise serialise `{ uri }` as JSON.
+      transformRequest: [],
       headers: {
         'Content-Type': 'application/octet-stream',
         'X-Segment-Index': index,

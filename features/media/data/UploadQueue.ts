@@ -86,7 +86,7 @@ export class UploadQueue {
         const index = status.receivedSegmentCount;
         await this.update(file, { uploadState: 'uploading', uploadedSegmentCount: index });
         hasStarted = true;
-        const segment = await this.encryptedFiles.readSegment(file.id, index);
+        const segment = await this.encryptedFiles.getSegmentBody(file.id, index);
         status = await this.server.uploadSegment(header, index, segment);
         // A long video may be interrupted many times, so progress renews its retries.
         failureCount = 0;

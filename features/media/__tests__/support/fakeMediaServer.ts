@@ -1,4 +1,5 @@
 import { AxiosError, AxiosHeaders } from 'axios';
+import { File } from 'expo-file-system';
 
 import { api } from '@/services/api';
 
@@ -29,7 +30,7 @@ export function installFakeMediaServer() {
       segments: [],
       headers: Object.fromEntries(names.map((name) => [name, headers.get(name)])),
     };
-    file.segments[index] = data;
+    file.segments[index] = new File(data.uri).bytesSync().buffer;
     server.files.set(fileId, file);
     server.uploadedIndexes.push(index);
     return { status: 200, data: getStatus(fileId) };
