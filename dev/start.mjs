@@ -13,8 +13,11 @@ function stopChildren() {
   for (const child of children) child.kill('SIGTERM');
 }
 
-function startNodeScript(scriptArguments, stdin) {
-  const child = spawn(process.execPath, scriptArguments, { stdio: [stdin, 'inherit', 'inherit'] });
+function startNodeScript(scriptArguments, stdin, cwd) {
+  const child = spawn(process.execPath, scriptArguments, {
+    stdio: [stdin, 'inherit', 'inherit'],
+    cwd,
+  });
   children.push(child);
   child.on('exit', (exitCode) => {
     if (!isStopping) process.exitCode = exitCode ?? 1;
@@ -33,5 +36,6 @@ process.on('SIGTERM', stopChildren);
 startNodeScript(['scripts/runPython.mjs', '-m', 'dev'], 'ignore');
 while (!isStopping && !(await isApiReady())) await sleep(POLL_INTERVAL_MS);
 if (!isStopping) {
-  startNodeScript(['node_modules/expo/bin/cli', 'start', 'dev', '--dev-client'], 'inherit');
+  // NativeWind gives a phone no styles unless the working directory is Expo's project root.
+  startNodeScript(['../node_modules/expo/bin/cli', 'start', '--dev-client'], 'inherit', 'dev');
 }
