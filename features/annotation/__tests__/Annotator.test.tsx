@@ -14,7 +14,7 @@ const arrow = {
     { x: 100, y: 100 },
     { x: 400, y: 100 },
   ],
-  colour: '#F43F5E',
+  colour: '#E11D48',
   text: null,
 };
 

@@ -46,6 +46,7 @@ export function AnnotatorCanvas({ imageUri, state, dispatch }: Props) {
             <Image
               source={imageUri}
               alt=""
+              accessibilityLabel=""
               contentFit="contain"
               allowDownscaling={false}
               cachePolicy="none"
@@ -62,7 +63,7 @@ export function AnnotatorCanvas({ imageUri, state, dispatch }: Props) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <View className="w-full max-w-form flex-row items-center gap-2 self-center px-4 pt-2">
+      <View className="w-full max-w-form flex-row items-center gap-2 self-center px-4 py-2">
         <IconButton
           icon={isZoomed ? 'contract-outline' : 'expand-outline'}
           label={t(isZoomed ? 'annotation.zoomOut' : 'annotation.zoomIn')}

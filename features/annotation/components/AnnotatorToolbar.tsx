@@ -37,7 +37,7 @@ export function AnnotatorToolbar({ state, dispatch, isVertical }: Props) {
 
   return (
     <View
-      className={`gap-2 self-center px-4 ${isVertical ? 'flex-row' : 'w-full max-w-form pb-3 pt-1'}`}
+      className={`gap-2 self-center px-4 ${isVertical ? 'flex-row' : 'w-full max-w-form pb-3'}`}
     >
       <View
         role="radiogroup"

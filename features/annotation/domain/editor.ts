@@ -8,7 +8,7 @@ export type Tool = 'select' | AnnotationShape;
 
 /** Colours are stored with each annotation, so they do not follow the theme. */
 export const annotationColours = {
-  red: '#F43F5E',
+  red: '#E11D48',
   yellow: '#FBBF24',
   green: '#22C55E',
   blue: '#3B82F6',

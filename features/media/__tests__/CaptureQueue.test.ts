@@ -9,6 +9,7 @@ import { createFileStorage } from '@/services/storage';
 import { insertRecord, readRecord, readTable } from '@/testing/factories';
 
 import { createMediaServices } from '../data/mediaServices';
+import { selectTargetMedia } from '../data/queries';
 import { readVideoPreview } from '../device/readVideoPreview';
 import { renderJpegs } from '../device/renderJpegs';
 import { capturePhoto, createDevice, createShot } from './support/devices';
@@ -184,6 +185,20 @@ test('an imported video is stored without its location', async () => {
   await completion;
 
   expect(new TextDecoder().decode(await files.readBytes(mediaId))).not.toContain('+45.76');
+});
+
+test('a meter photo is not among the photos of the dwelling', async () => {
+  const device = await createDevice();
+  const { reportId } = device.target;
+  const meterId = await insertRecord(device.workspace, 'meter_reading', { reportId, kind: 'gas' });
+  await capturePhoto(device, { roomId: undefined, meterId });
+  const mediaId = await capturePhoto(device, { roomId: undefined });
+
+  const { saved } = await device.workspace.database.read((queries) =>
+    selectTargetMedia(queries, { reportId }),
+  );
+
+  expect(saved).toMatchObject([{ id: mediaId }]);
 });
 
 test('a new meter photo replaces the previous one', async () => {

@@ -16,6 +16,8 @@ type Props = {
   onModeChange: (mode: CameraMode) => void;
   isSingleShot: boolean;
   isRecording: boolean;
+  /** The screen closes once the last shots and imports are stored. */
+  isLeaving: boolean;
   /** Stacks the controls in a column, beside the viewfinder. */
   isLandscape: boolean;
 };
@@ -27,6 +29,7 @@ export function CameraControls({
   onModeChange,
   isSingleShot,
   isRecording,
+  isLeaving,
   isLandscape,
 }: Props) {
   const { t } = useTranslation();
@@ -54,7 +57,12 @@ export function CameraControls({
         </View>
         {!isLandscape && shutter}
         <View className="flex-1 items-end">
-          <Button isCompact label={t('common.done')} onPress={navigation.goBack} />
+          <Button
+            isCompact
+            label={t('common.done')}
+            isLoading={isLeaving}
+            onPress={navigation.goBack}
+          />
         </View>
       </View>
     </View>

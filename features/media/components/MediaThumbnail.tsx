@@ -28,6 +28,7 @@ export const MediaThumbnail = memo(function MediaThumbnail({
   const placeholderIcon = media.kind === 'video' ? 'videocam-outline' : 'image-outline';
   const frameProps = {
     'aria-label': label ?? t(`media.kinds.${media.kind}`),
+    'aria-busy': Boolean(media.thumbnailFileId) && !uri && !isError,
     className: `items-center justify-center overflow-hidden rounded-input bg-tint ${className}`,
   };
   const content = (

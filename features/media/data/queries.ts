@@ -1,7 +1,27 @@
-import { and, asc, count, eq, getTableColumns, inArray, isNull, ne, or } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  notInArray,
+  or,
+} from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { items, type Media, media, type Queries, reports, rooms } from '@/services/database';
+import {
+  items,
+  type Media,
+  media,
+  meterReadings,
+  type Queries,
+  reports,
+  rooms,
+} from '@/services/database';
 import {
   type LocalFile,
   localFiles,
@@ -37,7 +57,7 @@ export function selectReportMedia(queries: Queries, reportId: string): Promise<M
     .orderBy(asc(media.capturedAt));
 }
 
-/** A room's own media exclude those of its items. */
+/** A room's own media exclude those of its items, and the dwelling's exclude the meter photos. */
 export async function selectTargetMedia(queries: Queries, target: CaptureTarget) {
   const matchTarget = (table: typeof media | typeof pendingCaptures) =>
     and(
@@ -45,13 +65,21 @@ export async function selectTargetMedia(queries: Queries, target: CaptureTarget)
       target.itemId ? undefined : matchOptionalId(table.roomId, target.roomId),
       matchOptionalId(table.itemId, target.itemId),
     );
+  const meterMediaIds = queries
+    .select({ id: meterReadings.mediaId })
+    .from(meterReadings)
+    .where(and(eq(meterReadings.reportId, target.reportId), isNotNull(meterReadings.mediaId)));
+  const isMeterExcluded = target.roomId ? undefined : notInArray(media.id, meterMediaIds);
   return {
     saved: await queries
       .select()
       .from(media)
-      .where(and(matchTarget(media), eq(media.deleted, false)))
+      .where(and(matchTarget(media), eq(media.deleted, false), isMeterExcluded))
       .orderBy(asc(media.capturedAt)),
-    pending: await queries.select().from(pendingCaptures).where(matchTarget(pendingCaptures)),
+    pending: await queries
+      .select()
+      .from(pendingCaptures)
+      .where(and(matchTarget(pendingCaptures), isNull(pendingCaptures.meterId))),
   };
 }
 

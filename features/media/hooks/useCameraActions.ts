@@ -32,9 +32,13 @@ export function useCameraActions({ viewfinder, target, isSingleShot, requestId }
   const [sensor] = useState(() => new Mutex());
   const singleShot = useRef<QueuedCapture>(null);
   const [activeActionCount, setActiveActionCount] = useState(0);
+  const [isLeaving, setIsLeaving] = useState(false);
   const [recordingStartTime, setRecordingStartTime] = useState<number | null>(null);
 
   usePreventRemove(activeActionCount > 0, async ({ data }) => {
+    // A second request would close the previous screen too.
+    if (isLeaving) return;
+    setIsLeaving(true);
     viewfinder.current?.stopRecording();
     await sensor.waitForUnlock();
     navigation.dispatch(data.action);
@@ -99,6 +103,7 @@ export function useCameraActions({ viewfinder, target, isSingleShot, requestId }
 
   return {
     isBusy: activeActionCount > 0,
+    isLeaving,
     recordingStartTime,
     takePhoto: () => runAction(takePhoto),
     startRecording: () => sensor.isLocked() || runAction(recordVideo),

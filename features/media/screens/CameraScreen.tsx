@@ -1,7 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { IconButton, ScreenHeader } from '@/components/ui';
 import { animationDurations } from '@/config/theme';
@@ -39,6 +44,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const flashOpacity = useSharedValue(0);
+  const flashStyle = useAnimatedStyle(() => ({ opacity: flashOpacity.get() }));
   const isRecording = actions.recordingStartTime !== null;
   const idleAction = mode === 'photo' ? 'takePhoto' : 'startRecording';
   const shutterAction = isRecording ? 'stopRecording' : idleAction;
@@ -109,6 +115,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
       onModeChange={changeMode}
       isSingleShot={isSingleShot}
       isRecording={isRecording}
+      isLeaving={actions.isLeaving}
       isLandscape={isLandscape}
     />
   );
@@ -131,7 +138,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
             />
           )}
           {/* Drawn above the preview, because Android's camera surface ignores opacity. */}
-          <Animated.View style={[StyleSheet.absoluteFill, { opacity: flashOpacity }]}>
+          <Animated.View style={[StyleSheet.absoluteFill, flashStyle]}>
             <View className="flex-1 bg-background" />
           </Animated.View>
           {mode === 'photo' && <MoveInOverlay mediaIds={parseIdList(overlayMediaIds)} />}

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   Button,
@@ -12,7 +12,7 @@ import {
   SectionHeader,
   Typography,
 } from '@/components/ui';
-import { useIsWideLayout, useRecord } from '@/hooks';
+import { useRecord } from '@/hooks';
 import type { ScreenProps } from '@/services/navigation';
 import { joinDetails } from '@/utils/format';
 
@@ -20,10 +20,12 @@ import { MediaThumbnail } from '../components/MediaThumbnail';
 import { buildGalleryRows, type GalleryRow, type GalleryTile } from '../domain/gallery';
 import { useReportMedia, useRoomTree } from '../hooks/useMedia';
 
+const MIN_WIDTH_FOR_FIVE_COLUMNS = 600;
+
 export function GalleryScreen({ route, navigation }: ScreenProps<'Gallery'>) {
   const { t } = useTranslation();
   const { reportId, roomId, itemId } = route.params;
-  const columnCount = useIsWideLayout() ? 5 : 3;
+  const columnCount = useWindowDimensions().width >= MIN_WIDTH_FOR_FIVE_COLUMNS ? 5 : 3;
   const isEditable = useRecord('report', reportId)?.status === 'draft';
   const mediaRows = useReportMedia(reportId).filter(
     (media) => (!roomId || media.roomId === roomId) && (!itemId || media.itemId === itemId),

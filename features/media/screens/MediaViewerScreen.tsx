@@ -2,16 +2,18 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, LoadingState, ScreenHeader, showToast, Typography } from '@/components/ui';
-import { useLiveQuery, useRecord } from '@/hooks';
+import { IconButton, LoadingState, ScreenHeader, showToast } from '@/components/ui';
+import { useIsLandscape, useLiveQuery, useRecord } from '@/hooks';
 import type { Media } from '@/services/database';
 import type { ScreenProps } from '@/services/navigation';
 import { formatDateTime } from '@/utils/format';
 
 import { DarkScreen } from '../components/DarkScreen';
+import { Filmstrip } from '../components/Filmstrip';
 import { PhotoView } from '../components/PhotoView';
 import { VideoPlayback } from '../components/VideoPlayback';
 import { ViewerActions } from '../components/ViewerActions';
+import { ViewerPager } from '../components/ViewerPager';
 import { selectMediaByIds } from '../data/queries';
 import { buildFileName } from '../domain/captures';
 import { parseIdList } from '../domain/routeParameters';
@@ -27,6 +29,7 @@ function findCurrentMedia(rows: Media[], mediaIds: string[], selectedId: string)
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>) {
   const { t } = useTranslation();
   const files = useFiles();
+  const isLandscape = useIsLandscape();
   const mediaIds = parseIdList(route.params.mediaIds);
   const { initialMediaId = mediaIds[0] ?? '' } = route.params;
   const rows = useLiveQuery(['mediaByIds', mediaIds], (queries) =>
@@ -61,6 +64,10 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
       .shareFile(media.id, buildFileName(`palier-${media.id.slice(0, 8)}`, media.mimeType))
       .catch(() => showToast({ message: t('media.viewer.shareFailed'), tone: 'danger' }));
 
+  const actions = isEditable && <ViewerActions media={media} onAnnotate={annotate} />;
+  const hasSiblings = rows.length > 1;
+
+  // In landscape the controls move up and aside, so that the photo keeps the screen's height.
   return (
     <DarkScreen
       header={
@@ -68,40 +75,35 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
           title={targetName || t(`media.kinds.${media.kind}`)}
           subtitle={formatDateTime(media.capturedAt)}
           trailing={
-            <IconButton icon="share-outline" label={t('media.viewer.share')} onPress={share} />
+            <>
+              {isLandscape && actions && <View className="w-80">{actions}</View>}
+              <IconButton icon="share-outline" label={t('media.viewer.share')} onPress={share} />
+            </>
           }
         />
       }
-      footer={isEditable && <ViewerActions media={media} onAnnotate={annotate} />}
+      footer={!isLandscape && actions}
     >
-      <View key={media.id} className="flex-1">
-        {media.kind === 'photo' ? (
-          <PhotoView media={media} onSwipe={turnPage} onTap={annotate} />
-        ) : (
-          <VideoPlayback media={media} />
+      <View className={`flex-1 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+        <View key={media.id} className="flex-1">
+          {media.kind === 'photo' ? (
+            <PhotoView media={media} onSwipe={turnPage} onTap={annotate} />
+          ) : (
+            <VideoPlayback media={media} />
+          )}
+        </View>
+        {hasSiblings && !isLandscape && (
+          <Filmstrip rows={rows} index={index} onSelect={setSelectedId} />
+        )}
+        {hasSiblings && (
+          <ViewerPager
+            index={index}
+            count={rows.length}
+            onStep={turnPage}
+            isVertical={isLandscape}
+          />
         )}
       </View>
-      {rows.length > 1 && (
-        <View className="flex-row items-center justify-center gap-4 py-2">
-          <IconButton
-            variant="plain"
-            icon="chevron-back"
-            label={t('media.viewer.previous')}
-            isDisabled={index === 0}
-            onPress={() => turnPage(-1)}
-          />
-          <Typography variant="label" aria-live="polite">
-            {t('media.viewer.position', { number: index + 1, total: rows.length })}
-          </Typography>
-          <IconButton
-            variant="plain"
-            icon="chevron-forward"
-            label={t('media.viewer.next')}
-            isDisabled={index === rows.length - 1}
-            onPress={() => turnPage(1)}
-          />
-        </View>
-      )}
     </DarkScreen>
   );
 }
