@@ -1,14 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import {
-  deleteDatabaseAsync,
-  openDatabaseAsync,
-  type SQLiteBindValue,
-  type SQLiteDatabase,
-} from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqliteConnection } from './connection';
+import { createExpoConnection } from './expoConnection';
 import { LocalDatabase } from './LocalDatabase';
 import { migrateDatabase } from './migrate';
 import { acquireStorageLock } from './storageLock';
@@ -16,23 +12,6 @@ import { deleteDatabaseKey, unlockDatabase } from './unlockDatabase';
 
 /** Random ids spread a pull over every index page, which the default cache of 2 MB cannot hold. */
 const MEMORY_SETTINGS = 'PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY;';
-
-function adaptConnection(database: SQLiteDatabase): SqliteConnection {
-  return {
-    executeScript: (sql) => database.execAsync(sql),
-    close: () => database.closeAsync(),
-    async executeStatement(sql, parameters) {
-      const statement = await database.prepareAsync(sql);
-      try {
-        const result = await statement.executeForRawResultAsync(parameters as SQLiteBindValue[]);
-        return (await result.getAllAsync()) as unknown[][];
-      } finally {
-        // After a failed statement this rejects too, which would hide the first error.
-        await statement.finalizeAsync().catch(() => undefined);
-      }
-    },
-  };
-}
 
 export type DatabaseLease = {
   database: LocalDatabase;
@@ -53,7 +32,7 @@ function getDatabaseName(userId: string, teamId: string): string {
 
 async function connectToFile(name: string): Promise<SqliteConnection | undefined> {
   const file = await openDatabaseAsync(name);
-  const connection = adaptConnection(file);
+  const connection = createExpoConnection(file);
   let isReady = false;
   try {
     if (!(await unlockDatabase(file, name))) return undefined;

@@ -1,16 +1,15 @@
-import { and, count, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import {
   contacts,
-  items,
-  media,
   properties,
   type Queries,
   type Report,
   reportParties,
   reports,
-  rooms,
 } from '@/services/database';
+
+import { readReportOverview } from './reportOverview';
 
 export const statusFilters = {
   all: ['draft', 'ready', 'signed', 'paid', 'issued'],
@@ -81,26 +80,9 @@ export async function findReportToResume(queries: Queries, userId: string) {
   ).limit(1);
   if (!report) return null;
 
-  const isUnassessed = and(
-    isNull(items.condition),
-    eq(items.isMissing, false),
-    eq(items.deleted, false),
-  );
-  const roomRows = await queries
-    .select({ unassessedCount: count(items.id) })
-    .from(rooms)
-    .leftJoin(items, and(eq(items.roomId, rooms.id), isUnassessed))
-    .where(and(eq(rooms.reportId, report.id), eq(rooms.deleted, false)))
-    .groupBy(rooms.id);
-  const [photo] = await queries
-    .select()
-    .from(media)
-    .where(and(eq(media.reportId, report.id), eq(media.kind, 'photo'), eq(media.deleted, false)))
-    .orderBy(media.capturedAt)
-    .limit(1);
-
-  const completeRoomCount = roomRows.filter((room) => room.unassessedCount === 0).length;
-  return { ...report, photo, roomCount: roomRows.length, completeRoomCount };
+  const { rooms, photos } = await readReportOverview(queries, report.id, 1);
+  const completeRoomCount = rooms.filter((room) => room.unassessedCount === 0).length;
+  return { ...report, photo: photos[0]?.photo, roomCount: rooms.length, completeRoomCount };
 }
 
 export type ReportToResume = NonNullable<Awaited<ReturnType<typeof findReportToResume>>>;

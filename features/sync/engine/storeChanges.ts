@@ -129,7 +129,10 @@ async function replaceRows(queries: Queries, entity: Entity, rows: FieldValues[]
   const rowsJson = JSON.stringify(rows.map((row) => fields.map((field) => row[field] ?? null)));
   const columnList = sql.raw(fields.map((field) => `"${field}"`).join(', '));
   const valueList = sql.raw(fields.map((_, index) => `value ->> ${index}`).join(', '));
+  // Materialising parses each row once, instead of once for each column.
   await queries.run(
-    sql`insert or replace into ${table} (${columnList}) select ${valueList} from json_each(${rowsJson})`,
+    sql`insert or replace into ${table} (${columnList})
+      with parsed as materialized (select jsonb(value) as value from json_each(${rowsJson}))
+      select ${valueList} from parsed`,
   );
 }
