@@ -34,15 +34,5 @@ connect_celery_logging()
 celery_app = Celery("palier")
 celery_app.add_defaults(build_celery_configuration)
 celery_app.autodiscover_tasks(
-    [
-        "palier.analysis",
-        "palier.analysis.pdf_import",
-        "palier.auth",
-        "palier.billing",
-        "palier.documents",
-        "palier.mail",
-        "palier.media",
-        "palier.sync",
-        "palier.teams",
-    ]
+    ["palier.analysis", "palier.auth", "palier.documents", "palier.mail", "palier.media"]
 )

@@ -1,10 +1,8 @@
 from fastapi import APIRouter
 from redis import RedisError
 from sqlalchemy import text
-from sqlalchemy.exc import OperationalError
 
 from palier.database import get_engine
-from palier.errors import ApiError
 from palier.redis_client import get_redis
 from palier.schemas import ApiModel
 
@@ -23,11 +21,8 @@ async def get_health() -> None:
 @router.get("/ready")
 def get_readiness() -> Readiness:
     """Fails without PostgreSQL. Sync works without Redis, so its state is only reported."""
-    try:
-        with get_engine().connect() as connection:
-            connection.execute(text("SELECT 1"))
-    except OperationalError as error:
-        raise ApiError(503, "database_unavailable", "PostgreSQL is unreachable.") from error
+    with get_engine().connect() as connection:
+        connection.execute(text("SELECT 1"))
     try:
         get_redis().ping()
     except RedisError:
