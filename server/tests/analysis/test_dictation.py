@@ -34,8 +34,10 @@ def speak_clauses(clauses, language, separator=" "):
     )
 
 
-@pytest.mark.parametrize("case", load_cases("development"), ids=lambda case: case.transcript)
-def test_structures_the_development_sentence(case):
+@pytest.mark.parametrize(
+    "case", load_cases("development") + load_cases("trade"), ids=lambda case: case.transcript
+)
+def test_structures_the_labelled_sentence(case):
     proposals = structure_transcript(case.transcript, case.language)
 
     assert count_correct_items(case, proposals) == len(case.expected) == len(proposals), proposals

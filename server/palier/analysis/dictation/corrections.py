@@ -112,7 +112,7 @@ def apply_corrections(phrases: Sequence[Phrase]) -> list[Phrase]:
         phrase = phrases[index]
         index += 1
         if phrase.kind in MARKERS:
-            start = skip_kinds(phrases, index, FUNCTION_WORDS | MARKERS)
+            start = skip_kinds(phrases, index, {*FUNCTION_WORDS, *MARKERS, Kind.CHATTER})
             repair = phrases[start : start + MAX_CORRECTION_DISTANCE]
             if used_count := apply_correction(spoken, phrase.kind, repair):
                 index = start + used_count

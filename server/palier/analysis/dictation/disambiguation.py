@@ -20,6 +20,8 @@ from palier.schemas import Language
 Rule = Callable[[Sequence[Phrase], int], Phrase]
 
 MODIFIERS = {Kind.ATTRIBUTE, Kind.PRENOMINAL}
+UNIT_SYMBOLS = {"mA", "A", "L", "V"}
+"""Case-sensitive, since each is also a word in lower case."""
 CORRECTIONS = {Kind.STRONG_CORRECTION, Kind.WEAK_CORRECTION}
 
 
@@ -95,7 +97,7 @@ def resolve_homophone_of_number(number: int) -> Rule:
     """Read "to radiators" as "two radiators" at the start of a clause."""
 
     def resolve(phrases: Sequence[Phrase], index: int) -> Phrase:
-        following = find_next(phrases, index)
+        following = find_next(phrases, index, MODIFIERS)
         previous = find_previous(phrases, index, {Kind.FILLER})
         starts_clause = previous.kind in {*BREAKS, Kind.INTRODUCTION}
         if starts_clause and following.kind == Kind.ITEM and following.is_plural:
@@ -133,7 +135,8 @@ def merge_phrases(previous: Phrase, phrase: Phrase) -> Phrase | None:
     kinds = {previous.kind, phrase.kind}
     if phrase.text.startswith("-") and Kind.WORD in kinds and Kind.CHATTER not in kinds:
         return Phrase(Kind.WORD, text)
-    if previous.kind == Kind.NUMBER and phrase.kind == Kind.UNIT:
+    is_symbol = phrase.text.strip() in UNIT_SYMBOLS
+    if previous.kind == Kind.NUMBER and (phrase.kind == Kind.UNIT or is_symbol):
         return Phrase(Kind.ATTRIBUTE, text, number=previous.number)
     if previous.kind == Kind.OPERATION and normalize_text(phrase.text) in {"pas", "pas du tout"}:
         return replace(previous, text=text, condition="broken")

@@ -22,6 +22,10 @@ from palier.catalog.lookup import normalize_text
 
 MODIFIERS = {Kind.ATTRIBUTE, Kind.PRENOMINAL, Kind.POSITION, Kind.INTENSIFIER}
 PREDICATE_LINKS = {*MODIFIERS, Kind.COPULA, Kind.NEGATION, Kind.PAUSE, Kind.OF, Kind.ON, Kind.ROOM}
+MAX_NAME_LENGTH = 5
+COMPLEMENT_LINKS = {"de", "d", "a", "of"}
+PURPOSE_LINKS = {"pour", "for"}
+COMPLEMENTS = {Kind.WORD, Kind.ROOM, Kind.ITEM, Kind.PART, Kind.CHATTER}
 DECISIVE_CONDITIONS = {Kind.GRADE, Kind.SHORT_GRADE}
 
 
@@ -29,6 +33,8 @@ def find_own_condition(phrases: Sequence[Phrase], index: int) -> Phrase | None:
     """Return the condition that is said of the noun at `index`, if any."""
     links = {*PREDICATE_LINKS, *DEFECTS, Kind.WORD, Kind.DETERMINER}
     end = skip_kinds(phrases, index + 1, links)
+    if get_phrase(phrases, end).kind == Kind.NUMBER and find_next(phrases, end).kind in DEFECTS:
+        end = skip_kinds(phrases, end + 1, links)
     if get_phrase(phrases, end).kind == Kind.COVERING and can_belong_to(
         phrases[end], phrases[index].item_key
     ):
@@ -111,6 +117,10 @@ def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None
         return False
     if current is None:
         return True
+    owner = find_next(phrases, index, {Kind.OF, Kind.DETERMINER})
+    is_owned = noun.kind == Kind.COVERING and find_next(phrases, index).kind == Kind.OF
+    if is_owned and owner.kind == Kind.ITEM and owner.item_key != current.item_key:
+        return True  # "La peinture du plafond", after the walls.
     is_complement = governor.kind == Kind.OF and find_previous(phrases, governor_index).kind in {
         *(*NOUNS, *DEFECTS, Kind.WORD, Kind.POSITION, Kind.SUBSET, Kind.ATTRIBUTE, Kind.NUMBER)
     }
@@ -118,12 +128,18 @@ def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None
     if is_complement or is_material:
         return False
     if noun.kind == Kind.ITEM and noun.item_key == current.item_key:
-        is_variant = noun.item_name != current.name and bool(current.body)
+        is_apposed = (
+            governor.kind in {Kind.ATTRIBUTE, Kind.BOUNDARY} and not current.condition_count
+        )
+        is_counted = find_previous(phrases, index).kind == Kind.NUMBER
+        is_variant = (
+            noun.item_name != current.name and bool(current.body) and (is_counted or not is_apposed)
+        )
         is_other_side = find_previous(phrases, index).kind == Kind.POSITION and any(
             phrase.kind == Kind.POSITION for phrase in current.prefix
         )
         is_distinct = is_variant or is_other_side or is_separately_graded(phrases, index, current)
-        return is_distinct and governor.kind != Kind.SUBSET
+        return is_distinct and governor.kind not in {Kind.SUBSET, Kind.ACCOMPANIMENT}
     if not can_belong_to(noun, current.item_key):
         return True
     if governor.kind == Kind.CONJUNCTION and len(current.body) <= 2 and noun.kind == Kind.ITEM:
@@ -136,10 +152,10 @@ def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None
 def find_unknown_name_end(phrases: Sequence[Phrase], index: int) -> int:
     """Return the index after a name such as "cave à vin" or "wine cooler"."""
     end = skip_kinds(phrases, index, {Kind.WORD, Kind.PART, Kind.UNIT})
-    link, complement = get_phrase(phrases, end), get_phrase(phrases, end + 1)
-    is_link = normalize_text(link.text) in {"de", "d", "a", "of"}
-    if is_link and complement.kind in {Kind.WORD, Kind.ROOM, Kind.ITEM, Kind.PART, Kind.CHATTER}:
-        return skip_kinds(phrases, end + 2, {Kind.WORD})
+    for links in (COMPLEMENT_LINKS, PURPOSE_LINKS):
+        is_link = normalize_text(get_phrase(phrases, end).text) in links
+        if is_link and find_next(phrases, end).kind in COMPLEMENTS:
+            end = skip_kinds(phrases, end + 2, {Kind.WORD})
     return end
 
 
@@ -156,7 +172,7 @@ def is_unknown_head(phrases: Sequence[Phrase], index: int, current: Mention | No
         openers |= {Kind.ATTRIBUTE, Kind.WORD}
     follows_state = find_previous(phrases, index, {Kind.ATTRIBUTE}).kind == Kind.STATE
     end = find_unknown_name_end(phrases, index)
-    if (governor.kind not in openers and not follows_state) or end - index > 4:
+    if (governor.kind not in openers and not follows_state) or end - index > MAX_NAME_LENGTH:
         return False
     if get_phrase(phrases, end).kind == Kind.ITEM:
         return False  # The words modify a catalog item, as in "shoe cupboard".
@@ -169,10 +185,19 @@ def is_unknown_head(phrases: Sequence[Phrase], index: int, current: Mention | No
         )
         is_described = predicate.kind in {*CONDITIONS, *DEFECTS} - {Kind.SHORT_GRADE}
         is_listed = is_counted and (governor.kind in {*BREAKS, Kind.INTRODUCTION, Kind.ROOM})
+        description_kinds = {*PREDICATE_LINKS, *DEFECTS, Kind.STATE, Kind.PART, Kind.WORD}
+        is_graded = find_next(phrases, end - 1, description_kinds).kind == Kind.GRADE
+        is_described = is_described or (is_graded and get_phrase(phrases, end).kind != Kind.CHATTER)
         is_prefixed = is_prefixed and governor.kind != Kind.SHORT_GRADE
         return is_described or ((is_listed or is_prefixed) and predicate.kind != Kind.CHATTER)
     if not (current.condition_count or has_article or governor.kind == Kind.CONJUNCTION):
         return False
+    is_accessory = any(
+        phrase.kind == Kind.ACCOMPANIMENT for phrase in current.body[-MAX_NAME_LENGTH:]
+    )
+    is_detail = article.kind == Kind.DETERMINER and governor.kind in DEFECTS
+    if (is_accessory or is_detail) and not current.condition_count:
+        return False  # "An oven with a rack and a drip pan."
     if predicate.kind in {Kind.GRADE, Kind.OPERATION}:
         return True
     if predicate.kind == Kind.SHORT_GRADE:

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from palier.analysis.dictation.components import SURFACE_KEYS
 from palier.analysis.dictation.lexicon import capitalize_first
 from palier.analysis.dictation.mentions import Mention
 from palier.analysis.dictation.phrases import (
@@ -11,6 +12,7 @@ from palier.analysis.dictation.phrases import (
     CONDITIONS,
     DEFECTS,
     LOCATIONS,
+    NOUNS,
     Kind,
     Phrase,
     find_next,
@@ -19,6 +21,7 @@ from palier.analysis.dictation.phrases import (
     join_text,
     skip_kinds,
 )
+from palier.catalog.lookup import normalize_text
 from palier.reports.models import Condition
 
 LINKS = {Kind.COPULA, Kind.INTENSIFIER}
@@ -27,6 +30,9 @@ UNFINISHED = {
     *(*BREAKS, *LINKS, Kind.CONJUNCTION, Kind.ACCOMPANIMENT, Kind.INTRODUCTION, Kind.TOPIC),
     *(Kind.DETERMINER, Kind.OF, Kind.ON),
 }
+SPEAKER_TERMS = {"je", "j", "on", "nous", "i", "we"}
+INTERJECTIONS = {"bon", "bien", "ok", "okay", "parfait", "excellent", "fine", "great", "perfect"}
+MULTIPLIERS = {"times", "quantity", "quantite", "au nombre de"}
 SEPARATOR = Phrase(Kind.PAUSE)
 
 
@@ -45,18 +51,26 @@ def is_about_whole_item(phrases: Sequence[Phrase], index: int) -> bool:
     skipped = {*LINKS, *DEFECTS, Kind.NEGATION, Kind.POSITION, Kind.OF, Kind.ON, Kind.ATTRIBUTE}
     subject_index = skip_kinds(phrases, index - 1, skipped, -1)
     subject = get_phrase(phrases, subject_index)
+    if normalize_text(subject.text) in SPEAKER_TERMS:
+        return phrases[index].kind == Kind.GRADE  # "On est sur du bon état."
     if subject.kind in {Kind.SUBSET, Kind.CHATTER}:
         return (
             phrases[index].kind == Kind.GRADE
             and subject_index < index - 1
             and any(phrase.kind in DEFECTS for phrase in phrases[subject_index:index])
         )
-    if phrases[index].kind in {Kind.GRADE, Kind.SHORT_GRADE}:
+    is_failure = phrases[index].condition == "broken"
+    if phrases[index].kind in {Kind.GRADE, Kind.SHORT_GRADE} and not is_failure:
         return subject.kind != Kind.NUMBER or not is_subset_count(phrases, subject_index, index)
     if subject.kind == Kind.NUMBER:
         return not is_subset_count(phrases, subject_index, index)
+    components = {*NOUNS, *ARTICLES, Kind.CONJUNCTION, Kind.ATTRIBUTE}
+    is_accompanied = find_previous(phrases, subject_index, components).kind == Kind.ACCOMPANIMENT
+    if is_accompanied and read_condition(phrases, index) == "good":
+        return True  # "Two lights with shades, working."
     governor = find_previous(phrases, subject_index, {*ARTICLES, Kind.OF})
-    return subject.kind not in {Kind.ITEM, Kind.PART} or governor.kind in LOCATIONS
+    is_component = subject.kind in {Kind.ITEM, Kind.PART} and subject.item_key not in SURFACE_KEYS
+    return not is_component or governor.kind in LOCATIONS
 
 
 def is_subset_count(phrases: Sequence[Phrase], number_index: int, condition_index: int) -> bool:
@@ -64,7 +78,9 @@ def is_subset_count(phrases: Sequence[Phrase], number_index: int, condition_inde
     between = phrases[number_index + 1 : condition_index]
     is_small = (phrases[number_index].number or 100) < 30
     is_size = find_previous(phrases, number_index).kind in {Kind.OF, Kind.WORD}
-    return is_small and not is_size and all(phrase.kind in LINKS for phrase in between)
+    return (
+        is_small and not is_size and {phrase.kind for phrase in between} <= {*LINKS, Kind.NEGATION}
+    )
 
 
 def read_condition(phrases: Sequence[Phrase], index: int) -> Condition | None:
@@ -108,11 +124,9 @@ def is_interjection(phrases: Sequence[Phrase], index: int) -> bool:
     if phrases[index].kind != Kind.SHORT_GRADE:
         return False
     intensifies = find_next(phrases, index).kind in {Kind.STATE, Kind.WORD}
-    return intensifies or find_previous(phrases, index).kind in {
-        Kind.STOP,
-        Kind.OPERATION,
-        *DEFECTS,
-    }
+    follows_statement = find_previous(phrases, index).kind in {Kind.STOP, Kind.OPERATION, *DEFECTS}
+    is_ambiguous = normalize_text(phrases[index].text) in INTERJECTIONS
+    return intensifies or (follows_statement and is_ambiguous)
 
 
 def extract_quantity(prefix: list[Phrase], body: list[Phrase], is_plural: bool) -> int:
@@ -129,8 +143,10 @@ def extract_quantity(prefix: list[Phrase], body: list[Phrase], is_plural: bool) 
         follows_name = (
             find_previous(body, index, {Kind.ATTRIBUTE, Kind.PAUSE}).kind == Kind.BOUNDARY
         )
-        is_bare = find_next(body, index, LINKS).kind in {*BREAKS, Kind.GRADE, Kind.SHORT_GRADE}
-        if is_bare and (is_introduced or (follows_name and is_plural)):
+        following = find_next(body, index, {*LINKS, Kind.ATTRIBUTE} if is_plural else LINKS)
+        is_bare = following.kind in {*BREAKS, Kind.GRADE, Kind.SHORT_GRADE}
+        is_multiplied = normalize_text(find_previous(body, index).text) in MULTIPLIERS
+        if is_multiplied or (is_bare and (is_introduced or (follows_name and is_plural))):
             body[index] = SEPARATOR
             return phrase.number
     return 1

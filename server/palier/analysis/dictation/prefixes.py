@@ -17,6 +17,7 @@ from palier.analysis.dictation.phrases import (
 from palier.catalog.lookup import normalize_text
 from palier.schemas import Language
 
+CLAUSE_OPENERS = {*BREAKS, *CONDITIONS, Kind.ITEM, Kind.CONJUNCTION}
 MODIFIERS: dict[Language, set[Kind]] = {
     "fr": {Kind.PRENOMINAL},
     "en": {
@@ -71,7 +72,7 @@ def find_leading_condition_start(before: Sequence[Phrase], start: int, is_spare:
         return start
     opener_index = skip_kinds(before, index - 1, {Kind.INTENSIFIER, Kind.COPULA, Kind.NEGATION}, -1)
     opener = get_phrase(before, opener_index)
-    if opener.kind == Kind.STOP or (is_spare and opener.kind in {*BREAKS, *CONDITIONS, Kind.ITEM}):
+    if opener.kind == Kind.STOP or (is_spare and opener.kind in CLAUSE_OPENERS):
         return opener_index + 1
     return start
 

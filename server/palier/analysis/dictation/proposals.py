@@ -6,6 +6,7 @@ from palier.analysis.dictation.anaphora import resolve_anaphora
 from palier.analysis.dictation.corrections import apply_corrections
 from palier.analysis.dictation.disambiguation import disambiguate_phrases
 from palier.analysis.dictation.mentions import Mention
+from palier.analysis.dictation.negations import resolve_negations
 from palier.analysis.dictation.observations import Observation, read_observation
 from palier.analysis.dictation.phrases import CONDITIONS, DEFECTS, Kind, get_phrase, skip_kinds
 from palier.analysis.dictation.segmentation import split_mentions
@@ -17,7 +18,10 @@ from palier.schemas import Language
 CATALOG_ITEM_CONFIDENCE = 0.9
 UNKNOWN_ITEM_CONFIDENCE = 0.6
 
-COLLECTIVE_TERMS = {"le tout", "tout est", "tous les deux", "les deux sont", "both", "both in"}
+COLLECTIVE_TERMS = {
+    *("le tout", "tout est", "tous", "tout ca", "l ensemble", "tous les deux", "les deux sont"),
+    *("tout fonctionne", "tout marche", "both", "both in", "all", "all in"),
+}
 COORDINATORS = {Kind.CONJUNCTION, Kind.ACCOMPANIMENT}
 
 
@@ -28,8 +32,7 @@ def is_coordinated(first: Mention, second: Mention) -> bool:
         return False
     if any(phrase.kind in CONDITIONS for phrase in second.prefix):
         return False
-    is_summarized = any(normalize_text(phrase.text) in COLLECTIVE_TERMS for phrase in second.body)
-    return is_summarized or kinds <= {Kind.PAUSE} or first.body[-1].kind in COORDINATORS
+    return kinds <= {Kind.PAUSE} or first.body[-1].kind in COORDINATORS
 
 
 def has_collective_condition(mention: Mention) -> bool:
@@ -62,6 +65,18 @@ def share_conditions(mentions: list[Mention], observations: list[Observation]) -
             observations[second].condition = observations[first].condition
 
 
+def share_summaries(mentions: list[Mention], observations: list[Observation]) -> None:
+    """Give "all in good condition" to the items listed since the last condition or full stop."""
+    summary = None
+    for mention, observation in zip(reversed(mentions), reversed(observations), strict=True):
+        if any(normalize_text(phrase.text) in COLLECTIVE_TERMS for phrase in mention.body):
+            summary = observation.condition
+        elif mention.condition_count or any(phrase.kind == Kind.STOP for phrase in mention.body):
+            summary = None
+        else:
+            observation.condition = observation.condition or summary
+
+
 def is_chatter(mention: Mention, observation: Observation) -> bool:
     """True for an item that is only named in passing, as in "can you open the window"."""
     kinds = {phrase.kind for phrase in (*mention.prefix, *mention.body)}
@@ -71,8 +86,10 @@ def is_chatter(mention: Mention, observation: Observation) -> bool:
 
 def structure_transcript(transcript: str, language: Language) -> list[ItemProposal]:
     phrases = disambiguate_phrases(tag_transcript(transcript, language), language)
-    mentions = split_mentions(resolve_anaphora(apply_corrections(phrases)), language)
+    phrases = resolve_anaphora(resolve_negations(apply_corrections(phrases)))
+    mentions = split_mentions(phrases, language)
     observations = [read_observation(mention) for mention in mentions]
+    share_summaries(mentions, observations)
     share_conditions(mentions, observations)
     return [
         ItemProposal(

@@ -55,7 +55,12 @@ def find_compound_end(phrases: Sequence[Phrase], index: int, language: Language)
         following, noun.item_key
     )
     is_agent_noun = following.kind == Kind.WORD and following.text.endswith("er")  # lawn mower
-    if language == "en" and (is_component or is_agent_noun) and not noun.is_plural:
+    if (
+        language == "en"
+        and (is_component or is_agent_noun)
+        and not noun.is_plural
+        and noun.item_key not in SURFACE_KEYS
+    ):
         return index + 2
     if noun.item_key not in SURFACE_KEYS and normalize_text(following.text) in {"de", "d", "a"}:
         is_purpose = language == "fr" and find_next(phrases, index + 1).kind == Kind.WORD

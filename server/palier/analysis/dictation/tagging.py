@@ -20,6 +20,7 @@ MAX_NUMBER_DIGIT_COUNT = 4
 NON_NUMBER_WORDS = {"et", "and", "neufs"}
 
 TOKEN_PATTERN = re.compile(r"(?P<gap>.*?)(?P<word>\d+(?:[.,]\d+)?|[^\W\d_]+|[.,;:!?\n])", re.S)
+DIMENSIONS_PATTERN = re.compile(r"\d[\d.,]+ (?:x|par|fois|by) \d[\d.,]*")
 PUNCTUATION_KINDS = dict.fromkeys(",:", Kind.PAUSE) | dict.fromkeys(".;!?\n", Kind.STOP)
 
 
@@ -68,6 +69,8 @@ def parse_number(tokens: Sequence[Token], language: Language) -> int | None:
 
 def match_number(tokens: Sequence[Token], language: Language) -> tuple[Phrase, int] | None:
     word = tokens[0].word
+    if DIMENSIONS_PATTERN.fullmatch(" ".join(token.word for token in tokens[:3])):
+        return Phrase(Kind.ATTRIBUTE), 3
     if word[0].isdecimal():
         is_count = word.isdecimal() and len(word) <= MAX_NUMBER_DIGIT_COUNT
         return Phrase(Kind.NUMBER, number=int(word) if is_count else None), 1
@@ -88,8 +91,8 @@ def match_misspelled_item(token: Token, lexicon: Lexicon) -> Phrase | None:
     match = process.extractOne(
         stem, lexicon.item_words, scorer=fuzz.ratio, score_cutoff=MIN_FUZZY_SCORE
     )
-    # A word that only lacks or adds an ending is another word: "planche" is not "plancher".
-    if match is None or match[0].startswith(stem) or stem.startswith(match[0]):
+    # A word that only lacks or adds an affix is another word: "ouverture" is not "couverture".
+    if match is None or stem in match[0] or match[0] in stem:
         return None
     return lexicon.inflected_terms[match[0]]
 

@@ -5,7 +5,15 @@ import pytest
 from pypdf import PdfReader, PdfWriter
 from reportlab.pdfgen.canvas import Canvas
 
-from benchmarks.import_fixtures import held_out_layouts, layouts
+from benchmarks.import_fixtures import (
+    agency_layouts,
+    comparison_layouts,
+    form_layouts,
+    layouts,
+    mixed_layouts,
+    prose_layouts,
+    web_layouts,
+)
 from benchmarks.import_fixtures.rendering import scan_pdf
 from benchmarks.import_fixtures.samples import create_rooms, score_import
 from palier.analysis.pdf_import.importer import import_pdf
@@ -15,9 +23,32 @@ requires_tesseract = pytest.mark.skipif(
 )
 
 
-@pytest.mark.parametrize("layout", layouts.LAYOUTS + held_out_layouts.LAYOUTS)
-def test_each_item_has_its_room_and_condition(layout):
-    rooms = create_rooms(seed=7, room_count=4)
+PRODUCER_LAYOUTS = [
+    agency_layouts.render_photos_between_rows,
+    agency_layouts.render_attribute_pairs,
+    agency_layouts.render_separate_check_columns,
+    agency_layouts.render_room_bands_with_status,
+    comparison_layouts.render_evolution_arrows,
+    comparison_layouts.render_move_out_first,
+    comparison_layouts.render_inline_phase_lines,
+    comparison_layouts.render_damage_summary_after_rooms,
+    form_layouts.render_association_form,
+    form_layouts.render_two_items_per_row,
+    form_layouts.render_room_paragraph_cells,
+    web_layouts.render_pipe_separated_lines,
+    web_layouts.render_hierarchical_names,
+    prose_layouts.render_bailiff_record,
+    prose_layouts.render_condition_groups,
+]
+
+
+@pytest.mark.parametrize(
+    ("layout", "room_count"),
+    [(layout, 4) for layout in layouts.LAYOUTS + mixed_layouts.LAYOUTS]
+    + [(layout, 2) for layout in PRODUCER_LAYOUTS],
+)
+def test_each_item_has_its_room_and_condition(layout, room_count):
+    rooms = create_rooms(seed=7, room_count=room_count)
 
     score = score_import(import_pdf(layout(rooms), "fr"), rooms)
 

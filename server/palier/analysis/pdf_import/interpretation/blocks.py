@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 from statistics import median
 
+from palier.analysis.pdf_import.interpretation.columns import parse_column
 from palier.analysis.pdf_import.interpretation.lines import Line
 from palier.analysis.pdf_import.interpretation.vocabulary import (
     find_leading_item,
@@ -49,11 +50,17 @@ def split_into_blocks(block: Block) -> list[Block]:
 
 
 def _may_start_column(phrase: TextBox, line: Line, page: Page) -> bool:
-    if _SURFACE_LABEL.match(phrase.text):
+    if _SURFACE_LABEL.match(phrase.text) or _repeats_name_label(phrase, line):
         return True
     is_centred_title = len(line.phrases) == 1 and abs(phrase.centre_x - page.width / 2) < 15
     is_move_in_label = normalize_text(phrase.text) == "entree" and "sortie" in line.text.lower()
     return bool(parse_room_name(phrase.text)) and not is_centred_title and not is_move_in_label
+
+
+def _repeats_name_label(phrase: TextBox, line: Line) -> bool:
+    """True for the second "Élément" of a header that lists two items per row."""
+    column = parse_column(phrase, {}) if phrase.text == line.phrases[0].text else None
+    return column is not None and column.role == "name"
 
 
 def _find_gutter(lines: list[Line], start: TextBox, min_gutter: float) -> float | None:
@@ -70,7 +77,7 @@ def _find_gutter(lines: list[Line], start: TextBox, min_gutter: float) -> float 
     typical_left = median(name.left for name, _ in names)
     aligned = [(name, item) for name, item in names if abs(name.left - typical_left) < 40]
     # A column of remarks also starts with item names, but hardly with several different ones.
-    if len({item.key for _, item in aligned}) < (2 if parse_room_name(start.text) else 4):
+    if len({item.key for _, item in aligned}) < (3 if _SURFACE_LABEL.match(start.text) else 2):
         return None
     return min(start.left, *(name.left for name, _ in aligned)) - 3
 
@@ -91,17 +98,35 @@ def _split_at_gutter(block: Block, heading_index: int, gutter: float) -> list[Bl
             find_leading_item(phrases[0].text) or parse_room_name(phrases[0].text)
         )
 
+    right_phrases = [phrase for line in lines for phrase in get_side(line, is_right=True)]
+    has_rooms_on_right = any(
+        parse_room_name(phrase.text) and not find_leading_item(phrase.text)
+        for phrase in right_phrases
+    )
+
+    def is_boundary(line: Line) -> bool:
+        """A room heading with nothing beside it also heads a right column that has none."""
+        return is_crossed(line) or (
+            not has_rooms_on_right
+            and parse_room_name(line.text) is not None
+            and any(phrase.top > line.box.bottom for phrase in right_phrases)
+            and not any(
+                abs(phrase.centre_y - line.box.centre_y) < 1.2 * line.box.height
+                for phrase in right_phrases
+            )
+        )
+
     if is_crossed(lines[heading_index]):
         return None
     start = heading_index
     for index in range(heading_index - 1, -1, -1):
-        if is_crossed(lines[index]):
+        if is_boundary(lines[index]):
             break
         right_side = get_side(lines[index], is_right=True)
         if starts_entry(right_side) and right_side[0].left < gutter + 40:
             start = index
     end = heading_index + 1
-    while end < len(lines) and not is_crossed(lines[end]):
+    while end < len(lines) and not is_boundary(lines[end]):
         end += 1
     # The columns end at the first heading on the left that has no entry beside or below it.
     last_right_index = max(

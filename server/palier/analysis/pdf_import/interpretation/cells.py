@@ -6,6 +6,7 @@ from itertools import pairwise
 from palier.analysis.pdf_import.interpretation.columns import Column
 from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, parse_rating
 from palier.analysis.pdf_import.interpretation.entries import (
+    ATTRIBUTE_LABEL,
     Entry,
     create_entry,
     join_wrapped_text,
@@ -24,6 +25,7 @@ from palier.analysis.pdf_import.page import Page, TextBox, merge_boxes
 
 _MISREAD_CODES = {"0": "O", "[e)": "O", "[e]": "O", "(e)": "O", "8": "B", "T8": "TB"}
 """What Tesseract returns for a code that is alone in its cell."""
+_RATING_FRAGMENT = re.compile(r"etat|tres|hors|.*→")
 _UNCHANGED = re.compile(r"idem|identique|inchange|conforme|same|=|\"")
 
 
@@ -56,6 +58,8 @@ def read_row(row: Row, columns: list[Column], page: Page, legend: Legend) -> Ent
             cell = _read_condition_cell(phrases, legend)
             ratings += [(column.phase, cell.rating)] if cell.rating else []
             if not _UNCHANGED.fullmatch(fold_text(text)):
+                if cell.rating is None and _RATING_FRAGMENT.fullmatch(fold_text(text)):
+                    ratings = []  # The rest of the latest rating is on another page.
                 latest_details = cell.details or latest_details
         elif column.role == "mixed":
             ratings += [(0, rating) for rating in read_mixed_cells(entry, phrases, legend)]
@@ -78,6 +82,11 @@ def _read_condition_cell(phrases: list[TextBox], legend: Legend) -> Entry:
     texts = [phrase.text for phrase in phrases]
     if len(texts) == 1 and texts[0] not in legend and _MISREAD_CODES.get(texts[0]) in legend:
         texts = [_MISREAD_CODES[texts[0]]]
+    cell = Entry("")
+    if ATTRIBUTE_LABEL.match(fold_text(join_wrapped_text(texts))):
+        cell.add_attributes(join_wrapped_text(texts), legend)
+        if cell.rating:
+            return cell
     splits = [(texts[:count], texts[count:]) for count in (3, 2, 1)]
     splits += [(texts[-count:], texts[:-count]) for count in (2, 1)]
     *remark_words, last_word = " ".join(texts).split(" ")
@@ -93,7 +102,8 @@ def _read_condition_cell(phrases: list[TextBox], legend: Legend) -> Entry:
 
 
 def _label_value(column: Column, text: str) -> str:
-    return f"{column.label.text} : {text}" if fold_text(text) in ("non", "no") else text
+    is_ambiguous = fold_text(text) in ("non", "no") or parse_rating(text, {})
+    return f"{column.label.text} : {text}" if is_ambiguous else text
 
 
 def read_mixed_cells(entry: Entry, phrases: list[TextBox], legend: Legend) -> list[Rating]:

@@ -28,9 +28,11 @@ ColumnRole = Literal[
 ]
 
 _PHASE = re.compile(
-    r"\b(?:(?:a l |a la |d |de |en |at )?(?:entree|sortie|arrivee|depart|(?:move|check) (?:in|out))"
+    r"\b(?:(?:rappel |constat |edl |etat des lieux )?(?:a l |a la |d |de |en |at )?"
+    r"(?:entree|sortie|arrivee|depart|(?:move|check) (?:in|out))(?: du| le)?(?: \d+){0,3}"
     r"|initial|final)\b"
 )
+_MOVE_OUT = re.compile(r"sortie|depart|final|\bout\b|^s$")
 _ROLE_PATTERNS: dict[ColumnRole, str] = {
     "name": (
         r"(?:elements?|designations?|equipements?|meubles?|mobiliers?|objets?|articles?|postes?"
@@ -52,12 +54,14 @@ _ROLE_PATTERNS: dict[ColumnRole, str] = {
         r"|etat (?:et )?(?:obs|comm|desc|rem)\w+)(?: \w+){0,4}"
     ),
     "flag": (
-        r"proprete?|sale|a nettoyer|fonctionnement|fonctionne|fonct|non teste|teste|clean"
+        r"(?:etat (?:de )?)?(?:proprete?|fonctionnement|marche|entretien|nettoyage)|sale|a nettoyer"
+        r"|fonctionnel|fonctionne|fonct|non teste|teste|clean"
         r"|cleanliness|working|absent|manquant|oui|non"
     ),
     "ignored": (
         r"photos?(?: \w+)?|n|no|ref\w*|numero|(?:valeur|prix|montant|total|cout|date)(?: \w+)*"
         r"|n a|na|sans objet|so|evolution|ecart|categories?|category|familles?|lots?"
+        r"|(?:imputa|retenue|responsab|a la charge|charge |comparai)\w*(?: \w+)*"
     ),
 }
 _COMMON_LABELS = ["element", "designation", "observations", "commentaires", "description"]
@@ -103,8 +107,7 @@ def _find_role(text: str) -> ColumnRole | None:
 
 
 def parse_column(label: TextBox, legend: Legend) -> Column | None:
-    key = normalize_text(label.text)
-    is_move_out = re.search(r"sortie|depart|final|\bout\b|^s$", key)
+    is_move_out = _MOVE_OUT.search(normalize_text(label.text))
     without_phase = _PHASE.sub("", fold_text(label.text)).strip()
     rating = (
         parse_rating(without_phase, legend) if without_phase and "°" not in label.text else None
@@ -113,6 +116,25 @@ def parse_column(label: TextBox, legend: Legend) -> Column | None:
         return Column("tick", label, rating, int(bool(is_move_out)))
     role = _find_role(label.text)
     return Column(role, label, phase=int(bool(is_move_out))) if role else None
+
+
+def resolve_lone_tick(column: Column) -> None:
+    """A grid has several tick columns: alone, "Usure" heads a column of conditions."""
+    if role := _find_role(column.label.text):
+        column.role, column.rating = role, None
+
+
+def resolve_reversed_phases(columns: list[Column], labels: list[TextBox]) -> None:
+    """The move-out columns are on the right, unless the labels above them say otherwise."""
+    phase_labels = sorted(
+        (label for label in labels if _PHASE.search(normalize_text(label.text))),
+        key=lambda label: label.left,
+    )
+    phases = [int(bool(_MOVE_OUT.search(normalize_text(label.text)))) for label in phase_labels]
+    if phases == [1, 0]:
+        boundary = (phase_labels[0].centre_x + phase_labels[1].centre_x) / 2
+        for column in columns:
+            column.phase = int(column.label.centre_x < boundary)
 
 
 def find_column(phrase: TextBox, columns: list[Column]) -> Column:

@@ -7,6 +7,8 @@ from functools import lru_cache
 
 from rapidfuzz import fuzz, process
 
+from palier.analysis.dictation.phrases import Kind
+from palier.analysis.dictation.tagging import tag_transcript
 from palier.analysis.pdf_import.interpretation.vocabulary import SEPARATORS, fold_text
 from palier.catalog.lookup import find_condition, get_item_index, normalize_text
 from palier.reports.models import Condition
@@ -29,9 +31,9 @@ _PATTERNS: list[tuple[Rating, str]] = [
     (Rating("good", "Very good"), r"very good"),
     (
         Rating("fair"),
-        rf"(?:bon etat )?d'? ?usage(?: normal)?|usage normal|usagee?s?|moyen(?:ne)?s?|passables?"
-        rf"|use{_ENDING}|usure(?: normale)?|defraichi{_ENDING}|assez bon|acceptable|fair|average"
-        r"|worn|used",
+        rf"(?:(?:tres )?bon etat )?d'? ?usage(?: normal)?|usage normal|usagee?s?|moyen(?:ne)?s?"
+        rf"|passables?|use{_ENDING}|usure(?: normale)?|defraichi{_ENDING}|assez bon|acceptable"
+        r"|fair|average|worn|used",
     ),
     (Rating("good"), r"bon(?:ne)?s?|bien|correcte?s?|satisfaisante?s?|good"),
     (
@@ -49,17 +51,23 @@ _GROUPS = [f"(?P<rating{index}>{pattern})" for index, (_, pattern) in enumerate(
 _LABEL = (
     r"(?:(?:en |dans un |a l')?etat (?:general )?|en |in )?"
     rf"(?:{'|'.join(_GROUPS)})"
-    r"(?: ?etat| condition)?(?: general| apparent| d'entretien| de (?:fonctionnement|marche))?"
+    r"(?: ?etat| condition| order)?"
+    r"(?: general| apparent| d'entretien| de (?:fonctionnement|marche))?"
 )
 CONDITION_LABEL = re.compile(rf"(?<![\w'])(?:{_LABEL})(?![\w'])")
 
 _UNAMBIGUOUS_LABEL = re.compile(r"etat|condition|hors|a neuf|a remplacer|en panne")
 _CLAUSE_START = re.compile(
-    r"(?:^|[,;:.(|–—→>]|\s-|\b(?:est|sont|is|are|et|mais|etat)(?: \w+ment)?"
-    r"|^(?:moquette|peinture|parquet|carrelage|lino|papier peint|tapisserie|faience))\s*$"
+    r"(?:^|[,;:.(|–—→>]|\s-|\b(?:est|sont|is|are|et|mais|etat)(?: \w+ment)?)\s*$"
 )
+_MAX_MATERIAL_LENGTH = 60
+_MATERIAL_KINDS = {Kind.ATTRIBUTE, Kind.COVERING, Kind.COPULA, Kind.OF, Kind.STOP}
 _CLAUSE_END = re.compile(r"\s*(?:$|[,;:.()|–—→-]|(?:et|avec|mais|sauf|with|and|but)\b)")
-_NEGATION = re.compile(r"\b(?:pas|plus|non|not|ni|sans|aucune?|traces?|marques?|signes?)\s*$")
+_NOT_A_RATING = re.compile(
+    r"\b(?:(?:pas|plus|non|not|ni|sans|aucune?|traces?|marques?|signes?)"
+    r"|(?:proprete|nettoyage|cleanliness)\s*:?)\s*$"
+)
+_ARROW = re.compile(r"→|->|=>|⇒|➔|➜")
 
 _CODES: list[tuple[Rating, str]] = [
     (Rating("new"), "N EN NF"),
@@ -84,7 +92,8 @@ def get_match_rating(match: re.Match[str]) -> Rating:
 
 
 def normalize_code(text: str) -> str:
-    return re.sub(r"[\s.()*]", "", text).upper()
+    """Remove punctuation, and the scale of a score such as "4/5"."""
+    return re.sub(r"[\s.()*]|(?<=\d)\s?/\s?\d+$", "", text).upper()
 
 
 @lru_cache(maxsize=4096)
@@ -102,7 +111,13 @@ def _parse_label(text: str) -> Rating | None:
 
 
 def parse_rating(text: str, legend: Legend) -> Rating | None:
-    """The rating that the whole of `text` states, as a label or as a code."""
+    """The rating that the whole of `text` states, as a label or as a code.
+
+    For a change such as "Bon → Mauvais", this is the later one.
+    """
+    earlier, *later = _ARROW.split(text, maxsplit=1)
+    if later and parse_rating(earlier, legend):
+        text = later[0]
     return legend.get(normalize_code(text)) or _parse_label(text)
 
 
@@ -117,13 +132,13 @@ def extract_rating(text: str, legend: Legend) -> tuple[Rating | None, str]:
     candidates = [
         (get_match_rating(match), *match.span())
         for match in CONDITION_LABEL.finditer(folded)
-        if not _NEGATION.search(folded[: match.start()])
-        and (_UNAMBIGUOUS_LABEL.search(match[0]) or _is_clause(folded, *match.span()))
+        if not _NOT_A_RATING.search(folded[: match.start()])
+        and (_UNAMBIGUOUS_LABEL.search(match[0]) or _is_clause(text, *match.span()))
     ] or [
         (legend[normalize_code(match[0])], *match.span())
         for match in re.finditer(r"(?<![\w'’])[A-Z]{1,3}(?![\w'’])", text)
         if normalize_code(match[0]) in legend
-        and (match[0] in ("HS", "BE", "TBE") or _is_clause(folded, *match.span()))
+        and (match[0] in ("HS", "BE", "TBE") or _is_clause(text, *match.span()))
     ]
     if not candidates:
         return None, text
@@ -136,8 +151,24 @@ def extract_rating(text: str, legend: Legend) -> tuple[Rating | None, str]:
     return rating, ", ".join(part for part in parts if part)
 
 
-def _is_clause(folded: str, start: int, end: int) -> bool:
-    return bool(_CLAUSE_START.search(folded[:start]) and _CLAUSE_END.match(folded, end))
+def _is_clause(text: str, start: int, end: int) -> bool:
+    """Punctuation delimits a clause, and so does a capital where cells or lines were joined."""
+    folded = fold_text(text)
+    is_opened = _CLAUSE_START.search(folded[:start]) or _is_capital_boundary(text, start - 1)
+    is_closed = _CLAUSE_END.match(folded, end) or _is_capital_boundary(text, end)
+    return bool(is_closed and (is_opened or _is_material(text[:start])))
+
+
+def _is_material(text: str) -> bool:
+    """What is said of a material, as in "parquet chêne neuf", is said of the item."""
+    return len(text) <= _MAX_MATERIAL_LENGTH and all(
+        phrase.kind in _MATERIAL_KINDS or phrase.item_key == "wall_tiles"
+        for phrase in tag_transcript(text, "fr")
+    )
+
+
+def _is_capital_boundary(text: str, space_index: int) -> bool:
+    return text[space_index - 1 : space_index].islower() and text[space_index + 1 :][:1].isupper()
 
 
 def parse_legend(line_texts: Iterable[str]) -> Legend:

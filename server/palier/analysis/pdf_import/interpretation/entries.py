@@ -1,23 +1,29 @@
 """An item as one of the layout readers found it."""
 
 import re
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from text_to_num import text2num
 
 from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, extract_rating
-from palier.analysis.pdf_import.interpretation.vocabulary import SEPARATORS, fold_text
+from palier.analysis.pdf_import.interpretation.vocabulary import (
+    SEPARATORS,
+    find_leading_item,
+    fold_text,
+    parse_room_name,
+)
 from palier.analysis.pdf_import.page import CHECKED_BOX, EMPTY_BOX
 
 ATTRIBUTE_LABEL = re.compile(
     r"\W*(?:(?P<condition>etat(?: general| (?:d'|a l'|de |a la )?(?:entree|sortie))?|condition"
     r"|entree|sortie)|(?P<quantity>quantite|qte|nombre|quantity|qty)|(?P<kept>proprete"
-    r"|fonctionnement)|observations?|commentaires?|remarques?|descriptions?|descriptif|nature"
+    r"|fonctionnement)|obs\.?|observations?|commentaires?|remarques?|descriptions?|descriptif|nature"
     r"|revetement|materiaux?|couleur|type|details?|defauts?|comments?|notes?|marque)\s*:\s*"
 )
 _QUANTITY_IN_NAME = re.compile(
     r"^(\d{1,3})\s*[x×]?\s+(?=[^\W\d])|\s*(?:\(\s*[x×]?\s*(\d{1,3})\s*\)|\s[x×]\s?(\d{1,3}))$"
 )
+_PATH_SEPARATOR = re.compile(r"\s[>›–—-]\s")
 _QUANTITY_IN_TEXT = re.compile(r"(?i)\(?\b(?:quantit[ée]|qt[ée]|nombre|qty)\s*:?\s*(\d{1,3})\b\)?")
 
 
@@ -51,11 +57,33 @@ class Entry:
             self.rating, text = extract_rating(text, legend)
         self.add_detail(text)
 
+    def add_attributes(self, text: str, legend: Legend) -> None:
+        """Add text that starts with a label, as in "Nature : bois. État : neuf"."""
+        labels = list(re.finditer(rf"(?<!\w)(?=\w){ATTRIBUTE_LABEL.pattern}", fold_text(text)))
+        for label, end in zip(
+            labels, [*(label.start() for label in labels[1:]), None], strict=False
+        ):
+            value = text[label.end() : end]
+            if label["condition"]:
+                rating, value = extract_rating(value, legend)
+                self.rating = rating or self.rating
+                self.add_detail(value)
+            elif label["quantity"]:
+                self.quantity = parse_count(value.strip(" -–|,;."))
+            else:
+                self.add_detail(text[label.start() : end] if label["kept"] else value)
+
 
 def create_entry(label: str) -> Entry:
-    """Create an entry from a name that may include its quantity, as in "Chaises (x4)"."""
+    """Create an entry from a name that may include a room or a count: "Séjour > Chaises (x4)"."""
     name = re.sub(rf"^\s*\d+(?:\.\d+)*[.)]\s|^\d+\.\d+\s|[{CHECKED_BOX}{EMPTY_BOX}]", "", label)
     name = name.strip(SEPARATORS)
+    path = _PATH_SEPARATOR.split(name, maxsplit=1)
+    room_name = parse_room_name(path[0]) if len(path) == 2 else None
+    if room_name and (
+        ">" in name or find_leading_item(path[1]) or not find_leading_item(room_name)
+    ):
+        return replace(create_entry(path[1]), room_name=room_name)
     if match := _QUANTITY_IN_NAME.search(name):
         quantity = int(next(group for group in match.groups() if group))
         return Entry(name.replace(match[0], "", 1).strip(SEPARATORS), quantity=quantity)

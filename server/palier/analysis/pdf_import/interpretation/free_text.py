@@ -1,9 +1,15 @@
 """Reads entries from lists, labelled cards and prose."""
 
 import re
+from dataclasses import replace
 from itertools import takewhile
 
-from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, extract_rating
+from palier.analysis.pdf_import.interpretation.conditions import (
+    Legend,
+    Rating,
+    extract_rating,
+    parse_rating,
+)
 from palier.analysis.pdf_import.interpretation.entries import (
     ATTRIBUTE_LABEL,
     Entry,
@@ -21,12 +27,14 @@ from palier.analysis.pdf_import.interpretation.vocabulary import (
     is_report_title,
     parse_room_name,
 )
-from palier.analysis.pdf_import.page import Page, TextBox
+from palier.analysis.pdf_import.page import CHECKED_BOX, EMPTY_BOX, Page, TextBox
 from palier.catalog.lookup import find_item
 
 _BULLET = re.compile(r"\s*(?:[•*·●■>–—-]|\d{1,2}[.)]\s|o\s)\s*")
 _LABELLED = re.compile(r"(?P<label>[^:;,.]{2,45}?)(?:\s*:\s*|\s[–—-]\s|\s*→\s*)(?P<value>.*)")
 _NEXT_LABEL = re.compile(r"[;.,|]\s+(?=([^:;,.]{2,30}):)")
+_BOX = re.compile(rf"[{CHECKED_BOX}{EMPTY_BOX}]|\[[xX ]?\]")
+_BRACKETED = re.compile(r"\s*[\[(]([^\[\]()]+)[\])]")
 _MAX_LABEL_WORD_COUNT = 6
 
 
@@ -46,7 +54,7 @@ def read_free_text(
             entries += _read_option_line(paragraph[0], *options, last)
         elif ATTRIBUTE_LABEL.match(fold_text(text)) and not _is_entrance_paragraph(text):
             if last:
-                _add_attributes(last, text, legend)
+                last.add_attributes(text, legend)
         elif is_under_bold_title and last and not _LABELLED.match(text):
             last.add_text(text, legend)
         elif _is_card_title(paragraph[0], text, next_text):
@@ -76,7 +84,8 @@ def _read_option_line(
 
 def _is_entrance_paragraph(text: str) -> bool:
     label, _, value = text.partition(":")
-    return bool(parse_room_name(label) and read_prose(value, {}, None))
+    entries = read_prose(value, {}, None) if parse_room_name(label) else []
+    return any(find_leading_item(entry.name) for entry in entries)
 
 
 def _group_paragraphs(lines: list[Line]) -> list[list[Line]]:
@@ -87,8 +96,11 @@ def _group_paragraphs(lines: list[Line]) -> list[list[Line]]:
         first_word = line.box.words[0]
         has_wrapped = above.right + (first_word.right - first_word.left) + 8 > right_edge
         labelled = _LABELLED.match(line.text)
-        starts_entry = _BULLET.match(line.text) or (
-            labelled and line.text[0].isupper() and len(labelled["label"].split()) <= 4
+        is_attribute = line.text[0].isupper() and ATTRIBUTE_LABEL.match(fold_text(line.text))
+        starts_entry = (
+            is_attribute
+            or _BULLET.match(line.text)
+            or (labelled and line.text[0].isupper() and len(labelled["label"].split()) <= 4)
         )
         is_close = line.box.top - above.bottom < 0.8 * line.box.height
         is_sentence_end = above.text.endswith(".")
@@ -110,7 +122,7 @@ def _is_card_title(line: Line, text: str, next_text: str) -> bool:
         return False
     if extract_rating(text, {})[0] or is_report_title(text):
         return False
-    if ATTRIBUTE_LABEL.match(fold_text(next_text)):
+    if ATTRIBUTE_LABEL.match(fold_text(next_text)) or _BOX.match(next_text):
         return True
     if is_category(text) and (line.box.is_bold or text.endswith(":")):
         return False
@@ -122,23 +134,31 @@ def _is_card_title(line: Line, text: str, next_text: str) -> bool:
     return bool(line.box.is_bold and is_described_below)
 
 
-def _add_attributes(entry: Entry, text: str, legend: Legend) -> None:
-    labels = list(re.finditer(rf"(?<!\w)(?=\w){ATTRIBUTE_LABEL.pattern}", fold_text(text)))
-    for label, end in zip(labels, [*(label.start() for label in labels[1:]), None], strict=False):
-        value = text[label.end() : end]
-        if label["condition"]:
-            rating, value = extract_rating(value, legend)
-            entry.rating = rating or entry.rating
-            entry.add_detail(value)
-        elif label["quantity"]:
-            entry.quantity = parse_count(value.strip(" -–|,;."))
-        else:
-            entry.add_detail(text[label.start() : end] if label["kept"] else value)
+def _mark_label_end(text: str, legend: Legend) -> str:
+    """Put a colon after the name in "Sol (bon état) rayé" and in "Sol État : bon"."""
+    name = re.split(r"[:;,.]|\s[–—-]\s", text, maxsplit=1)[0]
+    for match in _BRACKETED.finditer(name):
+        if match.start() and parse_rating(match[1], legend):
+            return f"{text[: match.start()]} : {match[1]}, {text[match.end() :]}"
+    for space in re.finditer(" (?=[A-ZÉ])", name):
+        if ATTRIBUTE_LABEL.match(fold_text(text), space.end()):
+            return f"{text[: space.start()]} :{text[space.start() :]}"
+    return text
+
+
+def _labels_item(label: re.Match[str]) -> bool:
+    """A label outside the catalog names an item when it starts a sentence that has a rating."""
+    if find_leading_item(label[1]):
+        return True
+    sentence = label.string[label.end() :].partition(".")[0]
+    is_attribute = ATTRIBUTE_LABEL.match(fold_text(sentence))
+    return bool(label[1][0].isupper() and not is_attribute and extract_rating(sentence, {})[0])
 
 
 def _read_paragraph(text: str, legend: Legend, previous: Entry | None) -> list[Entry]:
     bullet = _BULLET.match(text)
     text = text[bullet.end() :] if bullet else text
+    text = _mark_label_end(text, legend)
     labelled = _LABELLED.match(text)
     if not labelled or len(labelled["label"].split()) > _MAX_LABEL_WORD_COUNT:
         return read_prose(text, legend, None if bullet else previous, is_list_item=bool(bullet))
@@ -149,14 +169,22 @@ def _read_paragraph(text: str, legend: Legend, previous: Entry | None) -> list[E
             entries[0].room_name = room_name
             return entries
 
+    if rating := parse_rating(labelled["label"], {}):
+        names = labelled["value"].rstrip(".").split(",")
+        entries = [create_entry(name) for name in names]
+        if any(find_item(entry.name) for entry in entries):
+            return [replace(entry, rating=rating) for entry in entries]
+
     next_label = next(
-        (match for match in _NEXT_LABEL.finditer(labelled["value"]) if find_leading_item(match[1])),
+        (match for match in _NEXT_LABEL.finditer(labelled["value"]) if _labels_item(match)),
         None,
     )
     value = labelled["value"][: next_label.start()] if next_label else labelled["value"]
-    entry = create_entry(labelled["label"])
+    rating, name = extract_rating(labelled["label"], {})
+    entry = create_entry(name or labelled["label"])
+    entry.rating = rating if name else None
     if ATTRIBUTE_LABEL.match(fold_text(value)):
-        _add_attributes(entry, value, legend)
+        entry.add_attributes(value, legend)
     else:
         count, _, rest = value.partition(",")
         if count.strip().isdigit():

@@ -1,6 +1,7 @@
 """Detects table headers, which may wrap, be rotated, or group columns under a phase."""
 
-from dataclasses import dataclass
+import re
+from dataclasses import dataclass, replace
 from itertools import combinations
 
 from palier.analysis.pdf_import.interpretation.columns import (
@@ -8,18 +9,23 @@ from palier.analysis.pdf_import.interpretation.columns import (
     ColumnRole,
     attach_rules,
     parse_column,
+    resolve_lone_tick,
+    resolve_reversed_phases,
 )
 from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, parse_rating
 from palier.analysis.pdf_import.interpretation.lines import Line
 from palier.analysis.pdf_import.interpretation.vocabulary import (
     find_leading_item,
     is_category,
+    is_report_title,
     parse_room_name,
 )
 from palier.analysis.pdf_import.page import CHECKED_BOX, EMPTY_BOX, Page, TextBox, merge_boxes
-from palier.catalog.lookup import normalize_text
+from palier.catalog.lookup import find_item, normalize_text
 
 _MAX_HEADER_LINE_COUNT = 6
+_DATE = re.compile(r"(?:du |le )?\(?\d\d[/.-]\d\d[/.-]\d{2,4}\)?")
+_UNFINISHED_LABEL = re.compile(r"(?: (?:de|du|des|à|la|et|/|at|of))+$", re.IGNORECASE)
 _LABEL_FRAGMENTS = {"tres", "hors", "service", "d", "de", "a", "l", "la", "very", "move", "check"}
 
 
@@ -38,7 +44,8 @@ def detect_header(lines: list[Line], index: int, page: Page, legend: Legend) -> 
     band: list[Line] = []
     for line in lines[index : index + _MAX_HEADER_LINE_COUNT]:
         labels = Line(_split_labels(line, legend))
-        if not _has_only_labels(labels, legend) or (
+        is_wrapped = band and all(phrase.text[0].islower() for phrase in line.phrases)
+        if not (is_wrapped or _has_only_labels(labels, legend)) or (
             band and not _continues_band(band, labels, page, legend)
         ):
             break
@@ -55,7 +62,11 @@ def detect_header(lines: list[Line], index: int, page: Page, legend: Legend) -> 
             title, column = label, Column("name", label)
         columns.append(column or Column("description", label))
     columns = _resolve_roles(columns)
-    if not _is_table(columns, has_title=title is not None):
+    resolve_reversed_phases(columns, [phrase for line in band for phrase in line.phrases])
+    is_other_text = title and (title.text[0].islower() or is_report_title(title.text))
+    name_label = columns[0].label.text
+    is_item = " " in name_label and find_item(name_label) and not (title or is_category(name_label))
+    if is_other_text or is_item or not _is_table(columns, has_title=title is not None):
         return None
     has_name_label = title is None and columns[0].label.text and columns[0].role != "condition"
     has_ticks = any(column.role == "tick" for column in columns)
@@ -105,7 +116,8 @@ def _has_only_labels(line: Line, legend: Legend) -> bool:
     unknown = [
         phrase
         for phrase in line.phrases
-        if not parse_column(phrase, legend)
+        if not parse_column(replace(phrase, text=_UNFINISHED_LABEL.sub("", phrase.text)), legend)
+        and not _DATE.fullmatch(phrase.text)
         and not set(normalize_text(phrase.text).split()) <= _LABEL_FRAGMENTS
     ]
     first = line.phrases[0]
@@ -114,8 +126,13 @@ def _has_only_labels(line: Line, legend: Legend) -> bool:
         first.text
     ):
         return False
+    roles = [column and column.role for column in (parse_column(p, legend) for p in line.phrases)]
+    if roles[0] == "name" and "condition" in roles and not rating_count:
+        return True  # Whatever the other columns are called.
     if first in unknown and len(line.phrases) > 1:
-        is_title = parse_room_name(first.text) or (is_category(first.text) and first.is_bold)
+        is_title = parse_room_name(first.text) or (
+            is_category(first.text) and (first.is_bold or not rating_count)
+        )
         if find_leading_item(first.text) and not is_title and not first.is_rotated:
             return False
         unknown.remove(first)
@@ -184,6 +201,8 @@ def _resolve_roles(columns: list[Column]) -> list[Column]:
             or not (column.label.is_rotated or column.label.bottom <= tick_top + 2)
         ]
         _resolve_ticks(ticks)
+    elif ticks and columns[0].role == "name" and parse_column(columns[0].label, {}):
+        resolve_lone_tick(ticks[0])
     names = [column for column in columns if column.role == "name"]
     for column in names[1:]:
         column.role = "description"

@@ -1,6 +1,7 @@
 """Tells headings from items. "Bureau" and "WC" are both, so the type style decides."""
 
 import re
+from collections.abc import Iterable
 from statistics import median
 from typing import Literal
 
@@ -31,11 +32,14 @@ class HeadingClassifier:
         self._body_height = median(name.height for name in names) if names else 0
         self._is_body_bold = sum(name.is_bold for name in names) > len(names) / 2
         self._is_body_upper_case = sum(name.text.isupper() for name in names) > len(names) / 2
-        self._room_headings = [
+        self._room_headings = self._select_room_titles(filter(None, map(_get_title, lines)))
+        self._leading_rooms = self._select_room_titles(line.phrases[0] for line in lines)
+
+    def _select_room_titles(self, titles: Iterable[TextBox]) -> list[TextBox]:
+        return [
             title
-            for line in lines
-            if (title := _get_title(line))
-            and parse_room_name(title.text)
+            for title in titles
+            if parse_room_name(title.text)
             and not find_leading_item(clean_room_name(title.text))
             and self._is_emphasised(title)
             and not title.text[0].islower()
@@ -46,14 +50,13 @@ class HeadingClassifier:
         if title is None:
             return self._classify_section(line, is_in_room)
         is_emphasised = self._is_emphasised(title)
-        has_room_style = is_emphasised and self._has_room_style(title)
+        has_room_style = is_emphasised and _has_style(title, self._room_headings)
         if room_name := parse_room_name(title.text):
             if find_leading_item(room_name):
                 is_room = has_room_style if self._room_headings else is_emphasised
                 is_plain_heading = not self._room_headings and title.text.endswith(":")
-                return (
-                    ("room", room_name) if is_room or precedes_table or is_plain_heading else None
-                )
+                heads_table = precedes_table and (is_emphasised or not self._room_headings)
+                return ("room", room_name) if is_room or heads_table or is_plain_heading else None
             is_wrapped_text = title.text[0].islower() or title.text.endswith(".")
             if is_wrapped_text:
                 is_room = has_room_style or (precedes_table and not self._room_headings)
@@ -81,6 +84,18 @@ class HeadingClassifier:
             return "room", name
         return None
 
+    def find_embedded_room(self, line: Line) -> TextBox | None:
+        """An emphasised room name that shares its line with other text."""
+        if len(line.phrases) < 2:
+            return None
+        for phrase in (line.phrases[0], line.phrases[-1]):
+            name = parse_room_name(phrase.text)
+            if not name or phrase.is_rotated or not self._is_emphasised(phrase):
+                continue
+            if not find_leading_item(name) or _has_style(phrase, self._leading_rooms):
+                return phrase
+        return None
+
     def _classify_section(self, line: Line, is_in_room: bool) -> Heading | None:
         label = line.phrases[0]
         kind = find_section_kind(label.text)
@@ -88,7 +103,11 @@ class HeadingClassifier:
             return None
         # "Clés" may be a row in the table of the entrance.
         is_row = is_in_room and self._room_headings and not self._is_emphasised(label)
-        return None if is_row and kind != "other" and ":" not in label.text else (kind, None)
+        return (
+            None
+            if is_row and kind in ("keys", "meters") and ":" not in label.text
+            else (kind, None)
+        )
 
     def _is_emphasised(self, title: TextBox) -> bool:
         return (
@@ -97,17 +116,15 @@ class HeadingClassifier:
             or (title.text.isupper() and len(title.text) > 3 and not self._is_body_upper_case)
         )
 
-    def _has_room_style(self, title: TextBox) -> bool:
-        return any(
-            abs(title.height - other.height) < 0.08 * other.height
-            and title.is_bold == other.is_bold
-            and (abs(title.left - other.left) < 12 or abs(title.centre_x - other.centre_x) < 12)
-            and (
-                title.text.isupper() == other.text.isupper()
-                or len(remove_numbering(title.text)) <= 5
-            )
-            for other in self._room_headings
-        )
+
+def _has_style(title: TextBox, examples: list[TextBox]) -> bool:
+    return any(
+        abs(title.height - other.height) < 0.08 * other.height
+        and title.is_bold == other.is_bold
+        and (abs(title.left - other.left) < 12 or abs(title.centre_x - other.centre_x) < 12)
+        and (title.text.isupper() == other.text.isupper() or len(remove_numbering(title.text)) <= 5)
+        for other in examples
+    )
 
 
 def _get_title(line: Line) -> TextBox | None:

@@ -2,11 +2,12 @@
 
 import re
 from collections import Counter
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cached_property
 
 from palier.analysis.pdf_import.interpretation.conditions import CONDITION_LABEL
 from palier.analysis.pdf_import.interpretation.vocabulary import (
+    correct_room_word,
     find_leading_item,
     fold_text,
     parse_room_name,
@@ -35,6 +36,8 @@ class Line:
 
 def build_lines(page: Page) -> list[Line]:
     words = _remove_overprinted_words(page.words)
+    if page.is_scanned:
+        words = [replace(word, text=correct_room_word(word.text)) for word in words]
     rows = _group_by_row([word for word in words if not word.is_rotated])
     lines = [Line(_build_phrases(row, page)) for row in rows]
     lines += _build_rotated_lines([word for word in words if word.is_rotated], page)
@@ -153,7 +156,7 @@ def remove_running_lines(pages: list[Page], lines_by_page: list[list[Line]]) -> 
         first_text = line.phrases[0].text
         is_content = (
             find_leading_item(first_text)
-            or parse_room_name(first_text)
+            or any(parse_room_name(phrase.text) for phrase in line.phrases)
             or CONDITION_LABEL.search(key[0])
             or re.search(
                 r"\betat\b(?! des lieux)|observation|commentaire|condition(?! rep)", key[0]

@@ -16,7 +16,7 @@ from palier.analysis.pdf_import.interpretation.vocabulary import (
 )
 from palier.catalog.lookup import build_lookup_key, get_item_index
 
-_SENTENCE_END = re.compile(r"(?<=[^\W\d]{2}|\w\)|\s\d)[.!]\s+|\s*;\s*")
+_SENTENCE_END = re.compile(r"(?<=[^\W\d]{2}|\w\)|\s\d)[.!]\s+|\s*;\s*|\s/\s(?=[A-ZÉ])")
 _CLAUSE_SEPARATOR = re.compile(
     r"(,\s+(?:et\s+|mais\s+)?|\s+(?:et|and|ainsi que|tandis que)\s+(?!interrupteur|switch))"
 )

@@ -1,5 +1,6 @@
 """Turns sections into proposed rooms."""
 
+import re
 from dataclasses import dataclass
 
 from palier.analysis.pdf_import.interpretation.entries import Entry, join_split_entries
@@ -7,6 +8,7 @@ from palier.analysis.pdf_import.interpretation.sections import Section
 from palier.analysis.pdf_import.interpretation.vocabulary import (
     find_leading_item,
     find_leading_room_type,
+    fold_text,
 )
 from palier.analysis.pdf_import.schemas import ImportedItem, ImportedRoom
 from palier.catalog.lookup import build_lookup_key
@@ -14,6 +16,7 @@ from palier.schemas import MAX_TEXT_LENGTH, Language
 
 _DEFAULT_ROOM_NAMES: dict[Language, str] = {"fr": "Logement", "en": "Whole property"}
 _ACRONYMS = {"WC", "W.C", "W.C.", "VMC", "TV", "SDB", "SDE", "PVC", "RDC", "RJ45", "DAAF"}
+_OVERALL_RATING = re.compile(r"etat (?:general|global|de la piece)|(?:overall|general) condition")
 _OCR_CONFIDENCE_FACTOR = 0.8
 
 
@@ -27,6 +30,10 @@ def build_rooms(
     sections: list[Section], language: Language, has_title: bool, is_scanned: bool
 ) -> list[ImportedRoom]:
     """Returns no room unless the document is a condition report or an inventory."""
+    if any(
+        entry.rating for section in sections if not section.is_summary for entry in section.entries
+    ):
+        sections = [section for section in sections if not section.is_summary]
     rooms = [room for section in sections for room in _split_by_room_name(section)]
     rooms = _merge_continued_rooms([room for room in rooms if _is_plausible(room)])
     entries = [entry for room in rooms for entry in room.entries]
@@ -52,6 +59,11 @@ def _split_by_room_name(section: Section) -> list[_Room]:
     for entry in join_split_entries(section.entries):
         name = entry.room_name or name
         rooms.setdefault(name, _Room(name, [])).entries.append(entry)
+    for room in rooms.values():
+        items = [
+            entry for entry in room.entries if not _OVERALL_RATING.match(fold_text(entry.name))
+        ]
+        room.entries = items or room.entries
     return list(rooms.values())
 
 

@@ -81,7 +81,8 @@ def group_rows(lines: list[Line], columns: list[Column], page: Page, legend: Leg
     rows[-1].bottom_rule = rules_below[0] if rules_below else None
     is_last_row_complete = table_lines[last_index].has_value
     for above, line in pairwise(table_lines[last_index:]):
-        if line.has_value and is_last_row_complete and line is table_lines[-1]:
+        is_page_end = line is table_lines[-1] and line.box.bottom > 0.8 * page.height
+        if line.has_value and is_last_row_complete and is_page_end:
             # The page break fell between this row's values and its name.
             return [*rows, Row(cells=line.cells)]
         is_far = line.box.top - above.box.bottom > line.box.height
@@ -144,7 +145,8 @@ def _is_wrapped_name(
     """Whether the name on the last line of `span` continues `names`, which end on its first."""
     name = span[-1].name
     assert name is not None
-    if span[0].has_value and span[-1].has_value:
+    is_unfinished = _UNFINISHED_NAME.search(names[-1].text)
+    if span[0].has_value and span[-1].has_value and not is_unfinished:
         return False
     gap = name.top - names[-1].bottom
     if gap > (1.2 if is_ruled else 0.7) * name.height:
@@ -153,7 +155,7 @@ def _is_wrapped_name(
     return bool(
         is_ruled
         or (names[0].is_bold and not name.is_bold and span[0].has_value)
-        or _UNFINISHED_NAME.search(names[-1].text)
+        or is_unfinished
         or (starts_in_lower_case and names[0].text[0].isupper())
         or (gap < 0.35 * name.height and gap < row_gap - 2.5)
     )

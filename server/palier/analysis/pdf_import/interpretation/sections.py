@@ -1,6 +1,7 @@
 """Walks through a document's blocks, and gives the lines under each heading to a reader."""
 
 from dataclasses import dataclass, field
+from itertools import dropwhile
 from typing import Literal
 
 from palier.analysis.pdf_import.interpretation.blocks import Block
@@ -16,7 +17,18 @@ from palier.analysis.pdf_import.interpretation.headers import Header, detect_hea
 from palier.analysis.pdf_import.interpretation.headings import HeadingClassifier
 from palier.analysis.pdf_import.interpretation.lines import Line
 from palier.analysis.pdf_import.interpretation.tables import infer_columns, read_table
-from palier.analysis.pdf_import.interpretation.vocabulary import SectionKind, fold_text
+from palier.analysis.pdf_import.interpretation.ticks import is_tick
+from palier.analysis.pdf_import.interpretation.vocabulary import (
+    SectionKind,
+    find_leading_item,
+    fold_text,
+    is_category,
+    parse_room_name,
+)
+from palier.analysis.pdf_import.page import TextBox
+from palier.catalog.lookup import normalize_text
+
+_LOOKAHEAD_LINE_COUNT = 4
 
 
 @dataclass
@@ -28,6 +40,8 @@ class Section:
     entries: list[Entry] = field(default_factory=list)
     lines: list[Line] = field(default_factory=list)
     has_condition_column: bool = False
+    is_summary: bool = False
+    """The entries are used only if no other section has a rating, since they may repeat it."""
 
 
 class SectionReader:
@@ -69,10 +83,27 @@ class SectionReader:
                 self._read_body(body, block)
                 body = []
                 self._sections.append(Section(*heading, lines=[line]))
+            elif room := self._find_embedded_room(block, index):
+                self._read_body(body, block)
+                rest = [phrase for phrase in line.phrases if phrase is not room]
+                body = [Line(rest)] if find_leading_item(rest[0].text) else []
+                self._sections.append(Section("room", parse_room_name(room.text), lines=[line]))
             else:
                 body.append(line)
             index += 1
         self._read_body(body, block)
+
+    def _find_embedded_room(self, block: Block, index: int) -> TextBox | None:
+        """A room name beside other text is a heading if rated items follow it."""
+        room = self._headings.find_embedded_room(block.lines[index])
+        if room is None or any(column.role == "room" for column in self._columns or []):
+            return None
+        following = block.lines[index : index + _LOOKAHEAD_LINE_COUNT]
+        texts = [phrase.text for line in following for phrase in line.phrases if phrase is not room]
+        if fold_text(room.text).startswith("entree") and "sortie" in map(normalize_text, texts):
+            return None  # It labels the move-in value.
+        has_rating = any(extract_rating(text, self._legend)[0] or is_tick(text) for text in texts)
+        return room if has_rating and any(map(find_leading_item, texts)) else None
 
     def _is_room_cell(self, line: Line) -> bool:
         """A cell that spans the rows of a room may be centred between two of them."""
@@ -87,16 +118,22 @@ class SectionReader:
 
     def _start_table(self, header: Header, lines: list[Line]) -> None:
         section = self._sections[-1]
-        heading = header.title and self._headings.classify(
-            Line([header.title]), precedes_table=True, is_in_room=section.name is not None
+        is_subheading = header.title and section.name and is_category(header.title.text)
+        title = None if is_subheading else header.title
+        heading = title and self._headings.classify(
+            Line([title]), precedes_table=True, is_in_room=section.name is not None
         )
         has_rooms = any(column.role in ("room", "room_cell") for column in header.columns)
+        is_repeated = has_rooms and any(entry.room_name for entry in section.entries)
         if heading:
             self._sections.append(Section(*heading))
-        elif (has_rooms and _has_condition_column(header)) or (
-            section.kind == "other" and _has_condition_column(header)
+        elif (
+            _has_condition_column(header)
+            and not is_repeated
+            and (has_rooms or section.kind in ("other", "summary"))
         ):
-            self._sections.append(Section("room", section.name if has_rooms else None))
+            name = section.name if has_rooms else None
+            self._sections.append(Section("room", name, is_summary=section.kind == "summary"))
         self._columns = header.columns
         self._sections[-1].lines += lines
         self._sections[-1].has_condition_column |= _has_condition_column(header)
@@ -105,6 +142,8 @@ class SectionReader:
         section = self._sections[-1]
         section.lines += lines
         lines = [line for line in lines if not self._is_legend(line)]
+        if section.kind == "other" and lines:
+            self._read_inline_rooms(lines, block)
         if section.kind != "room" or not lines:
             return
         previous = section.entries[-1] if section.entries else None
@@ -114,6 +153,13 @@ class SectionReader:
         else:
             section.entries += read_free_text(lines, block.page, self._legend, previous)
 
+    def _read_inline_rooms(self, lines: list[Line], block: Block) -> None:
+        """Paragraphs that each start with a room's name may follow any heading."""
+        entries = read_free_text(lines, block.page, self._legend, None)
+        entries = list(dropwhile(lambda entry: entry.room_name is None, entries))
+        if any(entry.rating for entry in entries):
+            self._sections.append(Section("room", entries=entries, is_summary=True))
+
     def _is_legend(self, line: Line) -> bool:
         return line.text.count("=") >= 2 or (len(parse_legend([line.text])) >= 3)
 
@@ -121,6 +167,11 @@ class SectionReader:
         """False for a list or prose that follows a table: its lines run across the columns."""
         if not self._columns:
             return False
+        if self._columns[0].role == "room" and self._columns[0].right_rule:
+            boundary = self._columns[0].right_rule
+            return not any(
+                line.phrases[0].left < boundary < line.phrases[0].right for line in lines
+            )
         first, second = self._columns[0].label, self._columns[1].label
         spanning_lines = [
             line

@@ -2,12 +2,14 @@
 
 import re
 from itertools import pairwise
+from math import inf
 
 from palier.analysis.pdf_import.interpretation.cells import read_mixed_cells, read_row
 from palier.analysis.pdf_import.interpretation.columns import Column
 from palier.analysis.pdf_import.interpretation.conditions import (
     CONDITION_LABEL,
     Legend,
+    extract_rating,
     parse_rating,
 )
 from palier.analysis.pdf_import.interpretation.entries import (
@@ -16,6 +18,7 @@ from palier.analysis.pdf_import.interpretation.entries import (
     create_entry,
     join_wrapped_text,
 )
+from palier.analysis.pdf_import.interpretation.free_text import read_free_text
 from palier.analysis.pdf_import.interpretation.lines import Line
 from palier.analysis.pdf_import.interpretation.rows import Row, group_rows
 from palier.analysis.pdf_import.interpretation.vocabulary import (
@@ -35,6 +38,19 @@ _REMARKS_LABEL = re.compile(
 
 def infer_columns(lines: list[Line], legend: Legend) -> list[Column] | None:
     """The columns of a table that has no header: names on the left, and all other cells."""
+    boundary = _find_rating_boundary(lines, legend) or _find_name_gutter(lines, legend)
+    if boundary is None:
+        return None
+    left = min(line.box.left for line in lines)
+    right = max(line.box.right for line in lines)
+    return [
+        Column("name", TextBox("", left, 0, boundary, 0), left_rule=0.1, right_rule=boundary),
+        Column("mixed", TextBox("", boundary, 0, right, 0), left_rule=boundary, right_rule=inf),
+    ]
+
+
+def _find_rating_boundary(lines: list[Line], legend: Legend) -> float | None:
+    """The x before the second cell of the lines that have a rating in a cell of its own."""
     rows = [
         line.phrases
         for line in lines
@@ -47,12 +63,23 @@ def infer_columns(lines: list[Line], legend: Legend) -> list[Column] | None:
     left = min(row[0].left for row in rows)
     rows = [row for row in rows if row[0].left < left + 60]
     boundary = min(row[1].left for row in rows) - 3
-    name_label = TextBox("", left, 0, boundary, 0)
-    cell_label = TextBox("", boundary, 0, max(row[-1].right for row in rows), 0)
-    return [
-        Column("name", name_label, left_rule=0.1, right_rule=boundary),
-        Column("mixed", cell_label, left_rule=boundary, right_rule=float("inf")),
-    ]
+    # In a list with dot leaders, a value starts wherever its label ends.
+    is_list = any(row[0].text.endswith(":") and row[0].right > boundary for row in rows)
+    return None if is_list else boundary
+
+
+def _find_name_gutter(lines: list[Line], legend: Legend) -> float | None:
+    """The x of a blank strip between item names and the text that describes them."""
+    phrases = [phrase for line in lines for phrase in line.phrases]
+    left = min(phrase.left for phrase in phrases)
+    names = [phrase for phrase in phrases if phrase.left < left + 3]
+    values = [phrase for phrase in phrases if phrase.left >= left + 3]
+    if not any(find_leading_item(name.text) for name in names) or any(map(_is_option_line, lines)):
+        return None
+    if not any(extract_rating(value.text, legend)[0] for value in values):
+        return None
+    gutter = min(value.left for value in values) - 3
+    return gutter if all(name.right < gutter for name in names) else None
 
 
 def _is_option_line(line: Line) -> bool:
@@ -74,6 +101,10 @@ def read_table(
     for row in rows:
         name = join_wrapped_text([box.text for box in row.names])
         attribute = ATTRIBUTE_LABEL.match(fold_text(name))
+        if "name" not in roles and (listed := _read_listed_items(row, columns, page, legend)):
+            listed[0].room_name = clean_room_name(name)
+            entries += listed
+            continue
         if not name and row.cells:
             entries.append(read_row(row, columns, page, legend))
             continue
@@ -93,6 +124,16 @@ def read_table(
         if _is_item(entry, row):
             entries.append(entry)
     return entries
+
+
+def _read_listed_items(row: Row, columns: list[Column], page: Page, legend: Legend) -> list[Entry]:
+    """The items that a room's row lists inside its last filled cell."""
+    for column in reversed(columns):
+        lines = [Line([phrase]) for phrase in row.get_phrases(column)]
+        entries = read_free_text(lines, page, legend, None) if lines else []
+        if any(entry.rating and find_leading_item(entry.name) for entry in entries):
+            return entries
+    return []
 
 
 def _is_item(entry: Entry, row: Row) -> bool:

@@ -5,6 +5,8 @@ import unicodedata
 from functools import cache, lru_cache
 from typing import Literal
 
+from rapidfuzz.distance import Hamming
+
 from palier.catalog.lookup import (
     build_lookup_key,
     find_item,
@@ -13,9 +15,9 @@ from palier.catalog.lookup import (
     get_room_type_index,
     normalize_text,
 )
-from palier.catalog.models import CatalogItem
+from palier.catalog.models import CatalogItem, get_catalog
 
-SectionKind = Literal["keys", "meters", "other"]
+SectionKind = Literal["keys", "meters", "summary", "other"]
 
 SEPARATORS = " \t:;,.-–—•·*/|>→"
 
@@ -52,12 +54,16 @@ _SECTIONS: dict[SectionKind, re.Pattern[str]] = {
     "meters": re.compile(
         r"(?:(?:releves?|index) (?:des? |du )?|les )?(?:compteurs|meters|meter readings)\b|releves$"
     ),
+    "summary": re.compile(
+        r"(?:tableau )?(?:recapitulatif|synthese|bilan|resume|summary|chiffrage|grille de vetuste"
+        r"|(?:liste des )?(?:degradations|ecarts|differences|anomalies) (?:constat|relev|imput))"
+    ),
     "other": re.compile(
         r"(?:signatures?|paraphes|fait a|(?:le |les )?(?:s )?(?:bailleurs?|locataires?|preneurs?)"
         r"|les parties|parties$|mentions legales|informations? (?:legales?|generales?)|conclusions?"
         r"|(?:observations?|remarques?|commentaires?) (?:general|complementaire|divers|et reserve"
         r"|bailleur|locataire|du |des )|autres commentaires gen|general (?:remarks|comments)"
-        r"|annexe photo|photographies|recapitulatif|synthese|sommaire|landlord|tenant)"
+        r"|annexe photo|photographies|sommaire|landlord|tenant)"
     ),
 }
 _CATEGORY = re.compile(
@@ -131,6 +137,17 @@ def parse_room_name(text: str) -> str | None:
         return None
     is_labelled = re.match(r"(?:piece|room)\b[^:]{0,6}:", fold_text(remove_numbering(text)))
     return name if is_labelled or (":" not in name and find_leading_room_type(name)) else None
+
+
+def correct_room_word(word: str) -> str:
+    """Replace a capitalised word that is one misread letter away from a room type's name."""
+    if len(word) < 6 or not (word.isalpha() and word[0].isupper()):
+        return word
+    names = [room_type.name.fr for room_type in get_catalog().room_types]
+    for name in names:
+        if len(name) == len(word) and Hamming.distance(name, word, processor=fold_text) == 1:
+            return name.upper() if word.isupper() else name
+    return word
 
 
 def find_section_kind(text: str) -> SectionKind | None:
