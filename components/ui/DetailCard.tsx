@@ -13,7 +13,7 @@ export function DetailCard({ details }: { details: Detail[] }) {
       {details
         .filter(({ text }) => text)
         .map(({ icon, label, text }) => (
-          <View key={label} className="min-w-[45%] max-w-full grow flex-row items-center gap-3">
+          <View key={label} className="min-w-[47%] max-w-full flex-row items-center gap-3">
             <Icon name={icon} />
             <View className="shrink">
               <Typography variant="metadata">{label}</Typography>

@@ -25,7 +25,10 @@ export function ResumeCard({ report }: { report: ReportToResume }) {
     >
       <PrimaryGradient />
       <View className="flex-row items-center gap-3">
-        <View className="h-14 w-14 items-center justify-center overflow-hidden rounded-tile bg-white/15">
+        <View
+          aria-busy={Boolean(report.photo?.thumbnailFileId) && !thumbnail.uri && !thumbnail.isError}
+          className="h-14 w-14 items-center justify-center overflow-hidden rounded-tile bg-white/15"
+        >
           {report.photo && thumbnail.uri ? (
             <MediaThumbnail media={report.photo} className="h-14 w-14" />
           ) : (
