@@ -22,7 +22,7 @@ test('previews the document and its photos offline', async ({ signedInPage: page
 
   await review.openDocument();
 
-  await expect(review.document.getByRole('heading', { name: 'Kitchen' })).toBeAttached();
+  await expect(review.document.getByRole('heading', { name: 'Cuisine' })).toBeAttached();
   await expect(review.document.locator('figure img[src^="data:image/jpeg"]')).toHaveCount(2);
 });
 
