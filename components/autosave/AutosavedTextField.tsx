@@ -7,7 +7,8 @@ export const MAX_LINE_LENGTH = 200;
 
 export type AutosavedTextFieldProps = Omit<TextFieldProps, 'value' | 'onChangeText'> & {
   reference: FieldReference;
-  storedValue: string;
+  /** Pass a stored `null` as it is: it is the base that the server compares for conflicts. */
+  storedValue: string | null;
   isRequired?: boolean;
 };
 

@@ -1,4 +1,3 @@
-import { identity } from 'es-toolkit';
 import { useRef, useState } from 'react';
 
 import { useWrite } from '@/hooks';
@@ -85,13 +84,13 @@ export function useAutosavedField<Value>({
 /** With `isRequired`, blank text saves the value that the field had before. */
 export function useAutosavedText(
   reference: FieldReference,
-  storedValue: string,
+  storedValue: string | null,
   isRequired = false,
 ) {
-  return useAutosavedField<string>({
+  return useAutosavedField<string | null>({
     reference,
     storedValue,
-    formatValue: identity,
+    formatValue: (value) => value ?? '',
     parseText: (text, initialValue) => ({ value: isRequired ? text.trim() || initialValue : text }),
   }).fieldProps;
 }

@@ -18,7 +18,7 @@ export function ForwardingAddressField({ party }: { party: ReportParty }) {
           multiline
           label={t('preparation.details.forwardingAddress', { name })}
           autoComplete="street-address"
-          storedValue={party.forwardingAddress ?? ''}
+          storedValue={party.forwardingAddress}
           reference={{ entity: 'report_party', id: party.id, field: 'forwardingAddress' }}
         />
       )}

@@ -25,7 +25,7 @@ export function ForwardingAddressCard({ tenant, isErrorShown }: Props) {
       ) : (
         <AutosavedTextField
           reference={{ entity: 'report_party', id: tenant.id, field: 'forwardingAddress' }}
-          storedValue={party?.forwardingAddress ?? ''}
+          storedValue={party?.forwardingAddress ?? null}
           label={label}
           placeholder={t('signing.review.forwarding.placeholder')}
           autoComplete="off"
