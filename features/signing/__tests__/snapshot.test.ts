@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { deleteRecord, snapshots, updateRecord } from '@/services/database';
+import { pendingCaptures } from '@/services/database/schema/files';
 import {
   insertItem,
   insertProperty,
@@ -259,4 +260,16 @@ test('includes an edit that was still being written at Finalise', async () => {
   await finaliseDraft(database, draft.reportId);
 
   expect((await readSnapshot(draft)).generalRemarks).toBe('Last words');
+});
+
+test('refuses to finalise while a photo is still being saved', async () => {
+  const { workspace, reportId } = await createCompleteDraft();
+  const capture = { id: 'capture', origin: 'camera', kind: 'photo', mimeType: 'image/jpeg' };
+  await workspace.database.write((transaction) =>
+    transaction.insert(pendingCaptures).values({ ...capture, reportId, capturedAt: '2027-01-10' }),
+  );
+
+  const result = await finaliseDraft(workspace.database, reportId);
+
+  expect(result).toEqual({ outcome: 'processing', captureCount: 1 });
 });

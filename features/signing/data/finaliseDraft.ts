@@ -1,5 +1,8 @@
+import { eq } from 'drizzle-orm';
+
 import { finaliseReport } from '@/features/sync';
 import type { LocalDatabase } from '@/services/database';
+import { pendingCaptures } from '@/services/database/schema/files';
 import { computeDigest } from '@/services/encryption';
 
 import { findFinalisingIssues } from '../domain/finalisingRules';
@@ -10,6 +13,7 @@ const MAX_SNAPSHOT_BYTE_COUNT = 10 * 1024 * 1024;
 export type FinalisingResult =
   | { outcome: 'finalised' }
   | { outcome: 'incomplete'; issueCount: number }
+  | { outcome: 'processing'; captureCount: number }
   | { outcome: 'tooLarge' };
 
 /** Builds the snapshot from the stored rows. A report that is already finalised keeps its own. */
@@ -21,6 +25,11 @@ export async function finaliseDraft(
   if (!document) throw new Error(`No report has the reportId ${reportId}.`);
   if (document.snapshotRecord) return { outcome: 'finalised' };
 
+  // A capture that has no media row yet would be left out of the snapshot.
+  const captureCount = await database.read((queries) =>
+    queries.$count(pendingCaptures, eq(pendingCaptures.reportId, reportId)),
+  );
+  if (captureCount > 0) return { outcome: 'processing', captureCount };
   const issueCount = findFinalisingIssues(document.snapshot).length;
   if (issueCount > 0) return { outcome: 'incomplete', issueCount };
 

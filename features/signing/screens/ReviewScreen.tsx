@@ -38,6 +38,11 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
     mutationFn: () => finaliseDraft(database, reportId),
     onSuccess: (result) => {
       if (result.outcome === 'finalised') return navigation.replace('Sign', { reportId });
+      if (result.outcome === 'processing') {
+        return showToast({
+          message: t('signing.review.processing', { count: result.captureCount }),
+        });
+      }
       const message =
         result.outcome === 'incomplete'
           ? t('signing.review.blocked', { count: result.issueCount })
