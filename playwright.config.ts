@@ -4,7 +4,7 @@ import { apiPort, apiUrl, appPort, appUrl, deviceOptions, launchOptions } from '
 
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: 'screens/**',
+  testIgnore: 'e2e/screens/**',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: 2,

@@ -1,22 +1,24 @@
 """Fictional properties, contacts and a draft for a development team."""
 
+from typing import Any
+
 from sqlmodel import Session
 
 from palier.auth.models import Account
 from palier.catalog.models import get_catalog
-from palier.directory.models import Contact, Property
-from palier.reports.models import Item, MeterReading, Report, ReportParty, Room
+from palier.directory.models import Contact, ContactRole, Property, PropertyType
+from palier.reports.models import Item, MeterKind, MeterReading, Report, ReportParty, Room
 from palier.sync.cursor import save_synced_row
 from palier.sync.rows import SyncedRow
 from palier.teams.models import Team
 
-PROPERTIES = [
+PROPERTIES: list[tuple[str, str, str, PropertyType, float, int]] = [
     ("14 rue des Lilas", "69003", "Lyon", "flat", 46.0, 2),
     ("8 quai des Tanneurs", "34090", "Montpellier", "flat", 27.5, 1),
     ("27 avenue du Parc", "06100", "Nice", "house", 104.0, 5),
 ]
 # The telephone numbers are in a range that ARCEP reserves for fiction.
-CONTACTS = [
+CONTACTS: list[tuple[str, ContactRole, str, str, str | None]] = [
     ("Camille Moreau", "tenant", "camille@example.com", "06 39 98 12 34", None),
     (
         "Hélène Garnier",
@@ -29,7 +31,7 @@ CONTACTS = [
 ]
 ROOM_TYPES = ["entrance", "living_room", "kitchen", "bedroom", "bathroom"]
 INSPECTED_ROOM_COUNT = 2
-METER_UNITS = {"electricity": "kWh", "water_cold": "m³", "gas": "m³"}
+METER_UNITS: dict[MeterKind, str] = {"electricity": "kWh", "water_cold": "m³", "gas": "m³"}
 
 
 def build_rooms(report: Report) -> list[SyncedRow]:
@@ -60,7 +62,7 @@ def build_rooms(report: Report) -> list[SyncedRow]:
 
 def build_draft(home: Property, tenant: Contact, landlord: Contact) -> list[SyncedRow]:
     report = Report(team_id=home.team_id, property_id=home.id, type="move_in")
-    in_report = {"team_id": report.team_id, "report_id": report.id}
+    in_report: dict[str, Any] = {"team_id": report.team_id, "report_id": report.id}
     return [
         report,
         ReportParty(**in_report, contact_id=tenant.id, role="tenant", order=0),
