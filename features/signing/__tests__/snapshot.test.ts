@@ -87,6 +87,23 @@ test('leaves out a deleted item and its photos', async () => {
   expect((await readSnapshot(draft)).totals).toMatchObject({ itemCount: 3, mediaCount: 0 });
 });
 
+test('leaves out the photo of a deleted meter', async () => {
+  const draft = await createCompleteDraft();
+  const { workspace, reportId } = draft;
+  const [mediaId] = await insertPhotos(workspace, 1, { reportId });
+  const meterId = await insertRecord(workspace, 'meter_reading', {
+    reportId,
+    kind: 'heat',
+    mediaId,
+  });
+
+  await workspace.database.write((transaction) =>
+    deleteRecord(transaction, 'meter_reading', meterId),
+  );
+
+  expect((await readSnapshot(draft)).totals.mediaCount).toBe(0);
+});
+
 test('shows the move-in photo of a changed item before the new one', async () => {
   const draft = await createCompleteDraft({ type: 'move_out', previousReportId: 'move-in' });
   const { workspace, reportId, roomId } = draft;

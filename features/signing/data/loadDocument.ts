@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, notExists } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 
 import { findSnapshot } from '@/features/reports';
@@ -74,6 +74,17 @@ async function loadSnapshotSource(
     .orderBy(items.order, items.id);
   const moveInMediaIds = itemRows.flatMap((item) => item.moveIn?.mediaIds ?? []);
 
+  const deletedMeterOfPhoto = queries
+    .select({ id: meterReadings.id })
+    .from(meterReadings)
+    .where(
+      and(
+        eq(meterReadings.reportId, report.id),
+        eq(meterReadings.mediaId, media.id),
+        eq(meterReadings.deleted, true),
+      ),
+    );
+
   return {
     report,
     property,
@@ -101,7 +112,7 @@ async function loadSnapshotSource(
     media: await queries
       .select()
       .from(media)
-      .where(isInReport(media))
+      .where(and(isInReport(media), notExists(deletedMeterOfPhoto)))
       .orderBy(media.capturedAt, media.id),
     moveInMedia: await loadMoveInMedia(queries, report, moveInMediaIds),
   };
