@@ -1,4 +1,3 @@
-import { enableSpaceKey } from './enableSpaceKey';
 import './styles';
 
 import { registerRootComponent } from 'expo';
@@ -9,6 +8,7 @@ import { api } from '@/services/api';
 import { enableOfflineStart } from '@/services/offlineShell';
 
 import type { Services } from './createServices';
+import { enableSpaceKey } from './enableSpaceKey';
 import { Root } from './Root';
 
 export function registerApp({ apiUrl, billing }: Services): void {

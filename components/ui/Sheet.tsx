@@ -4,17 +4,25 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ComponentProps, type ReactNode, useEffect, useRef } from 'react';
+import {
+  createContext,
+  type ComponentProps,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { animationDurations } from '@/config/theme';
 import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 
 import { IconButton } from './IconButton';
 import { focusOverlay } from './overlayFocus';
-import { useOverlay } from './overlays';
+import { CoveredView, useOverlay } from './overlays';
 import { SheetScrollView } from './SheetScrollView';
 import { Typography } from './Typography';
 
@@ -83,6 +91,17 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
   return isOpen && isScreenFocused ? <PresentedSheet {...props} /> : null;
 }
 
+type ContentProps = { openState: StoreApi<boolean>; children: ReactNode };
+
+/** The portal keeps a closed sheet's content while it slides out, and no longer passes it props. */
+function SheetContent({ openState, children }: ContentProps) {
+  return (
+    <CoveredView isCovered={!useStore(openState)}>
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </CoveredView>
+  );
+}
+
 function PresentedSheet({
   onClose,
   title,
@@ -98,16 +117,14 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
-  const isMounted = useRef(false);
+  const [openState] = useState(() => createStore(() => true));
   useOverlay(true, onClose);
 
   useEffect(() => {
-    isMounted.current = true;
+    openState.setState(true);
     modal.current?.present();
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+    return () => openState.setState(false);
+  }, [openState]);
 
   const isFooterPinned = isTall && Boolean(footer);
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) };
@@ -141,9 +158,9 @@ function PresentedSheet({
       backdropComponent={isLocked ? LockedBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onDismiss={() => isMounted.current && onClose()}
+      onDismiss={() => openState.getState() && onClose()}
     >
-      <IsInSheetContext value>
+      <SheetContent openState={openState}>
         <View ref={focusOverlay} role="dialog" aria-modal aria-label={title} className="flex-1">
           {isTall && header}
           <SheetScrollView>
@@ -160,7 +177,7 @@ function PresentedSheet({
             </View>
           )}
         </View>
-      </IsInSheetContext>
+      </SheetContent>
     </BottomSheetModal>
   );
 }

@@ -12,6 +12,9 @@ const DISPLAY_DURATION_MS = 6000;
 /** Clears the tab bar and the floating button. */
 const DEFAULT_BOTTOM_OFFSET = 132;
 
+// A browser announces a toast only in a live region that was already mounted.
+const liveRegionProps = Platform.select({ web: { 'aria-live': 'polite' } as const });
+
 export function ToastHost() {
   const { toast, footerHeight } = useToastStore();
   const insets = useSafeAreaInsets();
@@ -24,10 +27,9 @@ export function ToastHost() {
   }, [toast]);
 
   const bottom = footerHeight > 0 ? footerHeight + 8 : insets.bottom + DEFAULT_BOTTOM_OFFSET;
-  // A browser announces a toast only in a live region that was already mounted.
   return (
     <View
-      {...Platform.select({ web: { 'aria-live': 'polite' } as const })}
+      {...liveRegionProps}
       pointerEvents="box-none"
       className="absolute inset-x-4 items-center"
       style={isOverlayOpen ? { top: insets.top + 8 } : { bottom }}

@@ -23,7 +23,9 @@ async function previewPhotos(photoCount, readDataUri) {
 test('inlines the thumbnail of each of 100 photos', async () => {
   const { html, photos } = await previewPhotos(100, async (fileId) => `data:${fileId}`);
 
-  const sources = [...html.matchAll(/<figure>.*?<img src="([^"]+)"/g)].map((match) => match[1]);
+  const sources = [...html.matchAll(/<figure>.*?<img [^>]*?src="([^"]+)"/g)].map(
+    (match) => match[1],
+  );
   expect(sources).toHaveLength(100);
   expect(sources).toEqual(photos.map(({ thumbnail }) => `data:${thumbnail.fileId}`));
 });
