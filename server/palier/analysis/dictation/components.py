@@ -24,10 +24,11 @@ OWNERS_BY_COMPONENT = {
     "handle": DOORS | WINDOWS | STORAGE | APPLIANCES | {"pan", "frying_pan", "kettle", "taps"},
     "lock": DOORS | WINDOWS | STORAGE,
     "peephole": DOORS,
-    "shelves": STORAGE | APPLIANCES,
+    "shelves": STORAGE | APPLIANCES | {"shelves"},
     "curtain_rail": STORAGE,
     "mirror": {"wardrobe", "closet", "bathroom_cabinet"},
     "seals": BASINS | APPLIANCES | WINDOWS | TILED | {"taps", "shower_screen"},
+    "steps": {"steps"},
     "drain": BASINS,
     "taps": {"radiator"},
     "thermostat": {"radiator", "oven", "towel_heater", "water_heater"},
@@ -36,12 +37,15 @@ OWNERS_BY_COMPONENT = {
     "switch": {"lamp", "hood", "shutters"},
     "freezer": {"refrigerator"},
     "blinds": {"skylight"},
+    "toilet_seat": {"shoe_cabinet", "desk"},  # French "abattant" is also a flap.
     "flush": {"toilet_bowl"},
     "cutlery": {"dishwasher"},
     "bowl": {"sink", "toilet_bowl"},
     "cushion": {"sofa", "armchair", "chair"},
     "remote_control": {"television", "air_conditioner", "shutters", "garage_door", "gate"},
 }
+
+SINGLE_DOOR_KEYS = APPLIANCES - {"refrigerator", "cooker"}
 
 SURFACE_PARTS = {"lame", "latte", "dalle", "carreau", "seuil", "board", "plank", "panel", "surface"}
 TILE_TERMS = {"carrelage", "faience", "tile", "tiling"}
@@ -62,10 +66,12 @@ def can_cover(covering: Phrase, owner_key: str | None) -> bool:
     )
 
 
-def can_belong_to(noun: Phrase, owner_key: str | None) -> bool:
+def can_belong_to(noun: Phrase, owner_key: str | None, quantity: int = 1) -> bool:
     """`owner_key` is None for an item outside the catalog."""
     if noun.kind == Kind.COVERING:
         return can_cover(noun, owner_key)
     if noun.kind == Kind.PART:
         return owner_key not in SURFACE_KEYS or build_lookup_key(noun.text) in SURFACE_PARTS
+    if noun.item_key == "door" and quantity > 1 and owner_key in SINGLE_DOOR_KEYS:
+        return False
     return owner_key in OWNERS_BY_COMPONENT.get(noun.item_key or "", ())

@@ -47,7 +47,10 @@ def is_weak_correction(corrected: Sequence[Phrase], repair: Sequence[Phrase]) ->
     if noun.kind not in NOUNS:
         return True
     is_described = any(phrase.kind in CONDITIONS for phrase in corrected)
-    return not is_described or any(phrase.item_key == noun.item_key for phrase in corrected)
+    is_repeated = bool(noun.item_key) and any(
+        phrase.item_key == noun.item_key for phrase in corrected
+    )
+    return is_repeated or not is_described
 
 
 def is_regraded(spoken: Sequence[Phrase], repair: Sequence[Phrase]) -> bool:

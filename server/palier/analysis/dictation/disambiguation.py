@@ -22,6 +22,7 @@ Rule = Callable[[Sequence[Phrase], int], Phrase]
 MODIFIERS = {Kind.ATTRIBUTE, Kind.PRENOMINAL}
 UNIT_SYMBOLS = {"mA", "A", "L", "V"}
 """Case-sensitive, since each is also a word in lower case."""
+DEGREE_ADVERBS = {"bien", "completement", "entierement", "fully", "completely", "properly"}
 CORRECTIONS = {Kind.STRONG_CORRECTION, Kind.WEAK_CORRECTION}
 
 
@@ -65,6 +66,12 @@ def resolve_a(phrases: Sequence[Phrase], index: int) -> Phrase:
         find_next(phrases, index).kind in {Kind.NUMBER, Kind.OF} and "à" not in phrases[index].text
     )
     return Phrase(Kind.COPULA, phrases[index].text) if is_verb else phrases[index]
+
+
+def resolve_cafe(phrases: Sequence[Phrase], index: int) -> Phrase:
+    """French "café" is chatter, except in a name such as "cuillère à café"."""
+    is_purpose = normalize_text(find_previous(phrases, index).text) == "a"
+    return Phrase(Kind.WORD, phrases[index].text) if is_purpose else phrases[index]
 
 
 def resolve_plus(phrases: Sequence[Phrase], index: int) -> Phrase:
@@ -114,6 +121,7 @@ RULES: dict[Language, dict[str, Rule]] = {
         "verre": resolve_glass,
         "marche": resolve_marche,
         "a": resolve_a,
+        "cafe": resolve_cafe,
         "non": resolve_no,
         "plus": resolve_plus,
         "de": resolve_homophone_of_number(2),
@@ -140,6 +148,10 @@ def merge_phrases(previous: Phrase, phrase: Phrase) -> Phrase | None:
         return Phrase(Kind.ATTRIBUTE, text, number=previous.number)
     if previous.kind == Kind.OPERATION and normalize_text(phrase.text) in {"pas", "pas du tout"}:
         return replace(previous, text=text, condition="broken")
+    is_failure = previous.kind == Kind.OPERATION and previous.condition == "broken"
+    is_negated_defect = previous.kind == Kind.DEFECT and previous.text.endswith(" pas")
+    if (is_failure or is_negated_defect) and normalize_text(phrase.text) in DEGREE_ADVERBS:
+        return Phrase(Kind.DEFECT, text)  # "Doesn't open fully" states no condition.
     return None
 
 

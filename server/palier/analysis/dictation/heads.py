@@ -6,7 +6,6 @@ from palier.analysis.dictation.components import SURFACE_KEYS, can_belong_to
 from palier.analysis.dictation.mentions import Mention
 from palier.analysis.dictation.phrases import (
     ARTICLES,
-    BREAKS,
     CONDITIONS,
     DEFECTS,
     LOCATIONS,
@@ -22,10 +21,7 @@ from palier.catalog.lookup import normalize_text
 
 MODIFIERS = {Kind.ATTRIBUTE, Kind.PRENOMINAL, Kind.POSITION, Kind.INTENSIFIER}
 PREDICATE_LINKS = {*MODIFIERS, Kind.COPULA, Kind.NEGATION, Kind.PAUSE, Kind.OF, Kind.ON, Kind.ROOM}
-MAX_NAME_LENGTH = 5
-COMPLEMENT_LINKS = {"de", "d", "a", "of"}
-PURPOSE_LINKS = {"pour", "for"}
-COMPLEMENTS = {Kind.WORD, Kind.ROOM, Kind.ITEM, Kind.PART, Kind.CHATTER}
+APPOSITION_GOVERNORS = {Kind.ITEM, Kind.ATTRIBUTE, Kind.BOUNDARY}
 DECISIVE_CONDITIONS = {Kind.GRADE, Kind.SHORT_GRADE}
 
 
@@ -41,6 +37,11 @@ def find_own_condition(phrases: Sequence[Phrase], index: int) -> Phrase | None:
         end = skip_kinds(phrases, end + 1, links)
     if get_phrase(phrases, end).kind == Kind.CONJUNCTION:
         end = skip_kinds(phrases, end + 1, {*links, *NOUNS, Kind.NUMBER})
+    is_regraded = (
+        get_phrase(phrases, end).kind == Kind.STATE and find_next(phrases, end).kind == Kind.GRADE
+    )
+    if is_regraded and get_phrase(phrases, index).kind == Kind.ITEM:
+        end += 1
     is_said_of_next = find_next(phrases, end).kind == Kind.TOPIC
     phrase = get_phrase(phrases, end)
     return phrase if phrase.kind in CONDITIONS and not is_said_of_next else None
@@ -105,6 +106,45 @@ def is_second_landmark(phrases: Sequence[Phrase], index: int, governor_index: in
     )
 
 
+def is_contrasted(phrases: Sequence[Phrase], index: int, current: Mention) -> bool:
+    """True for the second noun of "six large plates, four small plates"."""
+    adjectives = {Kind.ATTRIBUTE, Kind.PRENOMINAL}
+    own_adjectives, current_adjectives = (
+        {normalize_text(phrase.text) for phrase in group if phrase.kind in adjectives}
+        for group in (phrases[index - 1 : index + 2], [*current.prefix, *current.body[:1]])
+    )
+    is_counted = find_previous(phrases, index, adjectives).kind == Kind.NUMBER
+    return is_counted and bool(current_adjectives) and bool(own_adjectives - current_adjectives)
+
+
+def is_distinct_instance(
+    phrases: Sequence[Phrase], index: int, governor: Phrase, current: Mention
+) -> bool:
+    """Tell whether a noun with the catalog key of `current` names a second item."""
+    noun, previous = phrases[index], find_previous(phrases, index)
+    if governor.kind in {Kind.SUBSET, Kind.ACCOMPANIMENT}:
+        return False
+    is_apposed = governor.kind in APPOSITION_GOVERNORS and not current.condition_count
+    is_component = can_belong_to(noun, current.item_key) and (
+        len(current.body) == 1 or find_next(phrases, index, {Kind.COPULA}).kind in DEFECTS
+    )
+    is_variant = (
+        noun.item_name != current.name
+        and bool(current.body)
+        and (previous.kind == Kind.NUMBER or not is_apposed)
+        and not is_component
+    )
+    is_other_side = previous.kind == Kind.POSITION and any(
+        phrase.kind == Kind.POSITION for phrase in current.prefix
+    )
+    return (
+        is_variant
+        or is_other_side
+        or is_contrasted(phrases, index, current)
+        or is_separately_graded(phrases, index, current)
+    )
+
+
 def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None) -> bool:
     noun = phrases[index]
     governor_index = find_governor_index(phrases, index)
@@ -125,85 +165,19 @@ def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None
         *(*NOUNS, *DEFECTS, Kind.WORD, Kind.POSITION, Kind.SUBSET, Kind.ATTRIBUTE, Kind.NUMBER)
     }
     is_material = noun.kind == Kind.COVERING and normalize_text(governor.text) == "en"
-    if is_complement or is_material:
+    is_accessory = (
+        governor.kind == Kind.ACCOMPANIMENT and noun.kind == Kind.ITEM and not noun.item_key
+    )
+    if is_complement or is_material or is_accessory:
         return False
-    if noun.kind == Kind.ITEM and noun.item_key == current.item_key:
-        is_apposed = (
-            governor.kind in {Kind.ATTRIBUTE, Kind.BOUNDARY} and not current.condition_count
-        )
-        is_counted = find_previous(phrases, index).kind == Kind.NUMBER
-        is_variant = (
-            noun.item_name != current.name and bool(current.body) and (is_counted or not is_apposed)
-        )
-        is_other_side = find_previous(phrases, index).kind == Kind.POSITION and any(
-            phrase.kind == Kind.POSITION for phrase in current.prefix
-        )
-        is_distinct = is_variant or is_other_side or is_separately_graded(phrases, index, current)
-        return is_distinct and governor.kind not in {Kind.SUBSET, Kind.ACCOMPANIMENT}
-    if not can_belong_to(noun, current.item_key):
+    if noun.kind == Kind.ITEM and noun.item_key and noun.item_key == current.item_key:
+        return is_distinct_instance(phrases, index, governor, current)
+    if not can_belong_to(noun, current.item_key, find_previous(phrases, index).number or 1):
         return True
-    if governor.kind == Kind.CONJUNCTION and len(current.body) <= 2 and noun.kind == Kind.ITEM:
+    is_counted = find_previous(phrases, index).kind == Kind.NUMBER
+    is_countable = noun.kind == Kind.ITEM or (is_counted and current.item_key is None)
+    if governor.kind == Kind.CONJUNCTION and len(current.body) <= 2 and is_countable:
         return current.body[0].kind == Kind.CONJUNCTION
     if governor.kind in {Kind.SUBSET, Kind.ACCOMPANIMENT}:
         return False
     return is_separately_graded(phrases, index, current)
-
-
-def find_unknown_name_end(phrases: Sequence[Phrase], index: int) -> int:
-    """Return the index after a name such as "cave à vin" or "wine cooler"."""
-    end = skip_kinds(phrases, index, {Kind.WORD, Kind.PART, Kind.UNIT})
-    for links in (COMPLEMENT_LINKS, PURPOSE_LINKS):
-        is_link = normalize_text(get_phrase(phrases, end).text) in links
-        if is_link and find_next(phrases, end).kind in COMPLEMENTS:
-            end = skip_kinds(phrases, end + 2, {Kind.WORD})
-    return end
-
-
-def is_unknown_head(phrases: Sequence[Phrase], index: int, current: Mention | None) -> bool:
-    """Words outside the lexicon name an item when they are counted, described or graded."""
-    start = skip_kinds(phrases, index - 1, {Kind.PRENOMINAL, Kind.ATTRIBUTE, Kind.STATE}, -1)
-    article = get_phrase(phrases, start)
-    has_article = article.kind in ARTICLES
-    governor = find_previous(phrases, start) if has_article else article
-    openers = {*BREAKS, *CONDITIONS, Kind.CONJUNCTION, Kind.INTRODUCTION, Kind.TOPIC, Kind.ROOM}
-    if has_article or (current and current.condition_count):
-        openers |= {*NOUNS, *DEFECTS, Kind.POSITION}
-    if has_article:
-        openers |= {Kind.ATTRIBUTE, Kind.WORD}
-    follows_state = find_previous(phrases, index, {Kind.ATTRIBUTE}).kind == Kind.STATE
-    end = find_unknown_name_end(phrases, index)
-    if (governor.kind not in openers and not follows_state) or end - index > MAX_NAME_LENGTH:
-        return False
-    if get_phrase(phrases, end).kind == Kind.ITEM:
-        return False  # The words modify a catalog item, as in "shoe cupboard".
-
-    predicate = get_phrase(phrases, skip_kinds(phrases, end, {*PREDICATE_LINKS, Kind.COVERING}))
-    is_counted = article.kind == Kind.NUMBER
-    if current is None:
-        is_prefixed = any(
-            phrase.kind in CONDITIONS for phrase in phrases[max(0, index - 2) : index]
-        )
-        is_described = predicate.kind in {*CONDITIONS, *DEFECTS} - {Kind.SHORT_GRADE}
-        is_listed = is_counted and (governor.kind in {*BREAKS, Kind.INTRODUCTION, Kind.ROOM})
-        description_kinds = {*PREDICATE_LINKS, *DEFECTS, Kind.STATE, Kind.PART, Kind.WORD}
-        is_graded = find_next(phrases, end - 1, description_kinds).kind == Kind.GRADE
-        is_described = is_described or (is_graded and get_phrase(phrases, end).kind != Kind.CHATTER)
-        is_prefixed = is_prefixed and governor.kind != Kind.SHORT_GRADE
-        return is_described or ((is_listed or is_prefixed) and predicate.kind != Kind.CHATTER)
-    if not (current.condition_count or has_article or governor.kind == Kind.CONJUNCTION):
-        return False
-    is_accessory = any(
-        phrase.kind == Kind.ACCOMPANIMENT for phrase in current.body[-MAX_NAME_LENGTH:]
-    )
-    is_detail = article.kind == Kind.DETERMINER and governor.kind in DEFECTS
-    if (is_accessory or is_detail) and not current.condition_count:
-        return False  # "An oven with a rack and a drip pan."
-    if predicate.kind in {Kind.GRADE, Kind.OPERATION}:
-        return True
-    if predicate.kind == Kind.SHORT_GRADE:
-        return get_phrase(phrases, end).kind != Kind.COPULA
-    is_enumerated = is_counted and not current.condition_count and bool(current.prefix)
-    is_apart = is_counted or governor.kind == Kind.STOP or current.item_key in SURFACE_KEYS
-    return (predicate.kind == Kind.STATE and is_apart) or (
-        is_enumerated and governor.kind == Kind.CONJUNCTION
-    )

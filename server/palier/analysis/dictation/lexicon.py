@@ -21,9 +21,13 @@ FEMININE_KINDS = {Kind.ATTRIBUTE, Kind.PRENOMINAL, Kind.STRONG_CORRECTION, *DEFE
 class Vocabulary(BaseModel):
     parts: list[str]
     """Components of an item that are not catalog items."""
+    uncatalogued_items: list[str]
+    """Names outside the catalog that the grammar would misread, such as "dessous de plat"."""
     colloquial_names: list[str]
     """Catalog synonyms that a proposal replaces with the item's name."""
     terms: dict[Kind, list[str]]
+    synonyms: dict[str, list[str]] = {}
+    """By item key. Absent from the catalog, where PDF import would match them in room headings."""
     coverings: dict[str, list[str]]
     """By the key of the item that they imply."""
     conditions: dict[Kind, dict[Condition, list[str]]]
@@ -63,7 +67,7 @@ def generate_item_terms(vocabulary: Vocabulary, language: Language) -> Iterator[
     colloquial_keys = {build_lookup_key(name) for name in vocabulary.colloquial_names}
     for item in get_catalog().items:
         name = item.name.get_text(language)
-        for term in list_terms(item, language):
+        for term in (*list_terms(item, language), *vocabulary.synonyms.get(item.key, [])):
             uses_name = build_lookup_key(term) in {build_lookup_key(name), *colloquial_keys}
             item_name = name if uses_name else capitalize_first(term)
             if term == "wc":
@@ -87,6 +91,8 @@ def generate_terms(vocabulary: Vocabulary, language: Language) -> Iterator[tuple
         for entry in entries:
             yield from ((term, Phrase(kind)) for term in list_terms(entry, language))
     yield from ((term, Phrase(Kind.PART)) for term in vocabulary.parts)
+    for term in vocabulary.uncatalogued_items:
+        yield term, Phrase(Kind.ITEM, item_name=capitalize_first(term))
     yield from generate_item_terms(vocabulary, language)
     item_names = {item.key: item.name.get_text(language) for item in catalog.items}
     for key, terms in vocabulary.coverings.items():
@@ -104,7 +110,8 @@ def generate_terms(vocabulary: Vocabulary, language: Language) -> Iterator[tuple
 def list_inflected_keys(term: str, kind: Kind, language: Language) -> list[str]:
     key = build_lookup_key(term)
     if language == "fr" and kind in FEMININE_KINDS:
-        return [key, build_lookup_key(f"{term}e")]
+        plural_verbs = [f"{key}nt"] if kind == Kind.DEFECT and term.endswith("e") else []
+        return [key, build_lookup_key(f"{term}e"), *plural_verbs]
     if language == "en" and term.endswith(("s", "x", "ch", "sh")):
         return [key, build_lookup_key(f"{term}es")]
     return [key]

@@ -17,7 +17,7 @@ from palier.analysis.dictation.phrases import (
 from palier.catalog.lookup import normalize_text
 from palier.schemas import Language
 
-CLAUSE_OPENERS = {*BREAKS, *CONDITIONS, Kind.ITEM, Kind.CONJUNCTION}
+CLAUSE_OPENERS = {*BREAKS, *CONDITIONS, Kind.ITEM, Kind.CONJUNCTION, Kind.INTRODUCTION}
 MODIFIERS: dict[Language, set[Kind]] = {
     "fr": {Kind.PRENOMINAL},
     "en": {

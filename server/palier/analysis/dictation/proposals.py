@@ -37,6 +37,8 @@ def is_coordinated(first: Mention, second: Mention) -> bool:
 
 def has_collective_condition(mention: Mention) -> bool:
     """False when the condition can only be about the last item: "un frigo et un four neuf"."""
+    if not mention.condition_count:
+        return True  # The condition was itself shared by a later item of the list.
     index = skip_kinds(mention.body, 0, set(Kind) - CONDITIONS)
     condition = get_phrase(mention.body, index)
     is_indefinite = get_phrase(mention.prefix, 0).number == 1

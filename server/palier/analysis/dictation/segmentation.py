@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from palier.analysis.dictation import heads, prefixes
+from palier.analysis.dictation import heads, prefixes, unknown_items
 from palier.analysis.dictation.components import SURFACE_KEYS, can_belong_to
 from palier.analysis.dictation.lexicon import capitalize_first
 from palier.analysis.dictation.mentions import Mention
@@ -13,6 +13,7 @@ from palier.analysis.dictation.phrases import (
     Kind,
     Phrase,
     find_next,
+    find_previous,
     get_phrase,
     join_text,
     skip_kinds,
@@ -46,7 +47,9 @@ def read_covering(phrases: Sequence[Phrase], index: int) -> tuple[Mention, int]:
 def find_compound_end(phrases: Sequence[Phrase], index: int, language: Language) -> int:
     """Return the index after "porte du four" or "oven door", which are not the room's door."""
     noun, following = phrases[index], find_next(phrases, index)
-    if following.kind == Kind.OF:
+    is_topic = find_previous(phrases, index, {Kind.DETERMINER}).kind == Kind.TOPIC
+    has_purpose = normalize_text(following.text) in unknown_items.PURPOSE_LINKS and not is_topic
+    if following.kind == Kind.OF or has_purpose:
         owner_index = skip_kinds(phrases, index + 2, {Kind.DETERMINER})
         owner = get_phrase(phrases, owner_index)
         if owner.kind in NOUNS and noun.item_key not in SURFACE_KEYS:
@@ -74,7 +77,7 @@ def read_head(phrases: Sequence[Phrase], index: int, language: Language) -> tupl
     if noun.kind == Kind.COVERING:
         return read_covering(phrases, index)
     if noun.kind == Kind.WORD:
-        end = heads.find_unknown_name_end(phrases, index)
+        end = unknown_items.find_unknown_name_end(phrases, index)
     else:
         end = find_compound_end(phrases, index, language)
     if end == index + 1 and noun.item_name:
@@ -107,7 +110,9 @@ def move_prefix(
 def is_head(phrases: Sequence[Phrase], index: int, current: Mention | None) -> bool:
     if phrases[index].kind in NOUNS:
         return heads.is_known_head(phrases, index, current)
-    return phrases[index].kind == Kind.WORD and heads.is_unknown_head(phrases, index, current)
+    return phrases[index].kind == Kind.WORD and unknown_items.is_unknown_head(
+        phrases, index, current
+    )
 
 
 def split_mentions(phrases: Sequence[Phrase], language: Language) -> list[Mention]:
