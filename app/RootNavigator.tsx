@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RouteParameterList } from '@/services/navigation';
 
-import { RecoveryBoundary } from './RecoveryBoundary';
+import { ScreenRecoveryBoundary } from './RecoveryBoundary';
 import { routes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -15,7 +15,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, animation }}
-      screenLayout={({ children }) => <RecoveryBoundary>{children}</RecoveryBoundary>}
+      screenLayout={({ children }) => <ScreenRecoveryBoundary>{children}</ScreenRecoveryBoundary>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {routes.map(({ name, component, options }) => (

@@ -1,9 +1,11 @@
 import { createAddress, expect, signIn } from '../fixtures';
 import { ImportPage } from '../pages/ImportPage';
 import { SignInPage } from '../pages/SignInPage';
+import { SignPage } from '../pages/SignPage';
 import { printPriorReport } from '../priorReport';
 import { delayRequests } from './support/network';
 import { LOADING, MAIN, test } from './support/Tour';
+import { completeVisit } from './support/visitFlows';
 
 test('sign-in', async ({ page, context, tour }) => {
   const signInPage = new SignInPage(page);
@@ -48,7 +50,7 @@ test('sign-in', async ({ page, context, tour }) => {
   await tour.capture('not-found', 'Introuvable');
 });
 
-test('a private landlord prepares a furnished studio', async ({ page, account, tour }) => {
+test('a private landlord signs for a furnished studio', async ({ page, account, tour }) => {
   await signIn(page, account);
   await tour.press('Nouvel état des lieux');
   await tour.capture('new-property-sheet', 'Code postal', MAIN);
@@ -85,6 +87,17 @@ test('a private landlord prepares a furnished studio', async ({ page, account, t
   await tour.capture('gallery-empty', 'Aucune photo');
   await tour.open(`${editorAddress}/review`);
   await tour.capture('review-new', 'points à compléter');
+
+  await tour.open(editorAddress);
+  await completeVisit(page, tour);
+  await tour.capture('review-landlord-address', 'Indiquez le domicile');
+  await tour.press(/Indiquez le domicile/);
+  await tour.fill('Adresse postale', '8 rue Crébillon, 44000 Nantes');
+  await tour.press('Enregistrer');
+  await tour.capture('review-furnished', 'Prêt à être signé');
+  await tour.press('Finaliser');
+  await new SignPage(page).signAll();
+  await tour.capture('signed-without-email', 'partagez la copie texte');
 });
 
 test('import', async ({ page, context, browser, account, tour }) => {

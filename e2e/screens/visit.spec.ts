@@ -1,7 +1,9 @@
 import { AnnotatorPage } from '../pages/AnnotatorPage';
 import { CameraPage } from '../pages/CameraPage';
+import { SignPage } from '../pages/SignPage';
 import { failRequests } from './support/network';
 import { MAIN, test } from './support/Tour';
+import { completeVisit } from './support/visitFlows';
 
 const DICTATION =
   'deux radiateurs en bon état, rayure sur celui de gauche. Four en mauvais état, vitre fissurée';
@@ -139,4 +141,17 @@ test('an agent does a move-out with two tenants, offline', async ({
   await tour.capture('home-offline', 'Hors ligne');
   await tour.open('/sync');
   await tour.capture('sync-offline', 'Vous travaillez hors ligne', MAIN);
+
+  await tour.open(editorAddress);
+  await completeVisit(page, tour);
+  await page
+    .getByRole('textbox', { name: /^Nouvelle adresse/ })
+    .first()
+    .fill('9 rue Garibaldi, 69006 Lyon');
+  await tour.press('Non communiquée', 'checkbox');
+  await tour.capture('move-out-review-complete', 'Prêt à être signé');
+  await tour.press('Finaliser');
+  await tour.capture('move-out-sign', 'Signature 1 sur 3');
+  await new SignPage(page).signAll();
+  await tour.capture('move-out-signed', 'Tout le monde a signé');
 });

@@ -51,6 +51,14 @@ export class Tour {
     return this.page.keyboard.press('Escape');
   }
 
+  /** Presses the main button of a step of the visit, and waits for the next step. */
+  async goToNextStep(): Promise<void> {
+    const previousUrl = this.page.url();
+    await this.press(/^Continuer/);
+    await this.page.waitForURL((url) => url.href !== previousUrl);
+    await this.waitUntilStable();
+  }
+
   /** Waits for `expectedText`, then writes and audits `screenshots/<variant>/<name>.png`. */
   async capture(name: string, expectedText: string | RegExp, options: CaptureOptions = {}) {
     const { page } = this;

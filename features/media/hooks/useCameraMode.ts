@@ -21,6 +21,7 @@ export function useCameraMode() {
     const action = { label: t('media.camera.settings'), onPress: () => Linking.openSettings() };
     showToast({
       message: t('media.camera.microphoneDenied'),
+      tone: 'danger',
       action: Platform.OS === 'web' ? undefined : action,
     });
   }

@@ -12,7 +12,7 @@ import { PullProgressBar } from './PullProgressBar';
 const statusStyles = {
   synced: badgeStyles.synced,
   sending: badgeStyles.pending,
-  attention: badgeStyles.conflicts,
+  attention: { tone: 'warning', icon: 'alert-circle-outline' },
   offline: badgeStyles.offline,
   server: badgeStyles.paused,
   device: badgeStyles.failures,
