@@ -87,8 +87,9 @@ test('EXIF orientations 1 to 8 are upright in the issued PDF', async ({
   await new IssuePage(page).payAndIssue();
   const jpegs = extractJpegs(await new IssuePage(page).downloadPdf(), testInfo.outputPath('pdf'));
 
-  expect(jpegs).toHaveLength(8);
-  for (const jpeg of jpegs) {
+  // The two signatures follow the photos.
+  expect(jpegs).toHaveLength(8 + 2);
+  for (const jpeg of jpegs.slice(0, 8)) {
     await page.setContent(`<img src="data:image/jpeg;base64,${jpeg.toString('base64')}">`);
     const { width, height, ...content } = await inspectImage(page.locator('img'));
     expect(content).toEqual({ isUpright: true, hasMetadata: false });
