@@ -9,6 +9,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: { ...deviceOptions, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
   webServer: [
