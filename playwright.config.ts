@@ -7,7 +7,7 @@ export default defineConfig({
   testIgnore: 'e2e/screens/**',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: 2,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
