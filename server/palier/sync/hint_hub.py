@@ -5,8 +5,9 @@ import json
 import logging
 from collections import defaultdict
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager, suppress
+from contextlib import asynccontextmanager, contextmanager
 
+import anyio
 from fastapi import FastAPI
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
@@ -66,10 +67,8 @@ class HintHub:
 @asynccontextmanager
 async def run_hint_hub(_: FastAPI) -> AsyncIterator[dict[str, HintHub]]:
     hub = HintHub()
-    relay_task = asyncio.create_task(hub.relay_hints())
-    try:
+    # redis-py can swallow one cancellation while it connects; an AnyIO scope keeps cancelling.
+    async with anyio.create_task_group() as task_group:
+        task_group.start_soon(hub.relay_hints)
         yield {"hint_hub": hub}
-    finally:
-        relay_task.cancel()
-        with suppress(asyncio.CancelledError):
-            await relay_task
+        task_group.cancel_scope.cancel()
