@@ -15,7 +15,8 @@ from benchmarks.import_fixtures import (
     web_layouts,
 )
 from benchmarks.import_fixtures.rendering import scan_pdf
-from benchmarks.import_fixtures.samples import create_rooms, score_import
+from benchmarks.import_fixtures.samples import create_rooms
+from benchmarks.import_fixtures.scoring import score_import
 from palier.analysis.pdf_import.importer import import_pdf
 
 requires_tesseract = pytest.mark.skipif(
