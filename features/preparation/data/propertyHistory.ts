@@ -1,24 +1,11 @@
-import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
+import { listReportParties } from '@/features/parties';
 import { findSnapshot } from '@/features/reports';
 import type { Schemas } from '@/services/api';
-import { contacts, type Queries, type Report, reportParties, reports } from '@/services/database';
+import { type Queries, type Report, reports } from '@/services/database';
 
 export type PreviousReport = { report: Report; snapshot: Schemas['ReportSnapshot'] };
-
-function selectParties(queries: Queries, reportId: string, condition?: SQL) {
-  return queries
-    .select(getTableColumns(reportParties))
-    .from(reportParties)
-    .leftJoin(contacts, eq(contacts.id, reportParties.contactId))
-    .where(and(eq(reportParties.reportId, reportId), eq(reportParties.deleted, false), condition))
-    .orderBy(reportParties.order);
-}
-
-/** Includes the parties whose contact is deleted, so that the user can replace them. */
-export function listParties(queries: Queries, reportId: string) {
-  return selectParties(queries, reportId);
-}
 
 async function readPreviousReport(
   queries: Queries,
@@ -42,11 +29,10 @@ export async function readPropertyHistory(queries: Queries, propertyId: string) 
       finalisedReports.find((report) => report.type === type),
     );
   const latestReport = finalisedReports[0] ?? allReports[0];
+  const latestParties = latestReport ? await listReportParties(queries, latestReport.id) : [];
   return {
     latestFinalisedType: finalisedReports[0]?.type ?? null,
-    latestParties: latestReport
-      ? await selectParties(queries, latestReport.id, eq(contacts.deleted, false))
-      : [],
+    latestParties: latestParties.filter(({ contact }) => contact).map(({ party }) => party),
     move_in: await findLatest('move_in'),
     move_out: await findLatest('move_out'),
   };

@@ -16,6 +16,7 @@ import {
   SectionHeader,
   showUndoToast,
 } from '@/components/ui';
+import { listReportParties } from '@/features/parties';
 import { describeProperty } from '@/features/properties';
 import { useReportHeading } from '@/features/reports';
 import { useLiveQuery, useWrite } from '@/hooks';
@@ -33,15 +34,15 @@ import type { ScreenProps } from '@/services/navigation';
 
 import { ForwardingAddressField } from '../components/ForwardingAddressField';
 import { PartyList } from '../components/PartyList';
-import { listParties } from '../data/propertyHistory';
 import { listPartyWithRepresentatives } from '../domain/parties';
 
 export function ReportDetailsScreen({ route, navigation }: ScreenProps<'ReportDetails'>) {
   const { t } = useTranslation();
   const { reportId } = route.params;
   const { report, property, title } = useReportHeading(reportId);
-  const parties = useLiveQuery(['editableParties', reportId], (queries) =>
-    listParties(queries, reportId),
+  // A party whose contact is deleted stays listed, so that the user can replace it.
+  const parties = useLiveQuery(['editableParties', reportId], async (queries) =>
+    (await listReportParties(queries, reportId)).map(({ party }) => party),
   );
   if (!report || !parties) return <MissingRecordScreen record={report ? undefined : report} />;
 

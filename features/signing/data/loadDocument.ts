@@ -1,10 +1,10 @@
 import { and, eq, getTableColumns, inArray, notExists } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 
+import { listReportParties } from '@/features/parties';
 import { findSnapshot } from '@/features/reports';
 import { listSignatures } from '@/features/sync';
 import {
-  contacts,
   findRecord,
   items,
   keyEntries,
@@ -13,7 +13,6 @@ import {
   meterReadings,
   type Queries,
   type Report,
-  reportParties,
   rooms,
   teams,
 } from '@/services/database';
@@ -45,27 +44,9 @@ async function loadSnapshotSource(
   const property = await findRecord(queries, 'property', report.propertyId);
   if (!property) return null;
   const isInReport = (
-    table:
-      typeof rooms | typeof media | typeof meterReadings | typeof keyEntries | typeof reportParties,
+    table: typeof rooms | typeof media | typeof meterReadings | typeof keyEntries,
   ) => and(eq(table.reportId, report.id), eq(table.deleted, false));
 
-  const partyRows = await queries
-    .select()
-    .from(reportParties)
-    .where(isInReport(reportParties))
-    .orderBy(reportParties.order, reportParties.id);
-  const contactRows = await queries
-    .select()
-    .from(contacts)
-    .where(
-      and(
-        inArray(
-          contacts.id,
-          partyRows.map((party) => party.contactId),
-        ),
-        eq(contacts.deleted, false),
-      ),
-    );
   const itemRows = await queries
     .select(getTableColumns(items))
     .from(items)
@@ -89,10 +70,7 @@ async function loadSnapshotSource(
     report,
     property,
     team: await queries.select().from(teams).get(),
-    parties: partyRows.map((party) => ({
-      party,
-      contact: contactRows.find((contact) => contact.id === party.contactId) ?? null,
-    })),
+    parties: await listReportParties(queries, report.id),
     rooms: await queries
       .select()
       .from(rooms)

@@ -1,8 +1,8 @@
+import type { PartyWithContact } from '@/features/parties';
+
 import { getDocumentLabels, type SnapshotParty, type SnapshotSource } from './snapshot';
 
-type PartyRow = SnapshotSource['parties'][number];
-
-function describeRepresentation({ party }: PartyRow, source: SnapshotSource): string {
+function describeRepresentation({ party }: PartyWithContact, source: SnapshotSource): string {
   const { represents, representedBy } = getDocumentLabels(source.report.language).value;
   const isAgent = party.role === 'representative';
   const names = source.parties

@@ -1,15 +1,14 @@
 import type { Language } from '@/config/i18n';
+import type { PartyWithContact } from '@/features/parties';
 import documentLabels from '@/services/api/generated/documentLabels.json';
 import type { components } from '@/services/api/generated/schema';
 import type {
-  Contact,
   Item,
   KeyEntry,
   Media,
   MeterReading,
   Property,
   Report,
-  ReportParty,
   Room,
   Team,
 } from '@/services/database';
@@ -30,7 +29,7 @@ export type SnapshotSource = {
   report: Report;
   team: Team | undefined;
   property: Property;
-  parties: { party: ReportParty; contact: Contact | null }[];
+  parties: PartyWithContact[];
   rooms: Room[];
   items: Item[];
   meters: MeterReading[];

@@ -1,0 +1,1 @@
+export { listReportParties, type PartyWithContact } from './data/listReportParties';
