@@ -1,6 +1,7 @@
 export { ShareCopyButton } from './components/ShareCopyButton';
 export { loadDocument } from './data/loadDocument';
-export { buildFileName, type FinalisedDocument, isFinalised } from './domain/renderDocument';
+export { buildDocumentFileName } from './domain/fileName';
+export { type FinalisedDocument, isFinalised } from './domain/renderDocument';
 export { getDocumentLabels } from './domain/snapshot';
 export { useOfflineLogo } from './hooks/useOfflineLogo';
 export { useReportDocument } from './hooks/useReportDocument';

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Workspace } from '@/context';
 import { getMediaServices } from '@/features/media';
-import { buildFileName, loadDocument } from '@/features/signing';
+import { buildDocumentFileName, loadDocument } from '@/features/signing';
 import { type IssuedDocument, issuedDocuments, type Queries } from '@/services/database';
 import { computeDigest } from '@/services/encryption';
 
@@ -42,7 +42,7 @@ async function verifyAndNamePdf(
   await verifyIssuedPdf(workspace, issuedDocument);
   const { reportId } = issuedDocument;
   const document = await workspace.database.read((queries) => loadDocument(queries, reportId));
-  return document ? buildFileName(document.snapshot, 'pdf') : `${reportId}.pdf`;
+  return document ? buildDocumentFileName(document.snapshot, 'pdf') : `${reportId}.pdf`;
 }
 
 /** Saves the verified PDF where the user chooses. Resolves to false if they cancel. */

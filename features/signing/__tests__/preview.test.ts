@@ -1,7 +1,8 @@
 import { getMediaServices } from '@/features/media';
 
 import { buildPreviewHtml } from '../data/buildPreviewHtml';
-import { buildFileName, renderHtml, renderPlainTextCopy } from '../domain/renderDocument';
+import { buildDocumentFileName } from '../domain/fileName';
+import { renderHtml, renderPlainTextCopy } from '../domain/renderDocument';
 import {
   createCompleteDraft,
   createReadyReport,
@@ -61,14 +62,30 @@ test('puts the reservations and the snapshot hash in the text copy', async () =>
   expect(text).toContain(document.snapshotRecord.sha256);
 });
 
+test.each([
+  ['Europe/Paris', '11/01/2027 00:30:05 (Europe/Paris)'],
+  ['America/Martinique', '10/01/2027 19:30:05 (America/Martinique)'],
+  ['Unknown/Zone', '10/01/2027 23:30:05 (UTC)'],
+])('prints the time of a signature made in %s as the PDF does', async (timeZone, expectedText) => {
+  const report = await createReadyReport();
+  await insertSignature(report, report.tenantId, {
+    signedAt: '2027-01-10T23:30:05.000Z',
+    timeZone,
+  });
+
+  const text = renderPlainTextCopy(await readDocument(report));
+
+  expect(text).toContain(expectedText);
+});
+
 test('builds a file name without accents or path separators', () => {
   const snapshot = {
     titleText: 'État des lieux d’entrée',
-    property: { addressLine1: '3/5 allée des Chênes' },
+    property: { addressLine1: '3/5 allée du Sacré-Cœur' },
     referenceText: '2F6A91C0',
   };
 
-  expect(buildFileName(snapshot, 'pdf')).toBe(
-    'etat-des-lieux-d-entree-3-5-allee-des-chenes-2F6A91C0.pdf',
+  expect(buildDocumentFileName(snapshot, 'pdf')).toBe(
+    'etat-des-lieux-d-entree-3-5-allee-du-sacre-coeur-2F6A91C0.pdf',
   );
 });

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, showToast } from '@/components/ui';
 import { sharePlaintextCopy } from '@/services/storage';
 
-import { buildFileName, renderPlainTextCopy, type ReportDocument } from '../domain/renderDocument';
+import { buildDocumentFileName } from '../domain/fileName';
+import { renderPlainTextCopy, type ReportDocument } from '../domain/renderDocument';
 
 // Without it, some readers decode accented letters as Latin-1.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -17,7 +18,7 @@ export function ShareCopyButton({ document }: { document: ReportDocument }) {
       const bytes = new TextEncoder().encode(BYTE_ORDER_MARK + renderPlainTextCopy(document));
       return sharePlaintextCopy(
         { chunkCount: 1, readChunk: async () => bytes },
-        { fileName: buildFileName(document.snapshot, 'txt'), mimeType: 'text/plain' },
+        { fileName: buildDocumentFileName(document.snapshot, 'txt'), mimeType: 'text/plain' },
       );
     },
     onError: () => showToast({ message: t('signing.summary.shareFailed'), tone: 'danger' }),

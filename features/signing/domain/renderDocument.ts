@@ -3,8 +3,8 @@ import Mustache from 'mustache';
 
 import templates from '@/services/api/generated/documentTemplates.json';
 import type { Signature } from '@/services/database';
-import { formatDateTime } from '@/utils/format';
 
+import { formatSignatureTime } from './signatureTime';
 import { getDocumentLabels, listSnapshotMedia, type Snapshot } from './snapshot';
 
 export type ReportDocument = {
@@ -44,7 +44,7 @@ function buildContext({ snapshot, snapshotRecord, signatures }: ReportDocument) 
     seal: null,
     signatures: signatures.map((signature) => ({
       ...signature,
-      signedAtText: formatDateTime(signature.signedAt, snapshot.language),
+      signedAtText: formatSignatureTime(signature),
       isRefusal: signature.outcome === 'refused',
     })),
   };
@@ -80,15 +80,4 @@ export function inlineImages(html: string, dataUris: Map<string, string>): strin
     const dataUri = dataUris.get(reference);
     return dataUri ? `src="${dataUri}"` : 'hidden';
   });
-}
-
-/** Such as `etat-des-lieux-d-entree-14-rue-des-lilas-2F6A91C0.pdf`. */
-export function buildFileName(snapshot: Snapshot, extension: 'pdf' | 'txt'): string {
-  const slug = `${snapshot.titleText} ${snapshot.property.addressLine1.slice(0, 60)}`
-    .normalize('NFD')
-    .replace(/\p{Mark}/gu, '')
-    .toLowerCase()
-    .replace(/[^a-z0-9]+/g, '-')
-    .replace(/-$/, '');
-  return `${slug}-${snapshot.referenceText}.${extension}`;
 }
