@@ -9,6 +9,7 @@ export {
   MAX_NAME_LENGTH,
   newPasswordRule,
   normalizeEmail,
+  optionalEmailRule,
   passwordRule,
 } from './domain/validation';
 export * from './hooks/useAccount';

@@ -4,14 +4,15 @@ export const CODE_LENGTH = 6;
 export const MAX_NAME_LENGTH = 200;
 const MIN_PASSWORD_LENGTH = 8;
 
-/** The server applies the full rules. This catches typing mistakes before a request. */
-export const emailRule = string()
+/** Accepts accented domains, unlike Yup's `email`. Refuses a comma typed for a full stop. */
+const EMAIL_PATTERN = /^[^\s@,;:<>()]+@[^\s@,;:<>().]+(\.[^\s@,;:<>().]+)+$/;
+
+/** The server applies the full rules. This catches typing mistakes, also offline. */
+export const optionalEmailRule = string()
   .trim()
-  .required('common.validation.required')
-  .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, {
-    message: 'common.validation.email',
-    excludeEmptyString: true,
-  });
+  .matches(EMAIL_PATTERN, { message: 'common.validation.email', excludeEmptyString: true });
+
+export const emailRule = optionalEmailRule.required('common.validation.required');
 
 export const passwordRule = string().required('common.validation.required');
 

@@ -1,5 +1,6 @@
 import { object, string } from 'yup';
 
+import { optionalEmailRule } from '@/features/auth';
 import type { Contact, EntityFields } from '@/services/database';
 import { cleanOptionalText, cleanText } from '@/utils/text';
 
@@ -20,10 +21,7 @@ export type ContactFormValues = ReturnType<typeof createContactFormValues>;
 
 export const contactSchema = object({
   fullName: string().trim().required('common.validation.required'),
-  email: string()
-    .trim()
-    .email('common.validation.email')
-    .matches(/@.+\..+/, { message: 'common.validation.email', excludeEmptyString: true }),
+  email: optionalEmailRule,
   phone: string().test(
     'phone',
     'contacts.validation.phone',

@@ -88,6 +88,17 @@ test('an edited item is saved as edited', async () => {
   });
 });
 
+test('correcting one digit of a reading over 999 keeps it a number', async () => {
+  await openReview();
+  await press(/^Electricity/);
+  const field = await screen.findByLabelText('Base or peak reading');
+
+  fireEvent.changeText(field, field.props.value.replace(/2$/, '3'));
+  await press('Done');
+
+  expect(await screen.findByText(/18,403 kWh/)).toBeOnTheScreen();
+});
+
 test('the choices of a review survive a restart', async () => {
   const { restartApp } = await openReview();
   await press('Évier', 'checkbox');

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Stepper, TextField, Typography } from '@/components/ui';
 import { useLanguage } from '@/hooks';
-import { formatNumber } from '@/utils/format';
+import { formatEditableNumber } from '@/utils/format';
 import { parseDecimal } from '@/utils/parseDecimal';
 
 const MAX_NAME_LENGTH = 200;
@@ -32,7 +32,7 @@ export function NameField({ label, value, onChange }: FieldProps<string>) {
 export function ReadingField({ label, value, onChange }: FieldProps<number | null>) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [text, setText] = useState(value === null ? '' : formatNumber(value));
+  const [text, setText] = useState(formatEditableNumber(value, language));
   const errors: Record<string, string> = {
     invalid: t('common.validation.number'),
     ambiguous: t('common.validation.ambiguousNumber'),

@@ -8,7 +8,7 @@ import { object } from 'yup';
 import { FormCheckbox, FormTextField } from '@/components/form';
 import { Button, confirmAction, ListRow, Screen, showToast, Typography } from '@/components/ui';
 import { useWorkspace } from '@/context';
-import { EmailField, emailRule, normalizeEmail } from '@/features/auth';
+import { EmailField, normalizeEmail, optionalEmailRule } from '@/features/auth';
 import { useFiles } from '@/features/media';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/haptics';
 import { useRootNavigation } from '@/services/navigation';
@@ -26,7 +26,7 @@ import { SignHeader } from './SignHeader';
 
 const IMAGE_SIZE = { width: 750, height: 300 };
 
-const schema = object({ email: emailRule.notRequired() });
+const schema = object({ email: optionalEmailRule });
 
 type Props = { document: FinalisedDocument; signer: Signer; number: number; signerCount: number };
 
