@@ -57,6 +57,12 @@ export function formatByteCount(byteCount: number, language = getLanguage()): st
   return i18n.t(`common.units.${unit}`, { value, lng: language });
 }
 
+/** 75 seconds is `1:15`. */
+export function formatClockTime(totalSeconds: number): string {
+  const seconds = Math.round(totalSeconds);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
 /** Joins the parts that are present: `Lyon · 46 m²`. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

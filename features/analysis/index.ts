@@ -3,6 +3,6 @@ export { AnalysisButtons } from './components/AnalysisButtons';
 export { AnalysisProvider } from './components/AnalysisProvider';
 export { DictateTextButton } from './components/DictateTextButton';
 export { PendingAnalysisList } from './components/PendingAnalysisList';
-export { type PendingAnalysis, usePendingAnalyses } from './hooks/usePendingAnalyses';
+export { usePendingAnalyses } from './hooks/usePendingAnalyses';
 export { useRequestQueue } from './hooks/useRequestQueue';
 export { isTransientError, type RequestSource } from './data/RequestQueue';

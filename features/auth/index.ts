@@ -2,11 +2,9 @@ export { AccountQueryState } from './components/AccountQueryState';
 export { EmailField, PasswordField } from './components/credentialFields';
 export { RequestError, RequestForm } from './components/RequestForm';
 export { SessionExpiredBanner } from './components/SessionExpiredBanner';
-export { describeError } from './data/describeError';
 export { openTeam, signOut } from './data/sessionRequests';
 export {
   emailRule,
-  MAX_NAME_LENGTH,
   newPasswordRule,
   normalizeEmail,
   optionalEmailRule,

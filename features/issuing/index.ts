@@ -1,6 +1,6 @@
 export { IssuingProvider } from './components/IssuingProvider';
 export { LowBalanceBanner } from './components/LowBalanceBanner';
 export { type Billing, BillingContext, createPrepaidBilling } from './data/billing';
-export { ChecksumMismatchError, downloadIssuedPdf } from './data/issuedPdf';
+export { downloadIssuedPdf } from './data/issuedPdf';
 export { useBalance } from './hooks/useBalance';
 export { issuingRoutes } from './routes';

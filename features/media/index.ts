@@ -8,7 +8,6 @@ export { useCapturePhoto } from './hooks/useCapturePhoto';
 export { useFileUri } from './hooks/useFileUri';
 export { useMediaByIds, useReportMedia } from './hooks/useMedia';
 export { useFiles } from './hooks/useMediaServices';
-export { useOfflineMedia } from './hooks/useOfflineMedia';
 export { useReportMediaStatus, useUploadSummary } from './hooks/useUploads';
 export { MediaProvider } from './MediaProvider';
 export { mediaRoutes } from './routes';

@@ -18,7 +18,7 @@ function AnalyzeButton({ room }: { room: Room }) {
   const write = useWrite();
   const capturePhoto = useCapturePhoto();
   const [isChoosing, setIsChoosing] = useState(false);
-  const photos = (useReportMedia(room.reportId) ?? []).filter(
+  const photos = useReportMedia(room.reportId).filter(
     (media) => media.roomId === room.id && media.kind === 'photo',
   );
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, ListRow, SectionHeader, Typography } from '@/components/ui';
+import { joinDetails } from '@/utils/format';
 
 import { type PendingAnalysis, usePendingAnalyses } from '../hooks/usePendingAnalyses';
 import { useSaveTranscript } from '../hooks/useSaveTranscript';
@@ -17,12 +18,11 @@ export function PendingAnalysisList({ reportId, onOpenRoom }: Props) {
   if (!analyses?.length) return null;
 
   function describeAnalysis({ proposalCount, waitingCount, failedCount }: PendingAnalysis) {
-    const parts = [
+    return joinDetails(
       proposalCount > 0 && t('analysis.proposalsToReview', { count: proposalCount }),
       waitingCount > 0 && t('analysis.review.waiting', { count: waitingCount }),
       failedCount > 0 && t('analysis.review.failed', { count: failedCount }),
-    ];
-    return parts.filter(Boolean).join(' · ');
+    );
   }
 
   return (

@@ -11,6 +11,7 @@ import {
 } from '@/features/catalog';
 import { useLanguage } from '@/hooks';
 import type { Condition } from '@/services/database';
+import { joinDetails } from '@/utils/format';
 
 import { getLikelihood, type ProposalReview } from '../domain/proposals';
 
@@ -19,15 +20,16 @@ function ExistingValues({ match }: { match: NonNullable<ProposalReview['match']>
   const { t } = useTranslation();
   const language = useLanguage();
   const { item, changes } = match;
-  const replacedValues = [
+  const replacedValues = joinDetails(
     changes.condition && item.condition && getConditionName(item.condition, language),
-    changes.quantity && t('analysis.proposal.quantityValue', { quantity: item.quantity }),
-  ].filter(Boolean);
+    changes.quantity !== undefined &&
+      t('analysis.proposal.quantityValue', { quantity: item.quantity }),
+  );
   return (
     <>
-      {replacedValues.length > 0 && (
+      {replacedValues !== '' && (
         <Typography variant="label" color="warning">
-          {t('analysis.proposal.replaces', { values: replacedValues.join(' · ') })}
+          {t('analysis.proposal.replaces', { values: replacedValues })}
         </Typography>
       )}
       {changes.description && item.description ? (

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, Stepper, TextField, Typography } from '@/components/ui';
+import { MAX_NAME_LENGTH } from '@/config/limits';
 import { ConditionPicker } from '@/features/catalog';
 import type { Proposal } from '@/services/database/schema/analysis';
-
-const MAX_NAME_LENGTH = 200;
 
 type Props = {
   proposal: Proposal;

@@ -1,9 +1,8 @@
 /** Saves a transcript as it stands. Each function throws unless the report is a draft. */
+import { MAX_TEXT_LENGTH } from '@/config/limits';
 import { findRecord, type Transaction, updateRecord } from '@/services/database';
 
 import { appendSentence } from '../domain/text';
-
-const MAX_TEXT_LENGTH = 20_000;
 
 async function findDraftRoom(transaction: Transaction, roomId: string) {
   const room = await findRecord(transaction, 'room', roomId);

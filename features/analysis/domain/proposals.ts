@@ -5,7 +5,7 @@ import { normalizeSearchText } from '@/utils/search';
 
 import { appendSentence } from './text';
 
-export type ItemChanges = Partial<Pick<Item, 'quantity' | 'condition' | 'description'>>;
+type ItemChanges = Partial<Pick<Item, 'quantity' | 'condition' | 'description'>>;
 
 export type UnansweredRequest = AnalysisRequest & {
   status: Exclude<AnalysisRequest['status'], 'answered'>;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Typography } from '@/components/ui';
 import { CONNECTION_NEEDED, getErrorCode } from '@/services/api';
 import { playErrorHaptic } from '@/services/haptics';
+import { formatClockTime } from '@/utils/format';
 
 import { describeError } from '../data/describeError';
 import { requestCode, signInWithCode } from '../data/sessionRequests';
@@ -59,7 +60,7 @@ export function CodeStep({ email, newPassword, onSignedIn }: Props) {
       />
       {remainingSeconds > 0 ? (
         <Typography variant="metadata" className="py-[13px] text-center">
-          {t('auth.code.resendIn', { time: `0:${String(remainingSeconds).padStart(2, '0')}` })}
+          {t('auth.code.resendIn', { time: formatClockTime(remainingSeconds) })}
         </Typography>
       ) : (
         <Button

@@ -1,7 +1,6 @@
 import { string } from 'yup';
 
 export const CODE_LENGTH = 6;
-export const MAX_NAME_LENGTH = 200;
 const MIN_PASSWORD_LENGTH = 8;
 
 /** Accepts accented domains, unlike Yup's `email`. Refuses a comma typed for a full stop. */

@@ -28,7 +28,7 @@ export function useAccount() {
   return useAccountQuery<Schemas['AccountProfile']>('/account');
 }
 
-export function useAccountRefresh(): () => Promise<void> {
+function useAccountRefresh(): () => Promise<void> {
   const queryClient = useQueryClient();
   return () => queryClient.invalidateQueries({ queryKey: [ACCOUNT_KEY] });
 }

@@ -76,15 +76,19 @@ export function searchCatalogItems(query: string, language: Language): CatalogIt
 
 export const surfaceCategories = ['floor', 'walls', 'ceiling'] as const;
 
+/** The surfaces that an indoor room must have and that `items` lacks. */
+export function listMissingSurfaces(roomType: string, items: { category?: string }[]) {
+  if (!getRoomType(roomType).isIndoor) return [];
+  return surfaceCategories.filter((surface) => !items.some((item) => item.category === surface));
+}
+
 /** Prepends the surfaces that an indoor room must have and that `itemNames` lacks. */
 export function addRequiredSurfaces(
   itemNames: string[],
   roomType: string,
   language: Language,
 ): string[] {
-  if (!getRoomType(roomType).isIndoor) return itemNames;
-  const categories = new Set(itemNames.map((name) => classifyItemName(name).category));
-  const missingSurfaces = surfaceCategories.filter((category) => !categories.has(category));
+  const missingSurfaces = listMissingSurfaces(roomType, itemNames.map(classifyItemName));
   return [...listItemNames(missingSurfaces, language), ...itemNames];
 }
 

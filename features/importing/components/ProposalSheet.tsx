@@ -12,8 +12,6 @@ import type {
 import { updateById, updateItems } from '../domain/proposal';
 import { CountField, NameField, ReadingField } from './proposalFields';
 
-const MAX_TEXT_LENGTH = 20_000;
-
 type Props = {
   proposal: ImportProposal;
   /** A room, an item, a meter or a key of `proposal`. */
@@ -95,7 +93,6 @@ function ItemFields({ row, onChange }: FieldsProps<ProposedItem>) {
       <TextField
         multiline
         label={t('importing.editor.description')}
-        maxLength={MAX_TEXT_LENGTH}
         defaultValue={row.description}
         onChangeText={(text) => onChange({ description: text.trim() })}
       />
@@ -122,7 +119,6 @@ function MeterFields({ row, onChange }: FieldsProps<ProposedMeter>) {
       )}
       <TextField
         label={t('importing.editor.meterNumber')}
-        maxLength={MAX_TEXT_LENGTH}
         defaultValue={row.meterNumber}
         onChangeText={(text) => onChange({ meterNumber: text.trim() })}
       />
@@ -146,7 +142,6 @@ function KeyFields({ row, onChange }: FieldsProps<ProposedKey>) {
       />
       <TextField
         label={t('importing.editor.purpose')}
-        maxLength={MAX_TEXT_LENGTH}
         defaultValue={row.purpose}
         onChangeText={(text) => onChange({ purpose: text.trim() })}
       />

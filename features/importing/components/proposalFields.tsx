@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Stepper, TextField, Typography } from '@/components/ui';
+import { MAX_NAME_LENGTH } from '@/config/limits';
 import { useLanguage } from '@/hooks';
 import { formatEditableNumber } from '@/utils/format';
 import { parseDecimal } from '@/utils/parseDecimal';
-
-const MAX_NAME_LENGTH = 200;
 
 type FieldProps<Value> = { label: string; value: Value; onChange: (value: Value) => void };
 

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Schemas } from '@/services/api';
 import type { ImportProposal, ProposedItem } from '@/services/database/schema/importing';
 
@@ -60,5 +62,5 @@ export function getIncludedPart(proposal: ImportProposal): ImportProposal {
 }
 
 export function countItems(proposal: ImportProposal): number {
-  return proposal.rooms.reduce((count, room) => count + room.items.length, 0);
+  return sumBy(proposal.rooms, (room) => room.items.length);
 }

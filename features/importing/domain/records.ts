@@ -4,9 +4,9 @@ import { pick, pickBy } from 'es-toolkit';
 import type { Language } from '@/config/i18n';
 import {
   classifyItemName,
-  getRoomType,
+  itemStateFields,
   listItemNames,
-  surfaceCategories,
+  listMissingSurfaces,
 } from '@/features/catalog';
 import { meterUnits, type NewItem } from '@/features/reports';
 import type { Item, KeyEntry, MeterReading, MoveInState, Report } from '@/services/database';
@@ -17,16 +17,6 @@ import type {
 } from '@/services/database/schema/importing';
 
 type ReportType = Report['type'];
-
-const stateFields = [
-  'condition',
-  'quantity',
-  'description',
-  'materials',
-  'defects',
-  'cleanliness',
-  'workingOrder',
-] as const;
 
 const unrecordedState: MoveInState = {
   condition: null,
@@ -40,7 +30,7 @@ const unrecordedState: MoveInState = {
 };
 
 export function buildItem(item: ProposedItem, reportType: ReportType): NewItem {
-  const state = pick(item, stateFields);
+  const state = pick(item, itemStateFields);
   const identity = {
     ...pick(item, ['name', 'catalogKey', 'category', 'quantity', 'materials']),
     source: 'import' as const,
@@ -57,11 +47,7 @@ export function buildMissingSurfaces(
   roomType: string,
   { type, language }: { type: ReportType; language: Language },
 ): NewItem[] {
-  if (!getRoomType(roomType).isIndoor) return [];
-  const missingKeys = surfaceCategories.filter(
-    (category) => !items.some((item) => item.category === category),
-  );
-  return listItemNames(missingKeys, language).map((name) => ({
+  return listItemNames(listMissingSurfaces(roomType, items), language).map((name) => ({
     ...classifyItemName(name),
     moveIn: type === 'move_out' ? unrecordedState : null,
   }));
@@ -69,7 +55,7 @@ export function buildMissingSurfaces(
 
 /** Nothing that the inspector entered is replaced. */
 export function completeItem(existing: Item, item: ProposedItem, reportType: ReportType) {
-  const values = pick(buildItem(item, reportType), [...stateFields, 'moveIn']);
+  const values = pick(buildItem(item, reportType), [...itemStateFields, 'moveIn']);
   const isUntouched = existing.quantity === 1 && existing.condition === null;
   return {
     ...pickEmptyFields(existing, values),

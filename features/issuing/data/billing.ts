@@ -2,9 +2,9 @@ import { createContext, use } from 'react';
 
 import { api, getErrorCode } from '@/services/api';
 
-export type PaymentOutcome = 'approved' | 'cancelled' | 'failed';
+type PaymentOutcome = 'approved' | 'cancelled' | 'failed';
 /** A payment names the signed content that it pays for. */
-export type PaymentOrder = { snapshotSha256: string };
+type PaymentOrder = { snapshotSha256: string };
 
 export interface Billing {
   /** Approves a payment without capturing it. Rejects when the server cannot decide. */

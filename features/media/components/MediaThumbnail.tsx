@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Icon, Touchable, Typography } from '@/components/ui';
 import type { Media } from '@/services/database';
+import { formatClockTime } from '@/utils/format';
 
-import { formatClockTime } from '../domain/captures';
 import { useFileUri } from '../hooks/useFileUri';
 import { AnnotatedImage } from './AnnotatedImage';
 

@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/ui';
-
-import { formatClockTime } from '../domain/captures';
+import { formatClockTime } from '@/utils/format';
 
 const TICK_INTERVAL_MS = 250;
 

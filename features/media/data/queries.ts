@@ -1,7 +1,6 @@
 import {
   and,
   asc,
-  count,
   eq,
   getTableColumns,
   inArray,
@@ -135,11 +134,7 @@ export function selectFilesOfEarlierEpochs(queries: Queries, syncEpoch: string) 
 }
 
 export async function countLocalFiles(queries: Queries, fileIds: string[]): Promise<number> {
-  const [row] = await queries
-    .select({ fileCount: count() })
-    .from(localFiles)
-    .where(inArray(localFiles.id, fileIds));
-  return row?.fileCount ?? 0;
+  return queries.$count(localFiles, inArray(localFiles.id, fileIds));
 }
 
 /** The report's rooms in order, each with its items. */
@@ -160,5 +155,3 @@ export async function selectRoomTree(queries: Queries, reportId: string) {
     items: itemRows.filter((item) => item.roomId === room.id),
   }));
 }
-
-export type RoomTree = Awaited<ReturnType<typeof selectRoomTree>>;

@@ -22,11 +22,8 @@ export type CaptureErrorCode = NonNullable<PendingCapture['errorCode']>;
 export class CaptureError extends Error {
   override name = 'CaptureError';
 
-  constructor(
-    readonly code: CaptureErrorCode,
-    options?: ErrorOptions,
-  ) {
-    super(`The capture was refused: ${code}.`, options);
+  constructor(readonly code: CaptureErrorCode) {
+    super(`The capture was refused: ${code}.`);
   }
 }
 
@@ -51,10 +48,4 @@ export function buildFileName(baseName: string, mimeType: string): string {
 export function parseExifTime(value: unknown): string | undefined {
   const time = parse(String(value), 'yyyy:MM:dd HH:mm:ss', new Date());
   return isValid(time) ? time.toISOString() : undefined;
-}
-
-/** 75 seconds is `1:15`. */
-export function formatClockTime(totalSeconds: number): string {
-  const seconds = Math.round(totalSeconds);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }

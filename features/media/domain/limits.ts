@@ -5,7 +5,7 @@ export const MAX_PHOTO_PIXEL_COUNT = 8192 * 6144;
 export const MAX_VIDEO_BYTE_COUNT = 1024 ** 3;
 export const VIDEO_LOAD_TIMEOUT_MS = 20_000;
 /** A recorder overshoots its limit by the data that it has buffered. */
-export const MAX_RECORDING_BYTE_COUNT = 1000 ** 3;
+const MAX_RECORDING_BYTE_COUNT = 1000 ** 3;
 /** Capture stops early enough for the database to keep saving text and signatures. */
 export const RESERVED_BYTE_COUNT = 50 * 1024 ** 2;
 

@@ -3,7 +3,7 @@ import { groupBy, sumBy } from 'es-toolkit';
 import type { LocalFile } from '@/services/database/schema/files';
 
 /** The delay before each of the three retries. */
-export const RETRY_DELAYS_MS = [1_000, 4_000, 10_000];
+const RETRY_DELAYS_MS = [1_000, 4_000, 10_000];
 
 export function applyUploadFailure(failureCount: number, errorCode: string, now: number) {
   const delay = RETRY_DELAYS_MS[failureCount];

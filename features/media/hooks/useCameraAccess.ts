@@ -2,7 +2,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-export type CameraAccess = 'pending' | 'granted' | 'denied';
+type CameraAccess = 'pending' | 'granted' | 'denied';
 
 /** Asks on mount, and checks again when the user returns from the system settings. */
 export function useCameraAccess() {

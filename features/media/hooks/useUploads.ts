@@ -23,15 +23,13 @@ export function useUploads(reportId?: string) {
 }
 
 export function useReportMediaStatus(reportId: string) {
-  const { isLoading, uploads, captures, failedUploads, retryUploads } = useUploads(reportId);
+  const { isLoading, uploads, captures } = useUploads(reportId);
   return {
     isLoading,
     /** Shots that have no media row yet, so that a snapshot would omit them. */
     processingCount: captures.length,
     /** Includes failed uploads. */
     pendingUploadCount: uploads.length,
-    failedUploadCount: failedUploads.length,
-    retryUploads,
   };
 }
 

@@ -1,7 +1,12 @@
 import { pick } from 'es-toolkit';
 
 import type { Language } from '@/config/i18n';
-import { translateItemName, translateKey, translateRoomName } from '@/features/catalog';
+import {
+  itemStateFields,
+  translateItemName,
+  translateKey,
+  translateRoomName,
+} from '@/features/catalog';
 import { meterUnits, type NewItem, type NewRoom, requiredMeterKinds } from '@/features/reports';
 import type { Schemas } from '@/services/api';
 import type { EntityFields } from '@/services/database';
@@ -54,15 +59,7 @@ export function createMoveOutContent(moveIn: Snapshot, language: Language): Repo
         ...copyItem(item, language),
         previousItemId: item.id,
         moveIn: {
-          ...pick(item, [
-            'condition',
-            'quantity',
-            'description',
-            'materials',
-            'defects',
-            'cleanliness',
-            'workingOrder',
-          ]),
+          ...pick(item, itemStateFields),
           mediaIds: listMediaIds(room, item.id),
         },
       })),

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormButton, FormTextField } from '@/components/form';
 import { Avatar, ListRow, Sheet } from '@/components/ui';
-import { MAX_NAME_LENGTH, RequestError, RequestForm } from '@/features/auth';
+import { MAX_NAME_LENGTH } from '@/config/limits';
+import { RequestError, RequestForm } from '@/features/auth';
 import { useSynchronize } from '@/features/sync';
 import { usePermissions } from '@/hooks';
 import { api } from '@/services/api';

@@ -1,9 +1,9 @@
 /** Mirrors server/palier/documents/finalising.py. Both are tested against the same cases. */
-import { getRoomType, surfaceCategories } from '@/features/catalog';
+import { listMissingSurfaces } from '@/features/catalog';
 
 import type { Snapshot, SnapshotMeter, SnapshotParty, SnapshotRoom } from './snapshot';
 
-export type FinalisingIssueCode =
+type FinalisingIssueCode =
   | 'property_address_missing'
   | 'move_in_date_missing'
   | 'tenant_missing'
@@ -67,11 +67,11 @@ function findPartyIssues(party: SnapshotParty, snapshot: Snapshot): FinalisingIs
 }
 
 function findRoomIssues({ id, roomType, items }: SnapshotRoom): FinalisingIssue[] {
-  const surfaces = getRoomType(roomType).isIndoor ? surfaceCategories : [];
   return [
-    ...surfaces.flatMap((surface) =>
-      listIssueIf(!items.some((item) => item.category === surface), `${surface}_missing`, id),
-    ),
+    ...listMissingSurfaces(roomType, items).map((surface): FinalisingIssue => ({
+      code: `${surface}_missing`,
+      target: id,
+    })),
     ...items.flatMap((item) =>
       listIssueIf(item.condition === null && !item.isMissing, 'item_condition_missing', item.id),
     ),

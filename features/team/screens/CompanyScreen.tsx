@@ -14,7 +14,8 @@ import {
   showToast,
   Typography,
 } from '@/components/ui';
-import { MAX_NAME_LENGTH, RequestError, RequestForm } from '@/features/auth';
+import { MAX_NAME_LENGTH } from '@/config/limits';
+import { RequestError, RequestForm } from '@/features/auth';
 import { useSynchronize } from '@/features/sync';
 import { useDiscardConfirmation, usePermissions } from '@/hooks';
 import { api, type Schemas } from '@/services/api';
