@@ -7,11 +7,11 @@ import type { WorkspaceId } from '@/services/session';
 import { isTransientError, type RequestSource } from './RequestQueue';
 import { type RequestContext, selectRequests, updateRequest } from './requests';
 
-const MAX_PHOTO_SIZE = 1600;
+const MAX_PHOTO_EDGE = 1600;
 /** Longer than the server's time limit, so that its refusal arrives first. */
 const PHOTO_TIMEOUT_MS = 120_000;
 
-type PhotoReader = { readResizedJpeg: (mediaId: string, maxSize: number) => Promise<Uint8Array> };
+type PhotoReader = { readResizedJpeg: (mediaId: string, maxEdge: number) => Promise<Uint8Array> };
 type Outcome = Schemas['ItemProposal'][] | 'deferred' | 'failed';
 
 function createProposal(item: Schemas['ItemProposal'], id: string): Proposal {
@@ -63,7 +63,7 @@ export function createDictationSource(workspace: WorkspaceId) {
 
 export function createPhotoSource(workspace: WorkspaceId, files: PhotoReader) {
   return createSource(isNotNull(analysisRequests.mediaId), async ({ request, room }) => {
-    const jpeg = await files.readResizedJpeg(request.mediaId!, MAX_PHOTO_SIZE);
+    const jpeg = await files.readResizedJpeg(request.mediaId!, MAX_PHOTO_EDGE);
     // Axios sends a view's whole buffer, so the bytes are copied to one of their own.
     return api.post('/ai/photo', jpeg.slice().buffer, {
       workspace,

@@ -82,7 +82,7 @@ export function SignInFlow({
     );
   }
 
-  async function submit(values: { email: string; password: string }) {
+  async function submitCredentials(values: { email: string; password: string }) {
     const email = normalizeEmail(values.email);
     if (name === 'password') {
       await signInWithPassword({ email, password: values.password });
@@ -98,7 +98,7 @@ export function SignInFlow({
       key={name}
       initialValues={{ email: step.email, password: '' }}
       validationSchema={validationSchemas[name]}
-      onSubmit={submit}
+      onSubmit={submitCredentials}
     >
       {({ values }) => (
         <>

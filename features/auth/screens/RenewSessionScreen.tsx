@@ -15,7 +15,7 @@ export function RenewSessionScreen({
   const email = useSessionStore((state) => state.session?.email ?? '');
   const isReset = route.name === 'ResetPassword';
 
-  function finish() {
+  function closeScreen() {
     showToast({ message: t('auth.expired.done') });
     navigation.goBack();
   }
@@ -30,7 +30,7 @@ export function RenewSessionScreen({
         initialForm={isReset ? 'reset' : 'email'}
         initialEmail={email}
         isEmailFixed
-        onSignedIn={finish}
+        onSignedIn={closeScreen}
       />
     </Screen>
   );

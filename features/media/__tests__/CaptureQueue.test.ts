@@ -20,7 +20,7 @@ jest.mock('../device/readVideoPreview', () => ({
 }));
 jest.mock('../data/imageDecoding', () => ({
   // Each simulated launch needs its own decoder, since a killed one never finishes.
-  renderJpegsInTurn: (...parameters) =>
+  renderJpegsSequentially: (...parameters) =>
     jest.requireMock('../device/renderJpegs').renderJpegs(...parameters),
 }));
 

@@ -9,23 +9,23 @@ import { useRoomTree } from '../hooks/useMedia';
 
 const WHOLE_ROOM = 'wholeRoom';
 
-type Position = Pick<Media, 'roomId' | 'itemId'>;
+type Parent = Pick<Media, 'roomId' | 'itemId'>;
 
 export function MoveMediaSheet({ media, onClose }: { media: Media; onClose: () => void }) {
   const { t } = useTranslation();
   const write = useWrite();
   const rooms = useRoomTree(media.reportId) ?? [];
-  const origin: Position = { roomId: media.roomId, itemId: media.itemId };
-  const [position, setPosition] = useState(origin);
-  const room = rooms.find(({ id }) => id === position.roomId);
+  const initialParent: Parent = { roomId: media.roomId, itemId: media.itemId };
+  const [parent, setParent] = useState(initialParent);
+  const room = rooms.find(({ id }) => id === parent.roomId);
 
-  const savePosition = (values: Position) =>
+  const saveParent = (values: Parent) =>
     write((transaction) => updateRecord(transaction, 'media', media.id, values));
 
-  async function move() {
-    if (!(await savePosition(position)).isSaved) return;
+  async function moveMedia() {
+    if (!(await saveParent(parent)).isSaved) return;
     onClose();
-    showUndoToast(t(`media.move.moved.${media.kind}`), () => savePosition(origin));
+    showUndoToast(t(`media.move.moved.${media.kind}`), () => saveParent(initialParent));
   }
 
   return (
@@ -33,8 +33,8 @@ export function MoveMediaSheet({ media, onClose }: { media: Media; onClose: () =
       <ChoiceChips
         label={t('media.move.room')}
         options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
-        value={position.roomId}
-        onChange={(roomId) => setPosition({ roomId, itemId: null })}
+        value={parent.roomId}
+        onChange={(roomId) => setParent({ roomId, itemId: null })}
       />
       {room && (
         <ChoiceChips
@@ -43,14 +43,16 @@ export function MoveMediaSheet({ media, onClose }: { media: Media; onClose: () =
             { value: WHOLE_ROOM, label: t('media.move.wholeRoom') },
             ...room.items.map(({ id, name }) => ({ value: id, label: name })),
           ]}
-          value={position.itemId ?? WHOLE_ROOM}
-          onChange={(id) => setPosition({ roomId: room.id, itemId: id === WHOLE_ROOM ? null : id })}
+          value={parent.itemId ?? WHOLE_ROOM}
+          onChange={(id) => setParent({ roomId: room.id, itemId: id === WHOLE_ROOM ? null : id })}
         />
       )}
       <Button
         label={t('media.move.confirm')}
-        isDisabled={position.roomId === origin.roomId && position.itemId === origin.itemId}
-        onPress={move}
+        isDisabled={
+          parent.roomId === initialParent.roomId && parent.itemId === initialParent.itemId
+        }
+        onPress={moveMedia}
       />
     </Sheet>
   );

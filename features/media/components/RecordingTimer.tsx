@@ -9,8 +9,8 @@ const TICK_INTERVAL_MS = 250;
 export function RecordingTimer({ startTime }: { startTime: number }) {
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   useEffect(() => {
-    const tick = () => setElapsedSeconds(Math.floor((Date.now() - startTime) / 1000));
-    const timer = setInterval(tick, TICK_INTERVAL_MS);
+    const updateElapsedTime = () => setElapsedSeconds(Math.floor((Date.now() - startTime) / 1000));
+    const timer = setInterval(updateElapsedTime, TICK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [startTime]);
   return (

@@ -47,7 +47,7 @@ export function VideoPlayback({ media }: { media: Media }) {
       );
   }, [files, media.id, attemptCount]);
 
-  function play() {
+  function startPlayback() {
     setResult({});
     setAttemptCount(attemptCount + 1);
   }
@@ -55,7 +55,7 @@ export function VideoPlayback({ media }: { media: Media }) {
   if (result.uri) return <Player uri={result.uri} />;
   if (result.error) {
     const isStorageFull = result.error instanceof StorageFullError;
-    return <MediaUnavailable isStorageFull={isStorageFull} onRetry={play} />;
+    return <MediaUnavailable isStorageFull={isStorageFull} onRetry={startPlayback} />;
   }
   return (
     <View className="flex-1 items-center justify-center">
@@ -64,7 +64,7 @@ export function VideoPlayback({ media }: { media: Media }) {
         icon="play"
         label={joinDetails(t('media.viewer.play'), formatByteCount(media.byteCount))}
         isLoading={attemptCount > 0}
-        onPress={play}
+        onPress={startPlayback}
       />
     </View>
   );

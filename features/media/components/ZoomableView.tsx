@@ -15,7 +15,7 @@ const MIN_SWIPE_DISTANCE = 60;
 
 type Props = { onSwipe: (step: 1 | -1) => void; onTap?: () => void; children: ReactNode };
 
-/** Pinch or double-tap to zoom. A drag pans while zoomed, and otherwise turns the page. */
+/** Pinch or double-tap to zoom. A drag pans while zoomed, and otherwise calls `onSwipe`. */
 export function ZoomableView({ onSwipe, onTap, children }: Props) {
   const size = useSharedValue({ width: 0, height: 0 });
   const scale = useSharedValue(1);

@@ -39,7 +39,7 @@ function getStagedName({ id, mimeType }: Pick<PendingCapture, 'id' | 'mimeType'>
 
 /** Makes each shot durable at once, then resizes and encrypts the shots one at a time. */
 export class CaptureQueue {
-  private readonly processor = new Mutex();
+  private readonly processingMutex = new Mutex();
 
   constructor(
     private readonly database: LocalDatabase,
@@ -52,8 +52,8 @@ export class CaptureQueue {
   readonly resume = once(async () => {
     const captures = await this.database.read((queries) => queries.select().from(pendingCaptures));
     const storedNames = await this.storage.list(DIRECTORY_NAME);
-    const strayNames = difference(storedNames, captures.map(getStagedName));
-    await Promise.allSettled(strayNames.map((name) => this.removeStagedFile(name)));
+    const orphanedNames = difference(storedNames, captures.map(getStagedName));
+    await Promise.allSettled(orphanedNames.map((name) => this.removeStagedFile(name)));
     for (const capture of captures) void this.schedule(capture.id);
   });
 
@@ -87,12 +87,12 @@ export class CaptureQueue {
   }
 
   waitUntilIdle(): Promise<void> {
-    return this.processor.runExclusive(() => undefined);
+    return this.processingMutex.runExclusive(() => undefined);
   }
 
   private async schedule(captureId: string): Promise<boolean> {
     try {
-      return await this.processor.runExclusive(() => this.attempt(captureId));
+      return await this.processingMutex.runExclusive(() => this.attempt(captureId));
     } catch (error) {
       // The database is closed or full. The capture stays on disk for the next launch.
       console.warn('Recording the state of a capture failed.', error);

@@ -67,7 +67,7 @@ async function buildRow({ cipher, mimeType }: FileHeader, byteCount: number) {
  */
 export class EncryptedFiles {
   private readonly downloads = new Map<string, Promise<LocalFile>>();
-  private readonly downloadSlots = new Semaphore(MAX_CONCURRENT_DOWNLOAD_COUNT);
+  private readonly downloadSemaphore = new Semaphore(MAX_CONCURRENT_DOWNLOAD_COUNT);
 
   constructor(
     private readonly database: LocalDatabase,
@@ -75,8 +75,8 @@ export class EncryptedFiles {
     private readonly server: MediaApi,
   ) {}
 
-  /** Runs once, before the first write, and frees archived copies and half-written files. */
-  private readonly freeSpace = once(async () => {
+  /** Runs once, before the first write, and deletes archived copies and half-written files. */
+  private readonly deleteObsoleteFiles = once(async () => {
     const rows = await this.database.write(async (transaction) => {
       await deleteArchivedCopies(transaction, new Date());
       return transaction.select({ id: localFiles.id }).from(localFiles);
@@ -110,7 +110,7 @@ export class EncryptedFiles {
     const file = await this.findRow(fileId);
     if (file) return file;
     if (!this.downloads.has(fileId)) {
-      const download = this.downloadSlots
+      const download = this.downloadSemaphore
         .runExclusive(async () => (await this.findRow(fileId)) ?? this.download(fileId))
         .finally(() => this.downloads.delete(fileId));
       this.downloads.set(fileId, download);
@@ -157,7 +157,7 @@ export class EncryptedFiles {
   }
 
   private async writeFile<Result>(fileId: string, write: () => Promise<Result>): Promise<Result> {
-    await this.freeSpace();
+    await this.deleteObsoleteFiles();
     try {
       return await write();
     } catch (error) {

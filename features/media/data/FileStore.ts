@@ -13,7 +13,7 @@ import {
 
 import { buildFileName } from '../domain/captures';
 import { type EncryptedFiles, wrapBytes } from './EncryptedFiles';
-import { renderJpegsInTurn } from './imageDecoding';
+import { renderJpegsSequentially } from './imageDecoding';
 
 /** The team's files, as other features use them. Each read downloads the file if necessary. */
 export class FileStore {
@@ -60,7 +60,7 @@ export class FileStore {
   async readResizedJpeg(fileId: string, maxEdge: number): Promise<Bytes> {
     const copy = await this.openPlaintextCopy(fileId);
     try {
-      const [jpeg] = await renderJpegsInTurn(copy.uri, [maxEdge]);
+      const [jpeg] = await renderJpegsSequentially(copy.uri, [maxEdge]);
       return jpeg!.bytes;
     } finally {
       await copy.release();

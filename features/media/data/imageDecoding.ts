@@ -4,8 +4,8 @@ import { renderJpegs } from '../device/renderJpegs';
 import type { Jpeg } from '../domain/images';
 
 // A decoded 50-megapixel photo takes 200 MB, so the whole app decodes one at a time.
-const decoder = new Mutex();
+const decodingMutex = new Mutex();
 
-export function renderJpegsInTurn(uri: string, maxEdges: number[]): Promise<Jpeg[]> {
-  return decoder.runExclusive(() => renderJpegs(uri, maxEdges));
+export function renderJpegsSequentially(uri: string, maxEdges: number[]): Promise<Jpeg[]> {
+  return decodingMutex.runExclusive(() => renderJpegs(uri, maxEdges));
 }

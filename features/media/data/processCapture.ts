@@ -23,14 +23,17 @@ import {
   type Plaintext,
   wrapBytes,
 } from './EncryptedFiles';
-import { renderJpegsInTurn } from './imageDecoding';
+import { renderJpegsSequentially } from './imageDecoding';
 
 type StagedFile = { storage: FileStorage; path: string; uri: string };
 type Content = Size & { plaintext: Plaintext; thumbnail?: Jpeg; durationSeconds?: number | null };
 type EncryptedCapture = { fields: EntityFields<'media'>; files: NewLocalFile[] };
 
 async function readPhoto({ uri }: StagedFile): Promise<Content> {
-  const [photo, thumbnail] = await renderJpegsInTurn(uri, [MAX_PHOTO_EDGE, MAX_THUMBNAIL_EDGE]);
+  const [photo, thumbnail] = await renderJpegsSequentially(uri, [
+    MAX_PHOTO_EDGE,
+    MAX_THUMBNAIL_EDGE,
+  ]);
   const { width, height, bytes } = photo!;
   return { width, height, plaintext: wrapBytes(bytes, 'image/jpeg'), thumbnail };
 }
@@ -70,11 +73,13 @@ export async function encryptCapture(
   const { id, reportId, roomId, itemId, kind, capturedAt } = capture;
   const { plaintext, thumbnail, ...properties } =
     kind === 'photo' ? await readPhoto(stagedFile) : await readVideo(stagedFile, capture);
-  const main = await encryptedFiles.encrypt(id, plaintext);
-  const small =
+  const encryptedContent = await encryptedFiles.encrypt(id, plaintext);
+  const encryptedThumbnail =
     thumbnail &&
     (await encryptedFiles.encrypt(randomUUID(), wrapBytes(thumbnail.bytes, 'image/jpeg')));
-  const files = small ? [small.file, main.file] : [main.file];
+  const files = encryptedThumbnail
+    ? [encryptedThumbnail.file, encryptedContent.file]
+    : [encryptedContent.file];
   return {
     files: files.map((file) => ({ ...file, reportId, mediaId: id })),
     fields: {
@@ -86,9 +91,9 @@ export async function encryptCapture(
       capturedAt,
       mimeType: plaintext.mimeType,
       byteCount: plaintext.byteCount,
-      digests: main.digests,
-      thumbnailFileId: small?.file.id,
-      thumbnailSha256: small?.digests[0],
+      digests: encryptedContent.digests,
+      thumbnailFileId: encryptedThumbnail?.file.id,
+      thumbnailSha256: encryptedThumbnail?.digests[0],
     },
   };
 }

@@ -55,8 +55,8 @@ async function findMetadataBoxes(
 function eraseBox(box: Box, bytes: Bytes, offset: number): void {
   bytes.fill(0, Math.max(0, box.contentStart - offset), Math.max(0, box.end - offset));
   for (const [index, character] of FREE_TYPE.entries()) {
-    const position = box.start + TYPE_OFFSET + index - offset;
-    if (position >= 0 && position < bytes.length) bytes[position] = character;
+    const byteIndex = box.start + TYPE_OFFSET + index - offset;
+    if (byteIndex >= 0 && byteIndex < bytes.length) bytes[byteIndex] = character;
   }
 }
 

@@ -29,7 +29,7 @@ export function useCameraActions({ viewfinder, target, isSingleShot, requestId }
   const navigation = useNavigation();
   const { captures } = useMediaServices();
   // The sensor takes one shot at a time. Resizing and encryption happen outside this lock.
-  const [sensor] = useState(() => new Mutex());
+  const [captureMutex] = useState(() => new Mutex());
   const singleShot = useRef<QueuedCapture>(null);
   const [activeActionCount, setActiveActionCount] = useState(0);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -40,7 +40,7 @@ export function useCameraActions({ viewfinder, target, isSingleShot, requestId }
     if (isLeaving) return;
     setIsLeaving(true);
     viewfinder.current?.stopRecording();
-    await sensor.waitForUnlock();
+    await captureMutex.waitForUnlock();
     navigation.dispatch(data.action);
   });
 
@@ -61,7 +61,9 @@ export function useCameraActions({ viewfinder, target, isSingleShot, requestId }
 
   async function runAction(action: () => Promise<void>) {
     setActiveActionCount((count) => count + 1);
-    await sensor.runExclusive(() => (singleShot.current ? undefined : action())).catch(showError);
+    await captureMutex
+      .runExclusive(() => (singleShot.current ? undefined : action()))
+      .catch(showError);
     setActiveActionCount((count) => count - 1);
   }
 
@@ -106,7 +108,7 @@ export function useCameraActions({ viewfinder, target, isSingleShot, requestId }
     isLeaving,
     recordingStartTime,
     takePhoto: () => runAction(takePhoto),
-    startRecording: () => sensor.isLocked() || runAction(recordVideo),
+    startRecording: () => captureMutex.isLocked() || runAction(recordVideo),
     stopRecording: () => viewfinder.current?.stopRecording(),
     importFromLibrary,
   };

@@ -14,7 +14,7 @@ export function AnnotatorScreen({ route }: ScreenProps<'Annotator'>) {
   if (!media) return <MissingRecordScreen record={media} />;
   if (media.kind !== 'photo') return <MissingRecordScreen record={null} />;
 
-  async function save(annotations: Annotation[]) {
+  async function saveAnnotations(annotations: Annotation[]) {
     const { isSaved } = await write((transaction) =>
       updateRecord(transaction, 'media', mediaId, { annotations }),
     );
@@ -26,7 +26,7 @@ export function AnnotatorScreen({ route }: ScreenProps<'Annotator'>) {
       image={image}
       imageSize={{ width: media.width, height: media.height }}
       initialAnnotations={media.annotations}
-      onSave={save}
+      onSave={saveAnnotations}
     />
   );
 }

@@ -66,7 +66,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
     await selectMode(nextMode);
   }
 
-  function retry() {
+  function retryCamera() {
     setHasFailed(false);
     void requestPermission();
   }
@@ -79,7 +79,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
       >
         <CameraUnavailable
           reason={access === 'denied' ? 'denied' : 'failed'}
-          onRetry={retry}
+          onRetry={retryCamera}
           onImport={actions.importFromLibrary}
         />
       </DarkScreen>

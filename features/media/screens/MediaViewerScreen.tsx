@@ -54,17 +54,17 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   }
 
   const index = rows.indexOf(media);
-  const turnPage = (step: number) => setSelectedId((rows[index + step] ?? media).id);
-  const annotate =
+  const selectAdjacentMedia = (step: number) => setSelectedId((rows[index + step] ?? media).id);
+  const openAnnotator =
     isEditable && media.kind === 'photo'
       ? () => navigation.navigate('Annotator', { mediaId: media.id })
       : undefined;
-  const share = () =>
+  const shareMedia = () =>
     files
       .shareFile(media.id, buildFileName(`palier-${media.id.slice(0, 8)}`, media.mimeType))
       .catch(() => showToast({ message: t('media.viewer.shareFailed'), tone: 'danger' }));
 
-  const actions = isEditable && <ViewerActions media={media} onAnnotate={annotate} />;
+  const actions = isEditable && <ViewerActions media={media} onAnnotate={openAnnotator} />;
   const hasSiblings = rows.length > 1;
 
   // In landscape the controls move up and aside, so that the photo keeps the screen's height.
@@ -77,7 +77,11 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
           trailing={
             <>
               {isLandscape && actions && <View className="w-80">{actions}</View>}
-              <IconButton icon="share-outline" label={t('media.viewer.share')} onPress={share} />
+              <IconButton
+                icon="share-outline"
+                label={t('media.viewer.share')}
+                onPress={shareMedia}
+              />
             </>
           }
         />
@@ -87,7 +91,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
       <View className={`flex-1 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
         <View key={media.id} className="flex-1">
           {media.kind === 'photo' ? (
-            <PhotoView media={media} onSwipe={turnPage} onTap={annotate} />
+            <PhotoView media={media} onSwipe={selectAdjacentMedia} onTap={openAnnotator} />
           ) : (
             <VideoPlayback media={media} />
           )}
@@ -99,7 +103,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
           <ViewerPager
             index={index}
             count={rows.length}
-            onStep={turnPage}
+            onStep={selectAdjacentMedia}
             isVertical={isLandscape}
           />
         )}

@@ -28,8 +28,15 @@ export function NewReportForm({ children, ...inputs }: PlanInputs & { children: 
   const navigation = useRootNavigation();
   const write = useWrite();
   const notices = use(VisitNoticesContext);
-  const { choices, previous, canRepresent, needsInspectorName, hasChanges, choose, buildPlan } =
-    useReportPlan(inputs);
+  const {
+    choices,
+    previous,
+    canRepresent,
+    needsInspectorName,
+    hasChanges,
+    updateChoices,
+    buildPlan,
+  } = useReportPlan(inputs);
   const { parties, source } = choices;
   const [isCreating, setIsCreating] = useState(false);
   const [reportId, setReportId] = useState<string>();
@@ -51,7 +58,7 @@ export function NewReportForm({ children, ...inputs }: PlanInputs & { children: 
 
   function removeParty(partyId: string) {
     const removedIds = listPartyWithRepresentatives(parties, partyId);
-    choose({ parties: parties.filter(({ id }) => !removedIds.includes(id)) });
+    updateChoices({ parties: parties.filter(({ id }) => !removedIds.includes(id)) });
   }
 
   return (
@@ -77,19 +84,19 @@ export function NewReportForm({ children, ...inputs }: PlanInputs & { children: 
           icon: reportTypeIcons[value],
         }))}
         value={choices.type}
-        onChange={(type) => choose({ type })}
+        onChange={(type) => updateChoices({ type })}
       />
       <SectionHeader title={t('preparation.parties')} />
       <PartyList
         parties={parties}
-        onAdd={(party) => choose({ parties: [...parties, { ...party, id: randomUUID() }] })}
+        onAdd={(party) => updateChoices({ parties: [...parties, { ...party, id: randomUUID() }] })}
         onRemove={removeParty}
       />
       {canRepresent && (
         <Checkbox
           label={t('preparation.representLandlord')}
           isChecked={choices.isInspectorRepresentative}
-          onChange={(isInspectorRepresentative) => choose({ isInspectorRepresentative })}
+          onChange={(isInspectorRepresentative) => updateChoices({ isInspectorRepresentative })}
         />
       )}
       {needsInspectorName && (
@@ -99,11 +106,16 @@ export function NewReportForm({ children, ...inputs }: PlanInputs & { children: 
           autoComplete="name"
           autoCapitalize="words"
           value={choices.inspectorName}
-          onChangeText={(inspectorName) => choose({ inspectorName })}
+          onChangeText={(inspectorName) => updateChoices({ inspectorName })}
         />
       )}
       <SectionHeader title={t('preparation.source.title')} />
-      <SourceChoices source={source} rooms={choices.rooms} previous={previous} onChange={choose} />
+      <SourceChoices
+        source={source}
+        rooms={choices.rooms}
+        previous={previous}
+        onChange={updateChoices}
+      />
       {notices}
     </Screen>
   );

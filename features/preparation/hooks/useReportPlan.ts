@@ -113,7 +113,8 @@ export function useReportPlan({ property, history, templates, inspector }: PlanI
     canRepresent: representableIds.length > 0,
     needsInspectorName: isRepresenting && !inspector?.fullName,
     hasChanges: overrides.parties !== undefined || overrides.rooms !== undefined,
-    choose: (changes: Partial<Choices>) => setOverrides((current) => ({ ...current, ...changes })),
+    updateChoices: (changes: Partial<Choices>) =>
+      setOverrides((current) => ({ ...current, ...changes })),
     buildPlan,
   };
 }

@@ -39,7 +39,7 @@ export function ProfileRow() {
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = () => setIsEditing(false);
 
-  async function save(values: { fullName: string }) {
+  async function saveName(values: { fullName: string }) {
     await api.patch('/account', values);
     await synchronize();
     closeSheet();
@@ -54,7 +54,7 @@ export function ProfileRow() {
         onPress={() => setIsEditing(true)}
       />
       <Sheet isOpen={isEditing} onClose={closeSheet} title={t('settings.name.title')}>
-        <RequestForm initialValues={{ fullName }} onSubmit={save}>
+        <RequestForm initialValues={{ fullName }} onSubmit={saveName}>
           <NameFields />
         </RequestForm>
       </Sheet>

@@ -96,7 +96,7 @@ function DeletionSummary({ teams }: { teams: Schemas['TeamSummary'][] }) {
   );
 }
 
-function HandOverBanner({ team }: { team: Schemas['TeamSummary'] }) {
+function OwnershipTransferBanner({ team }: { team: Schemas['TeamSummary'] }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isOpen = team.id === useWorkspace().teamId;
@@ -147,7 +147,7 @@ export function DeleteAccountScreen() {
       onSubmit={confirmDeletion}
     >
       <Screen width="form" header={<ScreenHeader title={t('settings.deletion.title')} />}>
-        {sharedTeam && <HandOverBanner team={sharedTeam} />}
+        {sharedTeam && <OwnershipTransferBanner team={sharedTeam} />}
         {account ? <DeletionSummary teams={account.teams} /> : <AccountQueryState query={query} />}
         {canDelete && (
           <>

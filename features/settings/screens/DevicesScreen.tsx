@@ -20,7 +20,7 @@ function DeviceRow({ device }: { device: DeviceSession }) {
   const { runAction, isPending } = useAccountAction();
   const name = device.deviceName || t('settings.devices.unnamed');
 
-  async function revoke() {
+  async function revokeSession() {
     const isConfirmed = await confirmAction({
       title: t('settings.devices.revokeTitle', { name }),
       message: t('settings.devices.revokeMessage'),
@@ -43,7 +43,7 @@ function DeviceRow({ device }: { device: DeviceSession }) {
             icon="log-out-outline"
             label={t('settings.devices.revoke', { name })}
             isDisabled={isPending}
-            onPress={revoke}
+            onPress={revokeSession}
           />
         )
       }

@@ -26,7 +26,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
   const newPasswordField = getFieldProps('newPassword');
   const hasPassword = query.data?.hasPassword;
 
-  async function save(values: Schemas['PasswordUpdate']) {
+  async function savePassword(values: Schemas['PasswordUpdate']) {
     await api.put('/account/password', values);
     showToast({ message: t('settings.password.saved') });
     navigation.goBack();
@@ -36,7 +36,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
     <RequestForm
       initialValues={{ currentPassword: '', newPassword: '' }}
       validationSchema={hasPassword ? changeSchema : creationSchema}
-      onSubmit={save}
+      onSubmit={savePassword}
     >
       <Screen
         width="form"

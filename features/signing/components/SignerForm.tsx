@@ -99,7 +99,7 @@ export function SignerForm({ document, signer, number, signerCount }: Props) {
         width="form"
         header={
           <SignHeader
-            eyebrow={joinDetails(
+            caption={joinDetails(
               t('signing.sign.position', { number, total: signerCount }),
               capacity,
             )}

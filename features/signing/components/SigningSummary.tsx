@@ -25,7 +25,7 @@ export function SigningSummary({ document, signers, onSignAgain }: Props) {
   return (
     <Screen
       width="form"
-      header={<SignHeader eyebrow={property.addressLine1} title={t('signing.summary.title')} />}
+      header={<SignHeader caption={property.addressLine1} title={t('signing.summary.title')} />}
       footer={
         <>
           <ShareCopyButton document={document} />

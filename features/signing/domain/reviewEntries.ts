@@ -117,7 +117,7 @@ function listMissingFurniture(snapshot: Snapshot, language: Language): string[] 
     .map((requirement) => requirement.name[language]);
 }
 
-/** What deserves a look but does not block Finalise. */
+/** The findings that do not block Finalise. */
 export function listWarnings(snapshot: Snapshot, language: Language, t: TFunction): ReviewEntry[] {
   const { reportId, keyEntries } = snapshot;
   const warnings: ReviewEntry[] = [];

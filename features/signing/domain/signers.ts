@@ -27,12 +27,14 @@ export function describeCapacity(party: SnapshotParty): string {
 }
 
 function findSignature(parties: SnapshotParty[], signatures: Signature[]): Signature | undefined {
-  const standingSignatures = parties.map((party) => {
+  const effectiveSignatures = parties.map((party) => {
     const ownSignatures = signatures.filter((signature) => signature.partyId === party.id);
     return ownSignatures.find(({ outcome }) => outcome === 'signed') ?? ownSignatures.at(-1);
   });
-  if (standingSignatures.includes(undefined)) return undefined;
-  return standingSignatures.find((entry) => entry?.outcome === 'refused') ?? standingSignatures[0];
+  if (effectiveSignatures.includes(undefined)) return undefined;
+  return (
+    effectiveSignatures.find((entry) => entry?.outcome === 'refused') ?? effectiveSignatures[0]
+  );
 }
 
 /** The parties that no agent represents, with the tenants and their agents first. */

@@ -28,7 +28,7 @@ function measureLength(stroke: Stroke): number {
   );
 }
 
-/** False for an empty pad, for dots, and for a finger that trembled on one spot. */
+/** False for an empty pad, for dots, and for strokes smaller than `MIN_INK_EXTENT`. */
 export function isSignatureDrawn(strokes: Stroke[]): boolean {
   const lines = strokes.filter((stroke) => {
     const { width, height } = getInkBounds([stroke]);

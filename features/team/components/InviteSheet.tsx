@@ -13,7 +13,7 @@ export function InviteSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () 
   const { t } = useTranslation();
   const synchronize = useSynchronize();
 
-  async function invite(values: { email: string }) {
+  async function sendInvitation(values: { email: string }) {
     const email = normalizeEmail(values.email);
     await api.post('/team/invitations', { email });
     void synchronize();
@@ -27,7 +27,7 @@ export function InviteSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () 
       <RequestForm
         initialValues={{ email: '' }}
         validationSchema={validationSchema}
-        onSubmit={invite}
+        onSubmit={sendInvitation}
       >
         <>
           <EmailField autoComplete="off" />

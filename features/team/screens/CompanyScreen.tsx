@@ -110,7 +110,7 @@ export function CompanyScreen() {
   const [isSaved, setIsSaved] = useState(false);
   if (!team) return <MissingRecordScreen record={team} />;
 
-  async function save(details: Schemas['CompanyDetails']) {
+  async function saveCompany(details: Schemas['CompanyDetails']) {
     await api.put('/team', details);
     await synchronize();
     setIsSaved(true);
@@ -118,7 +118,7 @@ export function CompanyScreen() {
   }
 
   return (
-    <RequestForm initialValues={{ name: team.name, address: team.address }} onSubmit={save}>
+    <RequestForm initialValues={{ name: team.name, address: team.address }} onSubmit={saveCompany}>
       <CompanyForm logoFileId={team.logoFileId} isSaved={isSaved} />
     </RequestForm>
   );
