@@ -32,6 +32,11 @@ IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 process_limiter = FixedWindowRateLimiter(MemoryStorage())
 
 
+class RateLimitError(ApiError):
+    def __init__(self, item: RateLimitItem, action: str) -> None:
+        super().__init__(429, "too_many_attempts", f"The limit of {item} is exceeded for {action}.")
+
+
 @cache
 def get_shared_limiter() -> RateLimiter:
     storage = RedisStorage(
@@ -57,8 +62,7 @@ def count_request(items: list[RateLimitItem], action: str, subject: str) -> None
     key = build_counter_key(action, subject)
     for item in items:
         if not call_limiter(methodcaller("hit", item, key)):
-            message = f"The limit of {item} is exceeded for {action}."
-            raise ApiError(429, "too_many_attempts", message)
+            raise RateLimitError(item, action)
 
 
 def clear_counters(items: list[RateLimitItem], action: str, subject: str) -> None:

@@ -9,6 +9,7 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from sqlmodel import Session
 
+from palier.auth.rate_limits import RateLimitError, enforce_rate_limit
 from palier.documents.content import SignedReport
 from palier.documents.models import DownloadLink, IssuedDocument, SignedCopy
 from palier.documents.rendering import get_labels, get_messages, render_template
@@ -23,6 +24,7 @@ from palier.settings import get_settings
 logger = logging.getLogger(__name__)
 
 MAX_ADDRESS_LENGTH = 120
+MAX_RECIPIENT_COUNT = 50
 
 
 def build_public_url(path: str) -> str:
@@ -38,7 +40,10 @@ def hash_link_token(token: str) -> str:
 
 
 def list_recipients(report: SignedReport) -> list[str]:
-    """Return each valid address once. One given at signature replaces the party's own."""
+    """Return the first `MAX_RECIPIENT_COUNT` distinct valid addresses of the parties.
+
+    An address given at signature replaces the party's own.
+    """
     given_emails = {row.party_id: row.signer_email for row in report.signatures}
     recipients: dict[str, str] = {}
     for party in report.snapshot.parties:
@@ -46,6 +51,8 @@ def list_recipients(report: SignedReport) -> list[str]:
         with suppress(EmailNotValidError):
             address = validate_email(email, check_deliverability=False).normalized
             recipients.setdefault(address.lower(), address)
+        if len(recipients) == MAX_RECIPIENT_COUNT:
+            break
     return list(recipients.values())
 
 
@@ -81,7 +88,13 @@ def queue_signed_copy_mails(session: Session, snapshot_id: UUID) -> None:
         return
     name = get_messages(snapshot.language)["fileName"].format(date=snapshot.inspected_at.date())
     text = render_template("copy.txt.mustache", report)
+    sender_id = str(row.created_by or row.team_id)
     for recipient in list_recipients(report):
+        try:
+            enforce_rate_limit(get_settings().signed_copy_rate_limit, "signed_copy", sender_id)
+        except RateLimitError:
+            logger.error("The copy of snapshot %s exceeds SIGNED_COPY_RATE_LIMIT", snapshot_id)
+            return
         mail = build_mail("copy", snapshot, recipient)
         mail.attachment = MailAttachment(filename=f"{name}.txt", text=text)
         mail.footnotes = [get_labels(snapshot.language)["document"]["copyNotice"]]

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 import pytest
 
 from palier.database import open_transaction
-from palier.documents import tasks
+from palier.documents import delivery, tasks
 from palier.documents.rendering import render_template
 from palier.documents.signed_copy import send_signed_copy
 from palier.reports.models import Report
@@ -15,12 +15,48 @@ def list_party_mails(mail_sink, report, index=0):
     return mail_sink.list_mails(report.snapshot["parties"][index]["email"])
 
 
+def count_party_mails(mail_sink, report):
+    return [len(mail_sink.list_mails(party["email"])) for party in report.snapshot["parties"]]
+
+
 def test_each_party_gets_the_text_copy_at_signature_without_paying(client, owner, mail_sink):
     report = SyncedReport(client, owner)
 
     for index in range(4):
         [mail] = list_party_mails(mail_sink, report, index)
         assert report.sha256 in mail.attachments["etat-des-lieux-2024-09-02.txt"]
+
+
+def test_a_snapshot_with_too_many_addresses_is_stored_and_mailed_to_the_first(
+    client, owner, mail_sink, monkeypatch
+):
+    monkeypatch.setattr(delivery, "MAX_RECIPIENT_COUNT", 3)
+
+    report = SyncedReport(client, owner)
+
+    assert report.get_status() == "signed"
+    assert count_party_mails(mail_sink, report) == [1, 1, 1, 0]
+
+
+def test_a_users_copies_are_limited_across_reports(client, owner, mail_sink, override_settings):
+    override_settings(signed_copy_rate_limit="5/day")
+    SyncedReport(client, owner)
+
+    report = SyncedReport(client, owner)
+
+    assert report.get_status() == "signed"
+    assert count_party_mails(mail_sink, report) == [1, 0, 0, 0]
+
+
+def test_the_copy_limit_of_a_user_does_not_apply_to_a_teammate(
+    client, owner, member, mail_sink, override_settings
+):
+    override_settings(signed_copy_rate_limit="4/day")
+    SyncedReport(client, owner)
+
+    report = SyncedReport(client, member)
+
+    assert count_party_mails(mail_sink, report) == [1, 1, 1, 1]
 
 
 def test_no_copy_is_sent_before_the_last_signature(client, owner, mail_sink):
