@@ -50,15 +50,10 @@ def create_cipher(file: StoredFile) -> FileCipher:
 
 
 def write_file(
-    session: Session,
-    team_id: UUID,
-    mime_type: str,
-    chunks: Iterable[bytes],
-    byte_count: int,
-    file_id: UUID | None = None,
+    session: Session, team_id: UUID, mime_type: str, chunks: Iterable[bytes], byte_count: int
 ) -> StoredFile:
     """Encrypt and store `chunks`, whose lengths must add up to `byte_count`."""
-    cipher = FileCipher(file_id or uuid4(), generate_key(), count_segments(byte_count))
+    cipher = FileCipher(uuid4(), generate_key(), count_segments(byte_count))
     file = StoredFile(
         id=cipher.file_id,
         team_id=team_id,
@@ -66,10 +61,8 @@ def write_file(
         wrapped_key=wrap_key(cipher.file_id, cipher.key),
         segment_count=cipher.segment_count,
     )
-    # The insert fails on an existing id, before any of that file's segments is overwritten.
     session.add(file)
-    session.flush()
-    _remove_unless_committed(session, get_file_directory(file))
+    _remove_on_rollback(session, get_file_directory(file))
     for index, plaintext in enumerate(split_into_segments(chunks)):
         write_atomically(get_segment_path(file, index), cipher.encrypt_segment(index, plaintext))
         file.digests = [*file.digests, compute_digest(plaintext)]
@@ -80,10 +73,11 @@ def write_file(
     return file
 
 
-def _remove_unless_committed(session: Session, directory: Path) -> None:
+def _remove_on_rollback(session: Session, directory: Path) -> None:
+    """Keep `directory` once a commit starts: one that raises may still have been applied."""
     is_pending = True
 
-    @event.listens_for(session, "after_commit")
+    @event.listens_for(session, "before_commit")
     def keep_segments(_: Session) -> None:
         nonlocal is_pending
         is_pending = False
@@ -94,10 +88,8 @@ def _remove_unless_committed(session: Session, directory: Path) -> None:
             remove_directory(directory)
 
 
-def write_bytes(
-    session: Session, team_id: UUID, mime_type: str, content: bytes, file_id: UUID | None = None
-) -> StoredFile:
-    return write_file(session, team_id, mime_type, [content], len(content), file_id)
+def write_bytes(session: Session, team_id: UUID, mime_type: str, content: bytes) -> StoredFile:
+    return write_file(session, team_id, mime_type, [content], len(content))
 
 
 def find_files(
