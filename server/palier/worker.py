@@ -10,16 +10,20 @@ from palier.settings import get_settings
 DEFAULT_QUEUE = "default"
 DOCUMENT_QUEUE = "documents"
 ANALYSIS_QUEUE = "analysis"
+BROKER_TIMEOUT_SECONDS = 3
+"""Must exceed the one second for which a worker's BRPOP blocks."""
 
 
 def build_celery_configuration() -> dict[str, Any]:
     settings = get_settings()
     return {
         "broker_url": settings.redis_url,
-        # Without Redis, publishing fails at once, while workers keep trying to reconnect.
+        # Without Redis, publishing fails without a retry, while workers keep trying to reconnect.
         "broker_transport_options": {
             "global_keyprefix": settings.redis_key_prefix,
             "max_retries": 0,
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
         },
         "broker_connection_max_retries": None,
         "task_default_queue": DEFAULT_QUEUE,
