@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from palier.auth.models import Account
 from palier.documents.content import SignedReport
 from palier.documents.finalising import parse_finalised_snapshot
 from palier.documents.snapshot import ReportSnapshot, list_file_digests, list_media
@@ -11,7 +12,6 @@ from palier.errors import ApiError
 from palier.media import files
 from palier.media.models import StoredFile
 from palier.reports.models import Report, Signature, Snapshot
-from palier.teams.models import Membership
 
 
 def get_report(session: Session, team_id: UUID, report_id: UUID) -> Report:
@@ -43,14 +43,16 @@ def list_signatures(session: Session, row: Snapshot) -> list[Signature]:
 
 
 def build_signed_report(session: Session, row: Snapshot, snapshot: ReportSnapshot) -> SignedReport:
-    memberships = session.exec(select(Membership).where(Membership.team_id == row.team_id))
+    signatures = list_signatures(session, row)
+    inspector_ids = {signature.created_by for signature in signatures}
+    inspectors = session.exec(select(Account).where(col(Account.id).in_(inspector_ids)))
     return SignedReport(
         team_id=row.team_id,
         content=row.content,
         sha256=row.sha256,
         snapshot=snapshot,
-        signatures=list_signatures(session, row),
-        inspector_emails={member.user_id: member.email for member in memberships if member.user_id},
+        signatures=signatures,
+        inspector_emails={account.id: account.email for account in inspectors},
     )
 
 

@@ -1,9 +1,20 @@
 """Each mention that docs/legal-content.md lists reaches the PDF and the plain-text copy."""
 
+from uuid import UUID
+
 import pytest
 
+from palier.database import open_transaction
 from palier.documents.rendering import render_template
-from tests.documents.factories import build_example, build_signed_report, read_pdf_text, render_pdf
+from palier.documents.signed_report import get_report, load_signed_report
+from tests.documents.factories import (
+    SyncedReport,
+    build_example,
+    build_signed_report,
+    read_pdf_text,
+    render_pdf,
+)
+from tests.teams.steps import remove_member
 
 MOVE_IN_MENTIONS = {
     "type": ["État des lieux d’entrée"],
@@ -70,6 +81,16 @@ def test_the_pdf_keeps_the_evidence_of_each_signature(issued_report, move_in_tex
     ]
 
     assert list_absent_texts(evidence, move_in_texts["pdf"]) == []
+
+
+def test_the_evidence_names_an_inspector_who_has_left_the_team(client, owner, member):
+    report_id = UUID(SyncedReport(client, member).id)
+    remove_member(client, owner, member).raise_for_status()
+
+    with open_transaction() as session:
+        report = load_signed_report(session, get_report(session, owner.team_id, report_id))
+
+    assert member.email in render_template("report.mustache", report)
 
 
 def test_a_test_timestamp_is_never_called_qualified(move_in_texts):
