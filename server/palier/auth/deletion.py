@@ -14,8 +14,8 @@ from palier.auth.models import Account, SignInCode
 from palier.documents.models import IssuedDocument
 from palier.errors import ApiError
 from palier.mail.outbox import queue_mail
-from palier.media.files import delete_team_files
 from palier.media.models import StoredFile
+from palier.media.retention import delete_team_files
 from palier.reports.models import Report
 from palier.sync.cursor import lock_team
 from palier.sync.hints import publish_access_change

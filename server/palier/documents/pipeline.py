@@ -26,7 +26,7 @@ from palier.documents.signed_report import (
     read_embedded_file,
 )
 from palier.documents.snapshot import list_media
-from palier.media import files
+from palier.media.retention import retain_files
 from palier.sync.cursor import lock_team, save_synced_row
 
 logger = logging.getLogger(__name__)
@@ -80,7 +80,7 @@ def record_document(
     ]
     session.add_all(archived_videos)
     video_file_ids = [video.file_id for video in archived_videos]
-    files.retain_files(session, document.team_id, video_file_ids, document.retain_until)
+    retain_files(session, document.team_id, video_file_ids, document.retain_until)
 
 
 def run_attempt(session: Session, job: IssuingJob) -> None:

@@ -3,12 +3,12 @@
 from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, exists, or_
 from sqlmodel import Session, col, select
 
 from palier.columns import get_current_time
 from palier.documents.models import ArchivedVideo, DocumentVersion, DownloadLink, IssuedDocument
-from palier.media import files
+from palier.media.retention import delete_file
 from palier.sync.cursor import save_synced_row
 from palier.teams.models import Team
 
@@ -23,12 +23,13 @@ def compute_retention_date(issued_at: datetime) -> date:
 
 
 def list_expired_document_ids(session: Session) -> list[UUID]:
-    is_expired = IssuedDocument.retain_until <= get_current_time().date()
-    return list(
-        session.exec(
-            select(IssuedDocument.id).where(is_expired, col(IssuedDocument.deleted_at).is_(None))
-        )
+    """A purged document's tombstone is listed again once its team is erased."""
+    has_team = exists().where(col(Team.id) == IssuedDocument.team_id)
+    document_ids = select(IssuedDocument.id).where(
+        IssuedDocument.retain_until < get_current_time().date(),
+        or_(col(IssuedDocument.deleted_at).is_(None), ~has_team),
     )
+    return list(session.exec(document_ids))
 
 
 def purge_document(session: Session, document_id: UUID) -> None:
@@ -40,7 +41,7 @@ def purge_document(session: Session, document_id: UUID) -> None:
         deletion = delete(table).where(col(table.document_id) == document_id)
         for file_id in session.exec(deletion.returning(col(table.file_id))).scalars().all():
             if table is DocumentVersion or not has_team:
-                files.delete_file(session, document.team_id, file_id)
+                delete_file(session, document.team_id, file_id)
     if has_team:
         document.deleted_at = get_current_time()
         save_synced_row(session, document)

@@ -1,23 +1,19 @@
 """The encrypted file store. Plaintext exists in memory only, one segment at a time."""
 
 from collections.abc import Collection, Iterable, Iterator
-from datetime import date
-from functools import partial
 from pathlib import Path
 from uuid import UUID, uuid4
 
 from cryptography.exceptions import InvalidTag
-from sqlalchemy import ColumnElement, delete, event, func, or_, update
+from sqlalchemy import event
 from sqlalchemy.orm import SessionTransaction
 from sqlmodel import Session, col, select
 
 from palier.columns import get_current_time
-from palier.database import run_after_commit
 from palier.errors import ApiError
 from palier.media.images import render_print_jpeg
 from palier.media.master_key import decrypt_with_master_key, encrypt_with_master_key
 from palier.media.models import StoredFile
-from palier.media.orphans import remove_erased_team_directory
 from palier.media.segments import (
     FileCipher,
     compute_digest,
@@ -150,36 +146,3 @@ def read_print_jpeg(file: StoredFile) -> bytes:
         return decrypt_message(create_cipher(file).key, message, _build_print_associated_data(file))
     except InvalidTag as error:
         raise DamagedFileError(file) from error
-
-
-def retain_files(
-    session: Session, team_id: UUID, file_ids: Collection[UUID], retain_until: date
-) -> None:
-    """Forbid deletion before `retain_until`. An existing retention is never shortened."""
-    session.exec(
-        update(StoredFile)
-        .where(col(StoredFile.team_id) == team_id, col(StoredFile.id).in_(file_ids))
-        .values(retain_until=func.greatest(StoredFile.retain_until, retain_until))
-    )
-
-
-def delete_file(session: Session, team_id: UUID, file_id: UUID) -> None:
-    """Delete the file, unless it is retained."""
-    delete_unretained_files(
-        session, col(StoredFile.team_id) == team_id, col(StoredFile.id) == file_id
-    )
-
-
-def delete_team_files(session: Session, team_id: UUID) -> None:
-    """Delete every file of an erased team that is not retained."""
-    delete_unretained_files(session, col(StoredFile.team_id) == team_id)
-    run_after_commit(session, partial(remove_erased_team_directory, team_id))
-
-
-def delete_unretained_files(session: Session, *conditions: ColumnElement[bool]) -> None:
-    """Delete the rows, and with them the keys. The segments are removed after the commit."""
-    retain_until = col(StoredFile.retain_until)
-    is_unretained = or_(retain_until.is_(None), retain_until <= get_current_time().date())
-    statement = delete(StoredFile).where(is_unretained, *conditions).returning(StoredFile)
-    for file in session.exec(statement).scalars():
-        run_after_commit(session, partial(remove_directory, get_file_directory(file)))

@@ -75,7 +75,7 @@ class StoredFile(SQLModel, table=True):
     created_at: datetime = timestamp_field(default_factory=get_current_time)
     completed_at: datetime | None = timestamp_field(default=None)
     retain_until: date | None = None
-    """The file cannot be deleted before this date."""
+    """The file can be deleted only after this date."""
 
     @property
     def remote_key(self) -> str:

@@ -7,9 +7,9 @@ from sqlmodel import col, select
 
 from palier.columns import get_current_time
 from palier.database import open_transaction
-from palier.media.files import delete_unretained_files
 from palier.media.models import StoredFile
 from palier.media.orphans import remove_orphans
+from palier.media.retention import delete_unretained_files
 from palier.teams.models import Team
 from palier.worker import celery_app
 
@@ -39,6 +39,6 @@ def remove_orphaned_files() -> None:
 
 
 @celery_app.on_after_finalize.connect
-def schedule_tasks(sender: Celery, **_: Any) -> None:
+def schedule_media_tasks(sender: Celery, **_: Any) -> None:
     sender.add_periodic_task(crontab(hour=3, minute=20), delete_abandoned_uploads.s())
     sender.add_periodic_task(crontab(hour=3, minute=40), remove_orphaned_files.s())

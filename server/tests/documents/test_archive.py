@@ -15,11 +15,11 @@ from typer.testing import CliRunner
 from dev import timestamp_authority
 from palier.cli import app
 from palier.database import open_transaction
-from palier.documents import audit, pipeline, renewal, tasks
+from palier.documents import audit, pipeline, renewal, retention, tasks
 from palier.documents.models import IssuedDocument
 from palier.documents.retention import compute_retention_date
-from palier.media import files
 from palier.media.models import StoredFile
+from palier.media.retention import delete_team_files
 from palier.media.volume import get_file_directory, get_segment_path
 from palier.settings import get_settings
 from palier.teams.models import Team
@@ -43,7 +43,7 @@ def find_pdf_file(document):
 
 def delete_team(team_id):
     with open_transaction() as session:
-        files.delete_team_files(session, team_id)
+        delete_team_files(session, team_id)
         session.exec(delete(Team).where(Team.id == team_id))
 
 
@@ -170,6 +170,23 @@ def test_the_purge_tells_the_devices_of_a_team_that_still_exists(expired_report)
 
     assert document.deleted_at is not None
     assert find_pdf_file(document) is None
+
+
+def test_the_purge_erases_a_tombstone_once_its_team_is_deleted(expired_report, owner):
+    tasks.purge_expired_documents()
+    delete_team(owner.team_id)
+
+    tasks.purge_expired_documents()
+
+    assert find_document(expired_report) is None
+
+
+def test_a_document_is_kept_through_its_retention_date(expired_report, monkeypatch):
+    monkeypatch.setattr(retention, "get_current_time", lambda: datetime(2020, 1, 1, 23, tzinfo=UTC))
+
+    tasks.purge_expired_documents()
+
+    assert find_document(expired_report).deleted_at is None
 
 
 def test_renewal_appends_a_timestamp_to_the_issued_bytes(renewed_report, renewed_pdf):

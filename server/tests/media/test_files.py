@@ -6,7 +6,7 @@ from sqlalchemy.exc import OperationalError
 
 from palier.columns import get_current_time
 from palier.database import get_engine, open_transaction
-from palier.media import files, tasks
+from palier.media import files, retention, tasks
 from palier.media.models import StoredFile
 from palier.media.volume import get_file_directory, get_segment_path, get_team_directory
 from tests.media.factories import DeviceFile, build_video, download_file, store_file
@@ -23,12 +23,12 @@ def is_stored(file):
 
 def retain_file(file, retain_until):
     with open_transaction() as session:
-        files.retain_files(session, file.team_id, [file.id], retain_until)
+        retention.retain_files(session, file.team_id, [file.id], retain_until)
 
 
 def delete_file(file):
     with open_transaction() as session:
-        files.delete_file(session, file.team_id, file.id)
+        retention.delete_file(session, file.team_id, file.id)
 
 
 def test_a_device_downloads_a_file_that_the_server_wrote(client, owner):
@@ -74,7 +74,7 @@ def test_deleting_a_team_keeps_retained_files_and_other_teams(owner, other_team_
     retain_file(retained, FUTURE_DATE)
 
     with open_transaction() as session:
-        files.delete_team_files(session, owner.team_id)
+        retention.delete_team_files(session, owner.team_id)
 
     assert [is_stored(file) for file in (unretained, retained, other)] == [False, True, True]
 

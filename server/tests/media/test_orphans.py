@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from palier.columns import get_current_time
 from palier.database import open_transaction
-from palier.media import files, tasks
+from palier.media import retention, tasks
 from palier.media.volume import get_file_directory, get_team_directory, write_atomically
 from tests.media.factories import store_file
 
@@ -56,6 +56,6 @@ def test_erasing_a_team_removes_its_recent_orphans(owner):
     directory = create_orphan(owner.team_id, 0)
 
     with open_transaction() as session:
-        files.delete_team_files(session, owner.team_id)
+        retention.delete_team_files(session, owner.team_id)
 
     assert not directory.exists()
