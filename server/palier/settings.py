@@ -1,7 +1,9 @@
 """Server settings, read from environment variables of the same name in upper case."""
 
 from functools import cache
+from typing import Annotated
 
+from pydantic import AfterValidator, HttpUrl
 from pydantic_settings import SettingsConfigDict
 
 from palier.analysis.settings import AnalysisSettings
@@ -12,6 +14,14 @@ from palier.mail.settings import MailSettings
 from palier.media.settings import MediaSettings
 
 
+def normalize_base_url(url: str) -> str:
+    """Refuse anything but an HTTP(S) address, and drop its trailing slash."""
+    return str(HttpUrl(url)).rstrip("/")
+
+
+BaseUrl = Annotated[str, AfterValidator(normalize_base_url)]
+
+
 class Settings(
     AnalysisSettings, AuthSettings, BillingSettings, DocumentSettings, MailSettings, MediaSettings
 ):
@@ -20,11 +30,11 @@ class Settings(
     database_url: str
     redis_url: str
     redis_key_prefix: str = "palier:"
-    public_url: str
+    public_url: BaseUrl
     """Address at which users reach the API, used in mailed links and QR codes."""
-    app_url: str
+    app_url: BaseUrl
     """Address of the web app, used in mailed links."""
-    cors_origins: list[str] = []
+    cors_origins: list[BaseUrl] = []
 
 
 @cache

@@ -42,10 +42,3 @@ class AuthSettings(BaseSettings):
         ):
             raise ValueError("is a placeholder or too short; use `openssl rand -base64 32`")
         return secret
-
-    @field_validator("cors_origins", check_fields=False)
-    @classmethod
-    def refuse_wildcard_origin(cls, origins: list[str]) -> list[str]:
-        if "*" in origins:
-            raise ValueError("must list each origin; `*` is refused")
-        return origins

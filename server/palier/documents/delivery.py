@@ -27,12 +27,8 @@ MAX_ADDRESS_LENGTH = 120
 MAX_RECIPIENT_COUNT = 50
 
 
-def build_public_url(path: str) -> str:
-    return get_settings().public_url.rstrip("/") + path
-
-
 def build_verification_url(document_id: UUID) -> str:
-    return build_public_url(f"/verify/{document_id}")
+    return f"{get_settings().public_url}/verify/{document_id}"
 
 
 def hash_link_token(token: str) -> str:
@@ -113,7 +109,7 @@ def queue_document_mails(
                 token_sha256=hash_link_token(token), document_id=document.id, language=language
             )
         )
-        url = build_public_url(f"/documents/{token}")
+        url = f"{get_settings().public_url}/documents/{token}"
         retain_until = f"{document.retain_until:%d/%m/%Y}"
         mail = build_mail("document", report.snapshot, recipient, retainUntil=retain_until)
         mail.action = MailAction(label=messages["download"], url=url)

@@ -38,7 +38,7 @@ TEXTS = {
 def build_invitation_mail(email: str, language: Language, team_name: str, owner_name: str) -> Mail:
     """The link holds no secret: only a session of the invited address can accept."""
     texts = TEXTS[language]
-    url = f"{get_settings().app_url.rstrip('/')}/teams?{urlencode({'email': email})}"
+    url = f"{get_settings().app_url}/teams?{urlencode({'email': email})}"
     return Mail(
         recipient=email,
         language=language,
