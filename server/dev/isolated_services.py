@@ -8,7 +8,6 @@ import socket
 import subprocess
 import sys
 import tempfile
-import time
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import ExitStack, contextmanager, redirect_stdout, suppress
 from dataclasses import dataclass
@@ -25,19 +24,10 @@ from dev.environment import StackAddresses, build_environment
 from dev.mail_sink import MailSink
 from dev.processes import SERVER_DIRECTORY, STOP_TIMEOUT_SECONDS
 from dev.stand_ins import run_stand_ins
+from dev.waiting import wait_until
 from palier.migration import migrate_database
 
-WAIT_TIMEOUT_SECONDS = 180
-POLL_INTERVAL_SECONDS = 0.1
 CONNECTION_ERRORS = (httpx.HTTPError, psycopg.OperationalError, redis.RedisError)
-
-
-def wait_until(condition: Callable[[], object], description: str) -> None:
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while not condition():
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"Waited {WAIT_TIMEOUT_SECONDS} s until {description}.")
-        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 class Service:
@@ -56,11 +46,7 @@ class Service:
         self._process_options = {"cwd": SERVER_DIRECTORY, **process_options}
 
     def __enter__(self) -> Self:
-        try:
-            self.start()
-        except BaseException:
-            self.stop()
-            raise
+        self.start()
         return self
 
     def __exit__(self, *_: object) -> None:
@@ -71,7 +57,11 @@ class Service:
             self._process = subprocess.Popen(
                 self._command, stdout=log, stderr=log, **self._process_options
             )
-        wait_until(self._is_ready, f"{self._log_path.stem} is ready")
+        try:
+            wait_until(self._is_ready, f"{self._log_path.stem} is ready")
+        except BaseException:
+            self.stop()
+            raise
 
     def stop(self) -> None:
         # Unlike SIGTERM, SIGINT does not make PostgreSQL wait for its clients.

@@ -114,7 +114,7 @@ def store_reports(device: Device) -> dict[str, ExampleReport]:
         store_example(device, example, is_signed=name in ("issued", "signed"))
         if example is issued:
             approve_payment(device, issued)
-            device.call("POST", f"/reports/{issued.snapshot['reportId']}/issue")
+            device.request_issuing(issued.snapshot["reportId"])
     approve_payment(device, reports["signed"])
     return reports
 

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 from threading import Thread
+from typing import Any
 
 import uvicorn
 from aiosmtpd.controller import Controller
@@ -13,6 +14,8 @@ from fastapi import FastAPI
 from dev import timestamp_authority
 from dev.environment import StackAddresses
 from dev.mail_sink import MailSink
+from dev.processes import STOP_TIMEOUT_SECONDS
+from dev.waiting import WAIT_TIMEOUT_SECONDS
 
 
 def find_free_port() -> int:
@@ -22,7 +25,10 @@ def find_free_port() -> int:
 
 @contextmanager
 def serve_in_thread(app: FastAPI, port: int) -> Iterator[None]:
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None, access_log=False))
+    configuration = uvicorn.Config(
+        app, log_config=None, access_log=False, timeout_graceful_shutdown=STOP_TIMEOUT_SECONDS
+    )
+    server = uvicorn.Server(configuration)
     with socket.create_server(("127.0.0.1", port)) as listener:
         thread = Thread(target=server.run, args=([listener],), daemon=True)
         thread.start()
@@ -34,15 +40,29 @@ def serve_in_thread(app: FastAPI, port: int) -> Iterator[None]:
 
 
 @contextmanager
-def run_stand_ins(data_directory: Path, addresses: StackAddresses) -> Iterator[MailSink]:
+def run_mail_sink(port: int, **smtp_options: Any) -> Iterator[MailSink]:
     mail_sink = MailSink()
-    app = FastAPI()
-    app.include_router(mail_sink.create_router())
-    app.include_router(timestamp_authority.create_router(data_directory))
-    smtp_server = Controller(mail_sink, hostname="127.0.0.1", port=addresses.smtp_port)
-    smtp_server.start()
+    controller = Controller(
+        mail_sink,
+        hostname="127.0.0.1",
+        port=port,
+        ready_timeout=WAIT_TIMEOUT_SECONDS,
+        # Without a name, each connection waits for a DNS lookup of this machine.
+        server_hostname="localhost",
+        **smtp_options,
+    )
+    controller.start()
     try:
+        yield mail_sink
+    finally:
+        controller.stop()
+
+
+@contextmanager
+def run_stand_ins(data_directory: Path, addresses: StackAddresses) -> Iterator[MailSink]:
+    with run_mail_sink(addresses.smtp_port) as mail_sink:
+        app = FastAPI()
+        app.include_router(mail_sink.create_router())
+        app.include_router(timestamp_authority.create_router(data_directory))
         with serve_in_thread(app, addresses.stand_in_port):
             yield mail_sink
-    finally:
-        smtp_server.stop()

@@ -3,10 +3,9 @@
 from dataclasses import dataclass
 from functools import cache
 
-from dev.isolated_services import wait_until
 from dev.sample_reports.detail_pictures import draw_logo, draw_signature
 from dev.sample_reports.device import Device
-from dev.sample_reports.examples import ExampleFile, ExampleReport, JsonObject, load_examples
+from dev.sample_reports.examples import ExampleFile, ExampleReport, load_examples
 from dev.sample_reports.ops import build_directory_ops, build_draft_ops, build_signing_ops
 from dev.sample_reports.room_pictures import draw_room
 from palier.media.segments import compute_digest
@@ -53,20 +52,15 @@ def sign_report(device: Device) -> SignedReport:
     )
 
 
-def request_issuing(device: Device, report: SignedReport) -> JsonObject:
-    return dict(device.call("POST", f"/reports/{report.id}/issue").json())
-
-
 def pay_report(device: Device, report: SignedReport) -> None:
     order = {"snapshotSha256": report.snapshot_sha256}
     device.call("POST", f"/reports/{report.id}/payment", json=order)
-    request_issuing(device, report)
+    device.request_issuing(report.id)
 
 
 def download_document(device: Device, report: SignedReport) -> bytes:
     """Wait until the paid report is issued, and return its PDF."""
-    wait_until(lambda: request_issuing(device, report)["document"], f"{report.id} is issued")
-    document = request_issuing(device, report)["document"]
+    document = device.wait_for_document(report.id)
     content = device.download(document["pdfKey"])
     if compute_digest(content) != document["sha256"]:
         raise RuntimeError(f"The PDF of report {report.id} does not match its sha256.")

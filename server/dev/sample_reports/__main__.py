@@ -4,7 +4,6 @@ import base64
 import json
 import os
 import sys
-import time
 from pathlib import Path
 from typing import Annotated
 
@@ -18,8 +17,6 @@ from dev.sample_reports.illustration import illustrate_example
 from dev.sample_reports.ops import build_directory_ops, build_draft_ops, build_signing_ops
 from dev.seed import ACCOUNTS_PATH
 
-ISSUING_TIMEOUT_SECONDS = 180
-POLL_INTERVAL_SECONDS = 0.5
 RESERVATIONS = {
     "move_in": "La fenêtre de la chambre ferme difficilement. Le chauffage n’a pu être essayé "
     "que quelques minutes.",
@@ -35,15 +32,6 @@ def sign_in(client: httpx.Client) -> Device:
     return Device(client, response.json()["token"])
 
 
-def wait_until_issued(device: Device, report_id: str) -> JsonObject:
-    deadline = time.monotonic() + ISSUING_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
-        if document := device.call("POST", f"/reports/{report_id}/issue").json()["document"]:
-            return dict(document)
-        time.sleep(POLL_INTERVAL_SECONDS)
-    sys.exit(f"Report {report_id} is not issued after {ISSUING_TIMEOUT_SECONDS} seconds.")
-
-
 def issue_example(device: Device, example: ExampleReport, uploaded_ids: set[str]) -> JsonObject:
     report_id = example.snapshot["reportId"]
     logo = ExampleFile(draw_logo("Marchand", "Immobilier"), "image/png")
@@ -57,7 +45,7 @@ def issue_example(device: Device, example: ExampleReport, uploaded_ids: set[str]
         uploaded_ids.add(file_id)
     order = {"snapshotSha256": signing_ops[0]["payload"]["sha256"]}
     device.call("POST", f"/dev/reports/{report_id}/payment", json=order)
-    return wait_until_issued(device, report_id)
+    return device.wait_for_document(report_id)
 
 
 def write_samples(client: httpx.Client, output_directory: Path) -> None:

@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 import httpx
 
 from dev.sample_reports.examples import ExampleFile, JsonObject
+from dev.waiting import wait_until
 from palier.media.segments import FileCipher, generate_key, split_into_segments
 from palier.sync.schemas import MAX_OP_COUNT
 
@@ -79,3 +80,11 @@ class Device:
             segments.append(cipher.decrypt_segment(len(segments), response.content))
             if len(segments) == cipher.segment_count:
                 return b"".join(segments)
+
+    def request_issuing(self, report_id: str) -> JsonObject:
+        return dict(self.call("POST", f"/reports/{report_id}/issue").json())
+
+    def wait_for_document(self, report_id: str) -> JsonObject:
+        """Capture the approved payment unless that is done, and return the issued document."""
+        wait_until(lambda: self.request_issuing(report_id)["document"], f"{report_id} is issued")
+        return dict(self.request_issuing(report_id)["document"])

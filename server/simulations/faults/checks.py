@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Iterator
 
-from dev.isolated_services import wait_until
+from dev.waiting import wait_until
 from palier.database import open_transaction
 from palier.documents import audit
 from simulations.faults.workload import BacklogResult, OutageResult, Workload

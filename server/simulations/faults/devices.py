@@ -9,9 +9,9 @@ from uuid import uuid4
 
 import httpx
 
-from dev.isolated_services import WAIT_TIMEOUT_SECONDS, wait_until
 from dev.sample_reports.device import Device, build_op
 from dev.sample_reports.examples import ExampleFile, JsonObject
+from dev.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 from palier.media.segments import SEGMENT_BYTE_COUNT
 
 RETRY_DELAY_SECONDS = 0.3

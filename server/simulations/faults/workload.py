@@ -2,7 +2,7 @@
 
 import time
 from collections import Counter
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import AbstractContextManager, contextmanager
 from dataclasses import dataclass
@@ -10,11 +10,11 @@ from threading import Event
 from uuid import uuid4
 
 import httpx
-from sqlmodel import func, select
+from sqlmodel import select
 
-from dev.isolated_services import wait_until
 from dev.mail_sink import MailSink
 from dev.teams import create_signed_in_team
+from dev.waiting import wait_until
 from palier.billing.ledger import credit_team
 from palier.database import open_transaction
 from palier.documents.models import IssuingJob
@@ -50,10 +50,10 @@ class BacklogResult:
     """Reports that still waited for their PDF once the analysis and the mail had arrived."""
 
 
-def count_issuing_jobs(min_attempt_count: int = 0) -> int:
+def list_attempt_counts() -> Sequence[int]:
+    """Return the number of attempts of each paid report that is not issued yet."""
     with open_transaction() as session:
-        query = select(func.count()).where(IssuingJob.attempt_count >= min_attempt_count)
-        return session.exec(query).one()
+        return session.exec(select(IssuingJob.attempt_count)).all()
 
 
 def measure_seconds(operation: Callable[[], object]) -> float:
@@ -108,7 +108,7 @@ class Workload:
             upload = executor.submit(self.uploader.upload, video_id, video)
             download = executor.submit(download_when_served, self.inspector, video_id)
             self.pay_twice(first_report)
-            wait_until(lambda: count_issuing_jobs(min_attempt_count=1), "a worker starts the PDF")
+            wait_until(lambda: 0 not in list_attempt_counts(), "a worker starts the PDF")
             with outage:
                 self.uploader.may_resume.set()
                 previous_edit_count = self.count_edits()
@@ -143,7 +143,7 @@ class Workload:
         for report in backlog:
             self.pay_twice(report)
         result = BacklogResult(
-            measure_seconds(import_pdf), measure_seconds(receive_code), count_issuing_jobs()
+            measure_seconds(import_pdf), measure_seconds(receive_code), len(list_attempt_counts())
         )
         for report in backlog:
             reports.download_document(self.inspector, report)

@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 
 from PIL import Image
 from pypdf import PdfReader
+from sqlmodel import update
 
 from dev.sample_reports.device import Device, build_op
 from dev.sample_reports.examples import ExampleFile, load_examples
@@ -136,7 +137,8 @@ class SyncedReport:
 
     def make_retry_due(self):
         with open_transaction() as session:
-            session.get(IssuingJob, UUID(self.id)).next_attempt_at = get_current_time()
+            job = update(IssuingJob).filter_by(report_id=UUID(self.id))
+            session.exec(job.values(next_attempt_at=get_current_time()))
 
     def find_download_path(self, mail_sink, party_index=0):
         mail = mail_sink.list_mails(self.snapshot["parties"][party_index]["email"])[-1]

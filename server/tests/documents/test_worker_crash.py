@@ -3,13 +3,13 @@
 import hashlib
 import os
 import signal
-import time
 from uuid import UUID
 
 import pytest
-from sqlmodel import func, select
+from sqlmodel import delete, func, select
 
 from dev import processes
+from dev.waiting import wait_until
 from palier.database import open_transaction
 from palier.documents import tasks
 from palier.documents.models import IssuedDocument, IssuingJob
@@ -17,15 +17,6 @@ from palier.media.models import StoredFile
 from palier.worker import DEFAULT_QUEUE, DOCUMENT_QUEUE, celery_app
 from tests.documents.factories import SyncedReport
 from tests.documents.pausing_worker import STEPS
-
-TIMEOUT_SECONDS = 120
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"{condition} is still false after the timeout."
-        time.sleep(0.05)
 
 
 def count_rows(table, *conditions):
@@ -35,6 +26,9 @@ def count_rows(table, *conditions):
 
 @pytest.fixture(scope="module")
 def control_directory(tmp_path_factory):
+    # The worker would otherwise pause on a report that an earlier test left paid.
+    with open_transaction() as session:
+        session.exec(delete(IssuingJob))
     directory = tmp_path_factory.mktemp("worker")
     command = processes.build_worker_command(f"{DOCUMENT_QUEUE},{DEFAULT_QUEUE}")
     command[command.index("palier.worker")] = "tests.documents.pausing_worker:celery_app"
@@ -50,13 +44,12 @@ def test_a_killed_worker_ends_with_one_document_and_one_capture(
     monkeypatch.setitem(celery_app.conf, "task_always_eager", False)
     (control_directory / f"{step}.request").touch()
     report.pay()
-    wait_until(pid_path.exists)
+    wait_until(pid_path.exists, f"the worker pauses after {step}")
 
     os.kill(int(pid_path.read_text()), signal.SIGKILL)
-    if report.get_status() == "paid":
-        report.make_retry_due()
+    report.make_retry_due()
     tasks.requeue_due_jobs()
-    wait_until(lambda: report.get_status() == "issued")
+    wait_until(lambda: report.get_status() == "issued", "the report is issued")
 
     assert count_rows(IssuedDocument, IssuedDocument.report_id == UUID(report.id)) == 1
     assert count_rows(IssuingJob, IssuingJob.report_id == UUID(report.id)) == 0

@@ -6,14 +6,12 @@ from ipaddress import ip_address
 
 import aiosmtplib
 import pytest
-from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 from cryptography import x509
 from pydantic import SecretStr
 
 from dev.certificates import create_credential
-from dev.mail_sink import MailSink
-from dev.stand_ins import find_free_port
+from dev.stand_ins import find_free_port, run_mail_sink
 from palier.mail.delivery import send_over_smtp
 from tests.mail.factories import build_mail
 
@@ -41,26 +39,23 @@ def relay(certificate_directory, override_settings, monkeypatch):
     context.load_cert_chain(
         certificate_directory / "relay.pem", certificate_directory / "relay.key"
     )
-    controller = Controller(
-        MailSink(),
-        hostname=HOST,
-        port=find_free_port(),
-        tls_context=context,
-        require_starttls=True,
-        authenticator=check_login,
-        auth_required=True,
-        enable_SMTPUTF8=False,
-    )
+    port = find_free_port()
     override_settings(
-        smtp_port=controller.port,
+        smtp_port=port,
         smtp_start_tls=True,
         smtp_username=USERNAME,
         smtp_password=SecretStr(PASSWORD),
     )
     monkeypatch.setenv("SSL_CERT_FILE", str(certificate_directory / "root.pem"))
-    controller.start()
-    yield controller.handler
-    controller.stop()
+    with run_mail_sink(
+        port,
+        tls_context=context,
+        require_starttls=True,
+        authenticator=check_login,
+        auth_required=True,
+        enable_SMTPUTF8=False,
+    ) as sink:
+        yield sink
 
 
 def test_mail_is_delivered_with_starttls_and_a_password(relay):
