@@ -60,8 +60,8 @@ def build_rooms(report: Report) -> list[SyncedRow]:
     return rows
 
 
-def build_draft(home: Property, tenant: Contact, landlord: Contact) -> list[SyncedRow]:
-    report = Report(team_id=home.team_id, property_id=home.id, type="move_in")
+def build_draft(rental_property: Property, tenant: Contact, landlord: Contact) -> list[SyncedRow]:
+    report = Report(team_id=rental_property.team_id, property_id=rental_property.id, type="move_in")
     in_report: dict[str, Any] = {"team_id": report.team_id, "report_id": report.id}
     return [
         report,

@@ -21,10 +21,10 @@ from palier.teams.queries import find_account, list_received_invitations
 
 
 def send_code(session: Session, request: CodeRequest, client_id: str) -> None:
-    """A newcomer's mail announces their newest invitation, which the code then accepts."""
+    """A new user's mail announces their newest invitation, which the code then accepts."""
     invitations = list_received_invitations(session, request.email)
-    is_newcomer = find_account(session, request.email) is None
-    invitation = invitations[0] if is_newcomer and invitations else None
+    is_new_user = find_account(session, request.email) is None
+    invitation = invitations[0] if is_new_user and invitations else None
     attempt = AddressAttempt(request.email, client_id)
     code = create_code(session, attempt, invitation.id if invitation else None)
     mail = build_code_mail(request.email, request.language, code, invitation)

@@ -6,6 +6,6 @@ class BillingSettings(BaseSettings):
     report_price_cents: NonNegativeInt = 990
     """Price of issuing one report, in euro cents."""
     opening_balance_cents: NonNegativeInt = 0
-    """Credit that a new team starts with, in euro cents."""
+    """Credit of the team that a sign-up creates, in euro cents."""
     payment_instructions: str
     """Text that tells a team how to add funds, such as the operator's IBAN."""

@@ -5,8 +5,9 @@ import hashlib
 from collections.abc import Iterator
 
 from cryptography.exceptions import InvalidTag
-from sqlmodel import Session, col, select
+from sqlmodel import Session, select
 
+from palier.documents.archive import list_versions
 from palier.documents.models import ArchivedVideo, DocumentVersion, IssuedDocument
 from palier.documents.timestamps import is_token_intact
 from palier.errors import ApiError
@@ -42,9 +43,7 @@ def find_video_damage(
 def find_damage(session: Session, document: IssuedDocument) -> Iterator[str]:
     """Yield one line for each damaged file of the document."""
     name = f"document {document.id} (report {document.report_id})"
-    versions = session.exec(
-        select(DocumentVersion).where(DocumentVersion.document_id == document.id)
-    ).all()
+    versions = list_versions(session, document.id)
     videos = session.exec(select(ArchivedVideo).where(ArchivedVideo.document_id == document.id))
     if not any(version.number == 1 for version in versions):
         yield f"{name}: The issued version has no record."
@@ -60,8 +59,3 @@ def find_damage(session: Session, document: IssuedDocument) -> Iterator[str]:
             damage = str(error) or repr(error)
         if damage:
             yield f"{name}, file {row.file_id}: {damage}"
-
-
-def list_documents(session: Session) -> list[IssuedDocument]:
-    documents = select(IssuedDocument).where(col(IssuedDocument.deleted_at).is_(None))
-    return list(session.exec(documents.order_by(col(IssuedDocument.issued_at))))

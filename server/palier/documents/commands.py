@@ -1,6 +1,7 @@
 import typer
 
 from palier.database import open_transaction
+from palier.documents.archive import list_documents
 
 commands = typer.Typer()
 
@@ -12,7 +13,7 @@ def verify_archive() -> None:
     from palier.documents import audit
 
     with open_transaction() as session:
-        documents = audit.list_documents(session)
+        documents = list_documents(session)
     damaged_count = 0
     for document in documents:
         with open_transaction() as session:

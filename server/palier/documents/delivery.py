@@ -23,7 +23,7 @@ from palier.settings import get_settings
 
 logger = logging.getLogger(__name__)
 
-MAX_ADDRESS_LENGTH = 120
+MAX_PROPERTY_ADDRESS_LENGTH = 120
 MAX_RECIPIENT_COUNT = 50
 
 
@@ -55,7 +55,7 @@ def list_recipients(report: SignedReport) -> list[str]:
 def build_mail(kind: str, snapshot: ReportSnapshot, recipient: str, **values: str) -> Mail:
     messages = get_messages(snapshot.language)
     address = f"{snapshot.property.address_line1}, {snapshot.property.city}"
-    values["address"] = " ".join(address.split())[:MAX_ADDRESS_LENGTH]
+    values["address"] = " ".join(address.split())[:MAX_PROPERTY_ADDRESS_LENGTH]
     values["title"] = get_labels(snapshot.language)["type"][snapshot.type]
     return Mail(
         recipient=recipient,

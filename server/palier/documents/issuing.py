@@ -17,10 +17,9 @@ from palier.documents.signed_report import (
 )
 from palier.documents.tasks import dispatch_issuing
 from palier.errors import ApiError
+from palier.reports.lifecycle import PAID_STATUSES
 from palier.reports.models import Report
 from palier.sync.cursor import lock_team
-
-CAPTURED_STATUSES = ("paid", "issued")
 
 
 def capture_report(session: Session, report: Report) -> None:
@@ -30,7 +29,7 @@ def capture_report(session: Session, report: Report) -> None:
 
     lock_team(session, report.team_id)
     session.refresh(report)
-    if report.status in CAPTURED_STATUSES:
+    if report.status in PAID_STATUSES:
         return
     payments.require_same_snapshot(session, report, signed_report.sha256)
     payments.capture_payment(session, report)
@@ -40,7 +39,7 @@ def capture_report(session: Session, report: Report) -> None:
 
 def request_issuing(session: Session, team_id: UUID, report_id: UUID) -> IssuingStatus:
     report = get_report(session, team_id, report_id)
-    if report.status not in CAPTURED_STATUSES:
+    if report.status not in PAID_STATUSES:
         capture_report(session, report)
     documents = select(IssuedDocument).where(
         IssuedDocument.team_id == team_id, IssuedDocument.report_id == report_id

@@ -32,7 +32,7 @@ from palier.sync.cursor import lock_team, save_synced_row
 logger = logging.getLogger(__name__)
 
 FIRST_RETRY_DELAY = timedelta(seconds=10)
-MAX_RETRY_DOUBLINGS = 6
+MAX_RETRY_EXPONENT = 6
 
 
 def lock_job(session: Session, report_id: UUID) -> IssuingJob | None:
@@ -46,7 +46,7 @@ def claim_attempt(report_id: UUID) -> bool:
         job = lock_job(session, report_id)
         if job is None or job.next_attempt_at > get_current_time():
             return False
-        delay = FIRST_RETRY_DELAY * 2 ** min(job.attempt_count, MAX_RETRY_DOUBLINGS)
+        delay = FIRST_RETRY_DELAY * 2 ** min(job.attempt_count, MAX_RETRY_EXPONENT)
         job.next_attempt_at = get_current_time() + delay
         job.attempt_count += 1
         logger.info("Issuing report %s, attempt %d", report_id, job.attempt_count)

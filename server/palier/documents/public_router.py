@@ -5,15 +5,15 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Header, Response
 from fastapi.responses import StreamingResponse
-from sqlmodel import Session, col, select
+from sqlmodel import col, select
 
 from palier.database import DatabaseSession
+from palier.documents.archive import get_version, list_versions
 from palier.documents.delivery import hash_link_token
-from palier.documents.models import ArchivedVideo, DocumentVersion, DownloadLink, IssuedDocument
+from palier.documents.models import ArchivedVideo, DownloadLink, IssuedDocument
 from palier.documents.rendering import get_messages
 from palier.documents.seal import format_video_file_name
 from palier.documents.verification_page import render_verification_page
-from palier.errors import ApiError
 from palier.media import files
 from palier.media.models import StoredFile
 from palier.schemas import Language
@@ -26,18 +26,6 @@ def get_page_language(accept_language: Annotated[str, Header()] = "fr") -> Langu
 
 
 PageLanguage = Annotated[Language, Depends(get_page_language)]
-
-
-def list_versions(session: Session, document_id: UUID) -> list[DocumentVersion]:
-    versions = select(DocumentVersion).where(DocumentVersion.document_id == document_id)
-    return list(session.exec(versions.order_by(col(DocumentVersion.number))))
-
-
-def get_version(session: Session, document_id: UUID, number: int) -> DocumentVersion:
-    for version in list_versions(session, document_id):
-        if version.number == number:
-            return version
-    raise ApiError(404, "not_found", f"The document has no version {number}.")
 
 
 def build_download_headers(file_name: str) -> dict[str, str]:

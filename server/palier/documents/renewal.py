@@ -11,6 +11,7 @@ from sqlmodel import Session, col, select
 from palier.columns import get_current_time
 from palier.database import open_transaction
 from palier.documents import timestamps, versions
+from palier.documents.archive import list_versions
 from palier.documents.authority import TimestampAuthority
 from palier.documents.models import DocumentVersion, IssuedDocument
 from palier.media import files
@@ -35,19 +36,16 @@ def list_renewable_document_ids() -> list[UUID]:
         return []
     current_expiry = timestamps.probe_authority(TimestampAuthority()).certificate_expires_at
     document_ids = [document_id for document_id, expiry in due_documents if expiry < current_expiry]
-    if stuck_count := len(due_documents) - len(document_ids):
-        logger.error("%d documents need an authority whose certificate expires later", stuck_count)
+    if skipped_count := len(due_documents) - len(document_ids):
+        logger.error(
+            "%d documents need an authority whose certificate expires later", skipped_count
+        )
     return document_ids
 
 
 def renew_document(session: Session, document_id: UUID) -> None:
     document = session.get_one(IssuedDocument, document_id)
-    previous = session.exec(
-        select(DocumentVersion)
-        .where(DocumentVersion.document_id == document_id)
-        .order_by(col(DocumentVersion.number).desc())
-        .limit(1)
-    ).one()
+    previous = list_versions(session, document_id)[-1]
     authority = TimestampAuthority()
     current_expiry = timestamps.probe_authority(authority).certificate_expires_at
     if current_expiry <= previous.certificate_expires_at:

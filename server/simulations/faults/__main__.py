@@ -32,7 +32,7 @@ def run_workload(
     workload: Workload, outages: dict[str, AbstractContextManager[None]]
 ) -> dict[str, object]:
     results, violations = {}, list[str]()
-    with workload.keep_editing():
+    with workload.run_editors():
         for name, outage in outages.items():
             result = workload.run_outage(outage)
             print(f"{name}: {result}", file=sys.stderr)

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 
 from dev.waiting import wait_until
 from palier.database import open_transaction
-from palier.documents import audit
+from palier.documents import archive, audit
 from simulations.faults.workload import BacklogResult, OutageResult, Workload
 from simulations.reports import SignedReport
 
@@ -14,13 +14,13 @@ EXPECTED_FAILURES = {
     "postgresql": "database_unavailable",
     "media_volume": "storage_full",
 }
-OUTAGES_THAT_SPARE_SYNC = ("workers", "redis", "media_volume")
+SYNC_INDEPENDENT_SERVICES = ("workers", "redis", "media_volume")
 
 
 def check_outage(name: str, result: OutageResult) -> Iterator[str]:
     if not result.is_video_intact:
         yield f"{name}: the served video differs from the uploaded one."
-    if name in OUTAGES_THAT_SPARE_SYNC and result.edits_during_outage == 0:
+    if name in SYNC_INDEPENDENT_SERVICES and result.edits_during_outage == 0:
         yield f"{name}: no edit synced during the outage."
     expected_codes = {EXPECTED_FAILURES[name]} if name in EXPECTED_FAILURES else set()
     if result.failed_requests.keys() != expected_codes:
@@ -71,5 +71,5 @@ def check_documents(workload: Workload) -> Iterator[str]:
 
 def check_archive() -> Iterator[str]:
     with open_transaction() as session:
-        for document in audit.list_documents(session):
+        for document in archive.list_documents(session):
             yield from audit.find_damage(session, document)

@@ -43,15 +43,15 @@ class RetryingDevice(Device):
 
 
 class PausingUploader(RetryingDevice):
-    """Stops after a file's first segment until `may_resume` is set."""
+    """Stops after a file's first segment until `resume_requested` is set."""
 
     def __init__(self, client: httpx.Client, token: str) -> None:
         super().__init__(client, token)
-        self.may_resume = Event()
+        self.resume_requested = Event()
 
     def send(self, method: str, path: str, **options: Any) -> httpx.Response:
         if options["headers"]["X-Segment-Index"] != "0":
-            self.may_resume.wait(WAIT_TIMEOUT_SECONDS)
+            self.resume_requested.wait(WAIT_TIMEOUT_SECONDS)
         return super().send(method, path, **options)
 
 

@@ -38,19 +38,19 @@ def provide_small_volume(volume: Path | None, mount_point: Path) -> Iterator[Pat
 
 @contextmanager
 def fill_volume(directory: Path) -> Iterator[None]:
-    ballast_path = directory / "ballast"
-    with ballast_path.open("wb", buffering=0) as ballast:
+    filler_path = directory / "filler"
+    with filler_path.open("wb", buffering=0) as filler_file:
         try:
             while True:
-                ballast.write(bytes(2**20))
+                filler_file.write(bytes(2**20))
         except OSError as error:
             if error.errno != errno.ENOSPC:
                 raise
-        ballast.truncate(ballast.tell() - REMAINING_BYTE_COUNT)
+        filler_file.truncate(filler_file.tell() - REMAINING_BYTE_COUNT)
     try:
         yield
     finally:
-        ballast_path.unlink()
+        filler_path.unlink()
 
 
 @contextmanager

@@ -74,10 +74,12 @@ class Workload:
         self.paid_reports: list[reports.SignedReport] = []
 
     @contextmanager
-    def keep_editing(self) -> Iterator[None]:
+    def run_editors(self) -> Iterator[None]:
         stop_requested = Event()
         with ThreadPoolExecutor(EDITOR_COUNT) as executor:
-            futures = [executor.submit(each.edit_until, stop_requested) for each in self.editors]
+            futures = [
+                executor.submit(editor.edit_until, stop_requested) for editor in self.editors
+            ]
             try:
                 yield
             finally:
@@ -103,14 +105,14 @@ class Workload:
         first_report, second_report = (reports.sign_report(self.inspector) for _ in range(2))
         video, video_id = build_video(), str(uuid4())
         previous_failures = self.count_failures()
-        self.uploader.may_resume.clear()
+        self.uploader.resume_requested.clear()
         with ThreadPoolExecutor(3) as executor:
             upload = executor.submit(self.uploader.upload, video_id, video)
             download = executor.submit(download_when_served, self.inspector, video_id)
             self.pay_twice(first_report)
             wait_until(lambda: 0 not in list_attempt_counts(), "a worker starts the PDF")
             with outage:
-                self.uploader.may_resume.set()
+                self.uploader.resume_requested.set()
                 previous_edit_count = self.count_edits()
                 payment = executor.submit(self.pay_twice, second_report)
                 time.sleep(OUTAGE_SECONDS)

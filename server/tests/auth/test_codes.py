@@ -77,8 +77,10 @@ def test_wrong_code_is_refused(client, email, code):
     assert get_refusal(verify_code(client, email, build_wrong_code(code))) == (400, "invalid_code")
 
 
-def test_code_of_another_address_is_refused(client, owner, code):
-    assert verify_code(client, owner.email, code).status_code == 400
+def test_code_of_another_address_is_refused(client, mail_sink, owner, code):
+    request_code(client, mail_sink, owner.email)
+
+    assert get_refusal(verify_code(client, owner.email, code)) == (400, "invalid_code")
 
 
 def test_code_request_does_not_reveal_whether_the_account_exists(client, owner, email):

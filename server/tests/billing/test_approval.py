@@ -1,7 +1,8 @@
 from fastapi.testclient import TestClient
 
 from palier.main import create_app
-from tests.documents.factories import SyncedReport, add_funds, get_error
+from tests.auth.steps import get_refusal
+from tests.documents.factories import SyncedReport, add_funds
 
 
 def test_approval_charges_nothing(client, member):
@@ -17,14 +18,14 @@ def test_approval_charges_nothing(client, member):
 def test_a_short_balance_fails_the_order(client, owner):
     add_funds(owner, 989)
 
-    assert get_error(SyncedReport(client, owner).approve()) == (402, "insufficient_balance")
+    assert get_refusal(SyncedReport(client, owner).approve()) == (402, "insufficient_balance")
 
 
 def test_a_report_that_lacks_a_signature_cannot_be_paid(client, owner):
     add_funds(owner)
     report = SyncedReport(client, owner, signature_count=2)
 
-    assert get_error(report.approve()) == (409, "report_not_signed")
+    assert get_refusal(report.approve()) == (409, "report_not_signed")
 
 
 def test_an_order_must_name_the_signed_snapshot(client, owner):
@@ -32,7 +33,7 @@ def test_an_order_must_name_the_signed_snapshot(client, owner):
 
     response = SyncedReport(client, owner).approve(sha256="0" * 64)
 
-    assert get_error(response) == (409, "snapshot_changed")
+    assert get_refusal(response) == (409, "snapshot_changed")
 
 
 def test_another_team_cannot_pay_for_the_report(client, owner, other_team_owner):
@@ -40,7 +41,7 @@ def test_another_team_cannot_pay_for_the_report(client, owner, other_team_owner)
     report = SyncedReport(client, owner)
     report.user = other_team_owner
 
-    assert get_error(report.approve()) == (404, "not_found")
+    assert get_refusal(report.approve()) == (404, "not_found")
 
 
 def test_production_has_no_test_approval_route(client, owner):

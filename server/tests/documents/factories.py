@@ -65,10 +65,6 @@ def add_funds(user, amount_cents=5000):
         ledger.credit_team(session, user.team_id, amount_cents)
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def read_pdf_text(content):
     return " ".join(
         " ".join(page.extract_text() for page in PdfReader(BytesIO(content)).pages).split()

@@ -16,6 +16,7 @@ from palier.documents.models import IssuingJob
 from palier.media import files
 from palier.media.volume import get_file_directory
 from palier.settings import get_settings
+from tests.auth.steps import get_refusal
 from tests.documents.factories import (
     LOGO_SIZE,
     PHOTO_SIZE,
@@ -23,7 +24,6 @@ from tests.documents.factories import (
     SyncedReport,
     add_funds,
     build_example,
-    get_error,
 )
 from tests.media.factories import build_jpeg
 
@@ -36,7 +36,7 @@ def refund_report(report):
 
 
 @pytest.fixture
-def stuck_report(client, owner, monkeypatch, unreachable_url):
+def unissued_report(client, owner, monkeypatch, unreachable_url):
     """A report that was paid while the authority was down."""
     with monkeypatch.context() as patch:
         patch.setattr(get_settings(), "timestamp_url", unreachable_url)
@@ -105,7 +105,7 @@ def test_a_cancelled_payment_leaves_the_report_signed(client, owner):
 
     response = report.request_issue()
 
-    assert get_error(response) == (402, "payment_required")
+    assert get_refusal(response) == (402, "payment_required")
     assert (report.get_status(), report.list_ledger_amounts("charge")) == ("signed", [])
 
 
@@ -116,7 +116,7 @@ def test_two_approved_orders_cannot_overdraw_the_balance(client, owner):
     second.approve()
     first.request_issue()
 
-    assert get_error(second.request_issue()) == (402, "insufficient_balance")
+    assert get_refusal(second.request_issue()) == (402, "insufficient_balance")
 
 
 def test_a_report_reopened_after_approval_is_not_captured(client, owner):
@@ -125,7 +125,7 @@ def test_a_report_reopened_after_approval_is_not_captured(client, owner):
 
     report.reopen()
 
-    assert get_error(report.request_issue()) == (409, "report_not_signed")
+    assert get_refusal(report.request_issue()) == (409, "report_not_signed")
     assert report.list_ledger_amounts("charge") == []
 
 
@@ -137,7 +137,7 @@ def test_an_approval_does_not_cover_a_later_snapshot(client, owner):
 
     report.sign_again()
 
-    assert get_error(report.upload_files().request_issue()) == (409, "snapshot_changed")
+    assert get_refusal(report.upload_files().request_issue()) == (409, "snapshot_changed")
     assert report.list_ledger_amounts("charge") == []
 
 
@@ -147,7 +147,7 @@ def test_a_signature_without_a_drawing_blocks_the_capture(client, owner):
     report.device.push(report.signature_ops[2:])
     report.approve("/dev")
 
-    assert get_error(report.request_issue()) == (409, "report_not_signed")
+    assert get_refusal(report.request_issue()) == (409, "report_not_signed")
 
 
 def test_a_pending_upload_blocks_the_capture(client, owner):
@@ -155,7 +155,7 @@ def test_a_pending_upload_blocks_the_capture(client, owner):
     report.example.files.popitem()
     report.upload_files().approve("/dev")
 
-    assert get_error(report.request_issue()) == (409, "media_pending")
+    assert get_refusal(report.request_issue()) == (409, "media_pending")
     assert report.list_ledger_amounts("charge") == []
 
 
@@ -165,7 +165,7 @@ def test_a_file_other_than_the_signed_one_blocks_the_capture(client, owner):
     report.example.files[logo_id] = ExampleFile(build_jpeg(colour="red"))
     report.upload_files().approve("/dev")
 
-    assert get_error(report.request_issue()) == (409, "media_damaged")
+    assert get_refusal(report.request_issue()) == (409, "media_damaged")
 
 
 def test_a_file_damaged_on_disk_blocks_the_capture(client, owner):
@@ -176,7 +176,7 @@ def test_a_file_damaged_on_disk_blocks_the_capture(client, owner):
     for path in get_file_directory(file).iterdir():
         path.write_bytes(path.read_bytes()[:-1])
 
-    assert get_error(report.request_issue()) == (409, "media_damaged")
+    assert get_refusal(report.request_issue()) == (409, "media_damaged")
 
 
 def test_an_incomplete_snapshot_blocks_the_capture(client, owner):
@@ -187,7 +187,7 @@ def test_an_incomplete_snapshot_blocks_the_capture(client, owner):
 
     response = report.request_issue()
 
-    assert get_error(response) == (409, "snapshot_invalid")
+    assert get_refusal(response) == (409, "snapshot_invalid")
     assert "item_condition_missing" in response.json()["message"]
 
 
@@ -200,49 +200,49 @@ def test_another_team_cannot_reach_the_report(
     assert client.request(method, path, headers=other_team_owner.headers).status_code == 404
 
 
-def test_an_unreachable_authority_leaves_the_report_paid(stuck_report):
-    assert stuck_report.request_issue().json() == {"status": "paid", "document": None}
+def test_an_unreachable_authority_leaves_the_report_paid(unissued_report):
+    assert unissued_report.request_issue().json() == {"status": "paid", "document": None}
 
 
-def test_a_retry_waits_for_its_delay(stuck_report):
-    tasks.issue_document(stuck_report.id)
+def test_a_retry_waits_for_its_delay(unissued_report):
+    tasks.issue_document(unissued_report.id)
 
     with open_transaction() as session:
-        assert session.get(IssuingJob, UUID(stuck_report.id)).attempt_count == 1
+        assert session.get(IssuingJob, UUID(unissued_report.id)).attempt_count == 1
 
 
-def test_the_periodic_task_issues_once_the_authority_is_back(stuck_report):
-    stuck_report.make_retry_due()
+def test_the_periodic_task_issues_once_the_authority_is_back(unissued_report):
+    unissued_report.make_retry_due()
 
     tasks.requeue_due_jobs()
 
-    assert stuck_report.get_status() == "issued"
-    assert stuck_report.list_ledger_amounts("charge") == [-990]
+    assert unissued_report.get_status() == "issued"
+    assert unissued_report.list_ledger_amounts("charge") == [-990]
 
 
-def test_a_refund_returns_the_report_to_signed(stuck_report):
-    CliRunner().invoke(app, ["refund-payment", stuck_report.id], catch_exceptions=False)
-    tasks.issue_document(stuck_report.id)
+def test_a_refund_returns_the_report_to_signed(unissued_report):
+    CliRunner().invoke(app, ["refund-payment", unissued_report.id], catch_exceptions=False)
+    tasks.issue_document(unissued_report.id)
 
-    assert stuck_report.get_status() == "signed"
-    assert stuck_report.list_ledger_amounts("refund") == [990]
-
-
-def test_a_refunded_report_can_be_paid_again(stuck_report):
-    CliRunner().invoke(app, ["refund-payment", stuck_report.id], catch_exceptions=False)
-
-    stuck_report.approve()
-    stuck_report.request_issue()
-
-    assert stuck_report.get_status() == "issued"
+    assert unissued_report.get_status() == "signed"
+    assert unissued_report.list_ledger_amounts("refund") == [990]
 
 
-def test_simultaneous_refunds_credit_once(stuck_report):
+def test_a_refunded_report_can_be_paid_again(unissued_report):
+    CliRunner().invoke(app, ["refund-payment", unissued_report.id], catch_exceptions=False)
+
+    unissued_report.approve()
+    unissued_report.request_issue()
+
+    assert unissued_report.get_status() == "issued"
+
+
+def test_simultaneous_refunds_credit_once(unissued_report):
     with ThreadPoolExecutor(4) as executor:
-        futures = [executor.submit(refund_report, stuck_report) for _ in range(4)]
+        futures = [executor.submit(refund_report, unissued_report) for _ in range(4)]
 
     assert sum(future.exception() is None for future in futures) == 1
-    assert stuck_report.list_ledger_amounts("refund") == [990]
+    assert unissued_report.list_ledger_amounts("refund") == [990]
 
 
 def test_a_refund_during_a_successful_attempt_is_refused(client, owner, monkeypatch):

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 
 from PIL import ExifTags, Image
 
+from dev.sample_reports.device import Device
 from palier.database import open_transaction
 from palier.media.files import write_bytes
 from palier.media.segments import (
@@ -73,14 +74,4 @@ class DeviceFile:
 
 
 def download_file(client, user, file_id):
-    """Download and decrypt a file as a device does."""
-    content, index, segment_count = b"", 0, 1
-    while index < segment_count:
-        response = client.get(f"/media/{file_id}?segment={index}", headers=user.headers)
-        response.raise_for_status()
-        segment_count = int(response.headers["X-Segment-Count"])
-        key = base64.b64decode(response.headers["X-File-Key"])
-        cipher = FileCipher(UUID(str(file_id)), key, segment_count)
-        content += cipher.decrypt_segment(index, response.content)
-        index += 1
-    return content
+    return Device(client, user.token).download(str(file_id))
