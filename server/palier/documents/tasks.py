@@ -1,4 +1,4 @@
-"""The API imports this module to send jobs, so WeasyPrint and pyHanko load inside the tasks."""
+"""The API imports this module to send jobs, so the PDF libraries load inside the tasks."""
 
 from typing import Any
 from uuid import UUID

@@ -1,10 +1,9 @@
 import pytest
 
 from dev.stand_ins import find_free_port
-from palier.documents import pdf
 from palier.settings import get_settings
 from tests.accounts import create_member
-from tests.documents.factories import SyncedReport, build_example, create_replaying_renderer
+from tests.documents.factories import SyncedReport, build_example
 
 
 @pytest.fixture(scope="session")
@@ -12,12 +11,6 @@ def issued_report(client):
     """A complete move-in that tests only read."""
     example = build_example(room_count=2)
     return SyncedReport(client, create_member(), example, "La sonnette grésille.").pay()
-
-
-@pytest.fixture
-def replayed_rendering(monkeypatch):
-    """Skip the layout of reports that a test issues. Fixtures of a wider scope still render."""
-    monkeypatch.setattr(pdf, "render_pages", create_replaying_renderer())
 
 
 @pytest.fixture

@@ -2,7 +2,6 @@
 
 import json
 import re
-from functools import cache
 from io import BytesIO
 from uuid import UUID, uuid4
 
@@ -162,16 +161,3 @@ def render_pdf(snapshot, read_file=lambda _: build_jpeg(), level="test"):
     seal = Seal("https://palier.example/verify/1", level, [])
     pdf.write_pdf(build_signed_report(snapshot), seal, read_file, output)
     return output.getvalue()
-
-
-@cache
-def create_replaying_renderer():
-    """Return a `render_pages` that writes one PDF rendered now, for tests that read no page."""
-    content = render_pdf(build_minimal_example().snapshot)
-    page_count = len(PdfReader(BytesIO(content)).pages)
-
-    def replay_pages(_report, _seal, _read_file, output):
-        output.write(content)
-        return page_count
-
-    return replay_pages

@@ -7,7 +7,6 @@ from pathlib import Path
 from palier.documents import delivery, pdf, pipeline, timestamps, versions
 from palier.mail import outbox
 from palier.worker import celery_app
-from tests.documents.factories import create_replaying_renderer
 
 __all__ = ["STEPS", "celery_app"]
 
@@ -41,6 +40,5 @@ def install_pause(name, control_directory):
 
 
 if directory := os.environ.get("PAUSE_CONTROL_DIRECTORY"):
-    pdf.render_pages = create_replaying_renderer()
     for step_name in STEPS:
         install_pause(step_name, Path(directory))

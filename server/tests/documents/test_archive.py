@@ -27,8 +27,6 @@ from tests.accounts import create_member
 from tests.documents.external_tools import require_program, run_openssl_verification, run_verapdf
 from tests.documents.factories import SyncedReport, change_one_byte
 
-pytestmark = pytest.mark.usefixtures("replayed_rendering")
-
 
 def find_document(report):
     with open_transaction() as session:

@@ -27,8 +27,6 @@ from tests.documents.factories import (
 )
 from tests.media.factories import build_jpeg
 
-pytestmark = pytest.mark.usefixtures("replayed_rendering")
-
 
 def refund_report(report):
     with open_transaction() as session:

@@ -6,6 +6,7 @@ import pytest
 from pypdf import PdfReader
 
 from palier.documents import pdf, seal
+from palier.documents.image_proxies import RenderingError
 from palier.documents.rendering import get_labels
 from palier.documents.snapshot import parse_snapshot
 from tests.documents.external_tools import require_program, run_verapdf
@@ -133,7 +134,7 @@ def test_a_video_over_the_limit_is_archived_and_listed_by_digest(
     [pytest.param({}.__getitem__, id="missing"), pytest.param(lambda _: b"\xff\xd8", id="corrupt")],
 )
 def test_a_bad_image_fails_the_build(read_file):
-    with pytest.raises(pdf.RenderingError):
+    with pytest.raises(RenderingError):
         render_pdf(build_example().snapshot, read_file)
 
 
@@ -141,7 +142,7 @@ def test_the_renderer_loads_nothing_but_the_files_of_the_report(tmp_path):
     fetcher = pdf.DocumentFetcher({UUID(int=1): b""}.__getitem__)
 
     with pytest.raises(ValueError, match="may not load"):
-        fetcher.fetch(tmp_path.as_uri())
+        fetcher.fetch_url(tmp_path.as_uri())
 
 
 @pytest.mark.parametrize(("field", "value"), [("path", 'M0 0"/><image'), ("colour", "url(#a)")])

@@ -1,11 +1,10 @@
-/* Shared by the PDF and the preview. WeasyPrint's time grows with the number of boxes, so rows and figures have few elements. */
+/* Shared by the PDF and the preview. */
 html { color: #171717; background: #fff; font: 8.5pt/1.4 Inter, system-ui, sans-serif; overflow-wrap: break-word; }
 body, h1, h2, h3, p, figure { margin: 0; }
-img { image-orientation: none; }
 strong, b { font-weight: 600; }
 a { color: #204079; text-decoration: none; }
 section { margin-top: 2.6em; }
-h2 { margin-bottom: 0.6em; color: #14284b; font-size: 1.6em; font-weight: 700; line-height: 1.2; letter-spacing: -0.01em; }
+h2 { margin-bottom: 0.6em; color: #14284b; font-size: 1.6em; font-weight: 700; line-height: 1.3; letter-spacing: -0.01em; }
 .room h2 { margin-bottom: 0; padding: 0.45em 0.48em; border-radius: 0.35em 0.35em 0 0; color: #fff; background: #14284b; font-size: 1.3em; }
 .text { white-space: pre-line; }
 .unbroken { white-space: nowrap; }
@@ -49,18 +48,19 @@ h1 { margin: 0.2em 0 0.65em; font-size: 3.7em; font-weight: 700; line-height: 1.
 
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
 th { padding: 0.5em 0.7em; color: #204079; background: #eaf0f9; font-size: 0.88em; font-weight: 600; text-align: left; }
+.title th { padding: 0; background: none; font-size: 1em; }
 td { padding: 0.5em 0.62em; border-bottom: 0.5pt solid #d7dde7; vertical-align: top; }
 td.name { font-weight: 600; }
 td.name .muted { font-weight: 400; }
 th.wide { width: 37%; }
-th.name { width: 24%; }
-th.quantity { width: 4%; }
-th.condition { width: 14%; }
+th.name, col.name { width: 24%; }
+col.quantity { width: 6%; }
+th.condition, col.condition { width: 14%; }
 .changes th.condition { width: 16%; }
 .number, .quantity { text-align: right; }
 td.number { padding-left: 0; }
-.comparison th.name { width: 16%; }
-.comparison th.state { width: 14%; }
+.comparison col.name { width: 16%; }
+.comparison col.state { width: 15.5%; }
 .comparison .state { padding-right: 0; }
 .comparison .observations { font-size: 0.92em; }
 .side { border-left: 0.5pt solid #d7dde7; }

@@ -29,9 +29,10 @@
   figure { width: 48%; }
 
   table { table-layout: auto; }
-  .items thead, .meters thead { display: none; }
-  .items, .items tbody, .meters, .meters tbody { display: block; }
+  .items colgroup, .items thead tr:not(.title), .meters thead { display: none; }
+  .items, .items thead, .items tbody, .title th, .meters, .meters tbody { display: block; }
   .items tr, .meters tr { display: flex; flex-wrap: wrap; gap: 2px 10px; padding: 10px 0; border-top: 1px solid #d7dde7; }
+  .items tr.title { display: block; padding: 0; }
   .items td, .meters td { min-width: 0; padding: 0; border: 0; background: none; }
   .items td.name { flex: 1; }
   .items td.observations, .changes td.name, .comparison td.name, .comparison td.state, .meters td:first-child { flex: 0 0 100%; }
