@@ -1,5 +1,5 @@
 """A rule-based parser from a transcript to item proposals.
 
-The stages are `tagging`, `disambiguation`, `corrections`, `anaphora`, `segmentation` and
-`observations`. `proposals` chains them.
+The stages are `tagging`, `disambiguation`, `corrections`, `negations`, `anaphora`,
+`segmentation`, `observations` and `coordination`. `proposals` chains them.
 """

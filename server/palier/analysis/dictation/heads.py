@@ -2,12 +2,19 @@
 
 from collections.abc import Sequence
 
-from palier.analysis.dictation.components import SURFACE_KEYS, can_belong_to
+from palier.analysis.dictation.components import (
+    BEDDING_KEYS,
+    CATEGORY_KEYS,
+    FITTING_KEYS,
+    ROOM_SURFACE_KEYS,
+    SURFACE_KEYS,
+    can_belong_to,
+)
 from palier.analysis.dictation.mentions import Mention
 from palier.analysis.dictation.phrases import (
     ARTICLES,
-    CONDITIONS,
     DEFECTS,
+    GRADES,
     LOCATIONS,
     NOUNS,
     Kind,
@@ -17,87 +24,75 @@ from palier.analysis.dictation.phrases import (
     get_phrase,
     skip_kinds,
 )
-from palier.catalog.lookup import normalize_text
+from palier.analysis.dictation.prefixes import find_leading_defect_start
+from palier.analysis.dictation.syntax import (
+    MODIFIERS,
+    NOUN_LINKS,
+    find_governor,
+    find_governor_index,
+    find_own_condition,
+)
 
-MODIFIERS = {Kind.ATTRIBUTE, Kind.PRENOMINAL, Kind.POSITION, Kind.INTENSIFIER}
-PREDICATE_LINKS = {*MODIFIERS, Kind.COPULA, Kind.NEGATION, Kind.PAUSE, Kind.OF, Kind.ON, Kind.ROOM}
 APPOSITION_GOVERNORS = {Kind.ITEM, Kind.ATTRIBUTE, Kind.BOUNDARY}
-DECISIVE_CONDITIONS = {Kind.GRADE, Kind.SHORT_GRADE}
-
-
-def find_own_condition(phrases: Sequence[Phrase], index: int) -> Phrase | None:
-    """Return the condition that is said of the noun at `index`, if any."""
-    links = {*PREDICATE_LINKS, *DEFECTS, Kind.WORD, Kind.DETERMINER}
-    end = skip_kinds(phrases, index + 1, links)
-    if get_phrase(phrases, end).kind == Kind.NUMBER and find_next(phrases, end).kind in DEFECTS:
-        end = skip_kinds(phrases, end + 1, links)
-    if get_phrase(phrases, end).kind == Kind.COVERING and can_belong_to(
-        phrases[end], phrases[index].item_key
-    ):
-        end = skip_kinds(phrases, end + 1, links)
-    if get_phrase(phrases, end).kind == Kind.CONJUNCTION:
-        end = skip_kinds(phrases, end + 1, {*links, *NOUNS, Kind.NUMBER})
-    is_regraded = (
-        get_phrase(phrases, end).kind == Kind.STATE and find_next(phrases, end).kind == Kind.GRADE
-    )
-    if is_regraded and get_phrase(phrases, index).kind == Kind.ITEM:
-        end += 1
-    is_said_of_next = find_next(phrases, end).kind == Kind.TOPIC
-    phrase = get_phrase(phrases, end)
-    return phrase if phrase.kind in CONDITIONS and not is_said_of_next else None
-
-
-def find_governor_index(phrases: Sequence[Phrase], index: int) -> int:
-    """Return the index of the phrase before the noun's article and modifiers."""
-    adjectives = {Kind.PRENOMINAL, Kind.ATTRIBUTE, Kind.POSITION, Kind.STATE, Kind.DEFECT_ADJECTIVE}
-    start = skip_kinds(phrases, index - 1, adjectives, -1)
-    article = get_phrase(phrases, start)
-    has_article = article.kind == Kind.DETERMINER or normalize_text(article.text) in {"a", "an"}
-    is_position = find_previous(phrases, index).kind == Kind.POSITION
-    if not has_article or is_position:
-        start = skip_kinds(phrases, index - 1, {Kind.PRENOMINAL}, -1)
-    if get_phrase(phrases, start).kind in ARTICLES:
-        start -= 1
-    is_compound_preposition = get_phrase(phrases, start).kind == Kind.OF and find_previous(
-        phrases, start
-    ).kind in {*LOCATIONS, Kind.NEGATION}
-    return start - 1 if is_compound_preposition else start
+COMPLEMENTED = {
+    *NOUNS,
+    *DEFECTS,
+    Kind.WORD,
+    Kind.POSITION,
+    Kind.SUBSET,
+    Kind.ATTRIBUTE,
+    Kind.NUMBER,
+}
 
 
 def is_separately_graded(phrases: Sequence[Phrase], index: int, current: Mention) -> bool:
     condition = find_own_condition(phrases, index)
     if condition is None or not current.condition_count:
         return False
-    is_item_working = phrases[index].kind == Kind.ITEM and condition.condition == "good"
+    noun = phrases[index]
+    if condition.kind in GRADES or noun.item_key in FITTING_KEYS:
+        return True
+    starts_sentence = find_governor(phrases, index).kind == Kind.STOP
     is_negated = find_next(phrases, index, {Kind.COPULA}).kind == Kind.NEGATION
-    return condition.kind in DECISIVE_CONDITIONS or (is_item_working and not is_negated)
+    is_working = condition.condition == "good" and not is_negated
+    return noun.kind == Kind.ITEM and (is_working or starts_sentence)
 
 
 def is_location_head(
     phrases: Sequence[Phrase], index: int, governor_index: int, current: Mention | None
 ) -> bool:
     """The object of a preposition is an item only when nothing else can be the subject."""
-    has_article = find_previous(phrases, index).kind in {*ARTICLES, Kind.OF}
-    if phrases[governor_index].kind == Kind.NEAR and has_article:
-        return False
+    governor = phrases[governor_index]
+    is_definite = find_previous(phrases, index).kind in {Kind.DETERMINER, Kind.OF}
+    is_landmark = governor.kind == Kind.NEAR and is_definite
     subject = find_previous(phrases, governor_index, {*MODIFIERS, Kind.OF, Kind.WORD})
+    if subject.kind == Kind.CHATTER:
+        return find_own_condition(phrases, index) is not None  # "On passe au sol, bon état."
     if current is None:
         is_described = find_own_condition(phrases, index) or phrases[index].item_key in SURFACE_KEYS
-        return phrases[governor_index].kind == Kind.ON and bool(
-            subject.kind in DEFECTS or is_described
-        )
+        return governor.kind == Kind.ON and bool(subject.kind in DEFECTS or is_described)
     if is_separately_graded(phrases, index, current):
-        return find_previous(phrases, governor_index).kind != Kind.SUBSET
-    surfaces = {phrases[index].item_key, current.item_key}
-    is_other_surface = len(surfaces) == 2 and surfaces <= {"floor", "walls", "ceiling"}
-    return phrases[governor_index].kind == Kind.ON and subject.kind in DEFECTS and is_other_surface
+        is_exception = find_previous(phrases, governor_index).kind == Kind.SUBSET
+        has_copula = find_next(phrases, index).kind == Kind.COPULA
+        return not is_exception and (has_copula or not is_landmark)
+    if governor.kind != Kind.ON:
+        return False
+    if subject.kind == Kind.GRADE:
+        return current.condition_count > 1  # "Sol bon état, rien à signaler sur le plafond."
+    is_other_surface = phrases[index].item_key in ROOM_SURFACE_KEYS - {current.item_key}
+    if subject.kind not in DEFECTS or not is_other_surface:
+        return False
+    # "Des traces sur le mur" is about the wall, and "frotte au sol" is about the door.
+    defect_start = phrases[find_leading_defect_start(phrases, governor_index)]
+    is_new_statement = defect_start.kind in {*ARTICLES, Kind.OF} and current.condition_count > 0
+    return is_new_statement or current.item_key in ROOM_SURFACE_KEYS
 
 
 def is_second_landmark(phrases: Sequence[Phrase], index: int, governor_index: int) -> bool:
     """True for "the desk" in "between the bed and the desk"."""
     if get_phrase(phrases, governor_index).kind != Kind.CONJUNCTION:
         return False
-    first_governor = get_phrase(phrases, find_governor_index(phrases, governor_index - 1))
+    first_governor = find_governor(phrases, governor_index - 1)
     return (
         find_previous(phrases, governor_index).kind in NOUNS
         and first_governor.kind == Kind.NEAR
@@ -110,11 +105,15 @@ def is_contrasted(phrases: Sequence[Phrase], index: int, current: Mention) -> bo
     """True for the second noun of "six large plates, four small plates"."""
     adjectives = {Kind.ATTRIBUTE, Kind.PRENOMINAL}
     own_adjectives, current_adjectives = (
-        {normalize_text(phrase.text) for phrase in group if phrase.kind in adjectives}
+        {phrase.normalized for phrase in group if phrase.kind in adjectives}
         for group in (phrases[index - 1 : index + 2], [*current.prefix, *current.body[:1]])
     )
     is_counted = find_previous(phrases, index, adjectives).kind == Kind.NUMBER
-    return is_counted and bool(current_adjectives) and bool(own_adjectives - current_adjectives)
+    return (
+        is_counted
+        and bool(current.prefix or current_adjectives)
+        and bool(own_adjectives - current_adjectives)
+    )
 
 
 def is_distinct_instance(
@@ -145,6 +144,39 @@ def is_distinct_instance(
     )
 
 
+def is_list_heading(phrases: Sequence[Phrase], index: int) -> bool:
+    """True for the first noun of "la vaisselle : douze assiettes, dix verres"."""
+    count_index = skip_kinds(phrases, index + 1, {Kind.PAUSE, Kind.INTRODUCTION})
+    return (
+        phrases[index].item_key in CATEGORY_KEYS
+        and find_previous(phrases, index).kind != Kind.NUMBER
+        and get_phrase(phrases, count_index).kind == Kind.NUMBER
+        and find_next(phrases, count_index, MODIFIERS).kind == Kind.ITEM
+    )
+
+
+def precedes_owner(phrases: Sequence[Phrase], index: int) -> bool:
+    """True for the first noun of "deux carreaux fêlés au sol"."""
+    link_index = skip_kinds(phrases, index + 1, DEFECTS)
+    owner = find_next(phrases, link_index, {Kind.DETERMINER})
+    return (
+        phrases[index].kind == Kind.PART
+        and link_index > index + 1
+        and get_phrase(phrases, link_index).kind == Kind.ON
+        and owner.kind == Kind.ITEM
+        and can_belong_to(phrases[index], owner.item_key)
+    )
+
+
+def is_accessory(phrases: Sequence[Phrase], index: int) -> bool:
+    """True for "plafond avec moulures". A catalog item with an article is listed on its own."""
+    noun, governor_index = phrases[index], find_governor_index(phrases, index)
+    if get_phrase(phrases, governor_index).kind != Kind.ACCOMPANIMENT or noun.kind != Kind.ITEM:
+        return False
+    has_article = find_next(phrases, governor_index).kind in ARTICLES
+    return not noun.item_key or not (has_article or noun.item_key in BEDDING_KEYS)
+
+
 def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None) -> bool:
     noun = phrases[index]
     governor_index = find_governor_index(phrases, index)
@@ -153,27 +185,27 @@ def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None
         return False
     if governor.kind in LOCATIONS:
         return is_location_head(phrases, index, governor_index, current)
-    if is_second_landmark(phrases, index, governor_index):
+    if is_second_landmark(phrases, index, governor_index) or is_list_heading(phrases, index):
+        return False
+    if precedes_owner(phrases, index):
         return False
     if current is None:
         return True
     owner = find_next(phrases, index, {Kind.OF, Kind.DETERMINER})
-    is_owned = noun.kind == Kind.COVERING and find_next(phrases, index).kind == Kind.OF
+    is_owned = find_next(phrases, index).kind == Kind.OF and governor.kind not in NOUN_LINKS
     if is_owned and owner.kind == Kind.ITEM and owner.item_key != current.item_key:
         return True  # "La peinture du plafond", after the walls.
-    is_complement = governor.kind == Kind.OF and find_previous(phrases, governor_index).kind in {
-        *(*NOUNS, *DEFECTS, Kind.WORD, Kind.POSITION, Kind.SUBSET, Kind.ATTRIBUTE, Kind.NUMBER)
-    }
-    is_material = noun.kind == Kind.COVERING and normalize_text(governor.text) == "en"
-    is_accessory = (
-        governor.kind == Kind.ACCOMPANIMENT and noun.kind == Kind.ITEM and not noun.item_key
+    is_complement = (
+        governor.kind == Kind.OF and find_previous(phrases, governor_index).kind in COMPLEMENTED
     )
-    if is_complement or is_material or is_accessory:
+    is_material = noun.kind == Kind.COVERING and governor.normalized == "en"
+    if is_complement or is_material or is_accessory(phrases, index):
         return False
     if noun.kind == Kind.ITEM and noun.item_key and noun.item_key == current.item_key:
         return is_distinct_instance(phrases, index, governor, current)
     if not can_belong_to(noun, current.item_key, find_previous(phrases, index).number or 1):
-        return True
+        is_graded = current.condition_count > 0 and find_own_condition(phrases, index) is not None
+        return noun.kind != Kind.PART or is_graded
     is_counted = find_previous(phrases, index).kind == Kind.NUMBER
     is_countable = noun.kind == Kind.ITEM or (is_counted and current.item_key is None)
     if governor.kind == Kind.CONJUNCTION and len(current.body) <= 2 and is_countable:

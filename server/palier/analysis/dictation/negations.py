@@ -2,9 +2,11 @@
 
 from collections.abc import Sequence
 
+from palier.analysis.dictation.conditions import get_opposite_condition
 from palier.analysis.dictation.phrases import (
     BREAKS,
     CONDITIONS,
+    LINKS,
     NOUNS,
     Kind,
     Phrase,
@@ -13,7 +15,6 @@ from palier.analysis.dictation.phrases import (
     get_phrase,
     skip_kinds,
 )
-from palier.catalog.lookup import normalize_text
 
 CORRELATIVES = {"ni", "neither", "nor"}
 QUESTION_OPENERS = {
@@ -22,18 +23,15 @@ QUESTION_OPENERS = {
     *("does the", "do the", "do you know if", "check if", "check whether", "see if"),
 }
 NOUN_PHRASE = {Kind.DETERMINER, Kind.ATTRIBUTE, Kind.PRENOMINAL, Kind.POSITION, Kind.WORD, *NOUNS}
-LINKS = {Kind.COPULA, Kind.INTENSIFIER}
 
 
 def negate_condition(phrase: Phrase) -> Phrase:
-    """Only "good" has an opposite: what is not broken may be in any condition."""
-    if phrase.condition != "good":
-        return Phrase(Kind.PAUSE)
-    return Phrase(Kind.GRADE, condition="broken" if phrase.kind == Kind.OPERATION else "poor")
+    opposite = get_opposite_condition(phrase)
+    return Phrase(Kind.GRADE, condition=opposite) if opposite else Phrase(Kind.PAUSE)
 
 
 def is_correlative(phrase: Phrase) -> bool:
-    return phrase.kind == Kind.NEGATION and normalize_text(phrase.text) in CORRELATIVES
+    return phrase.kind == Kind.NEGATION and phrase.normalized in CORRELATIVES
 
 
 def rewrite_correlatives(phrases: list[Phrase]) -> None:
@@ -78,14 +76,14 @@ def rewrite_ellipses(phrases: list[Phrase]) -> None:
 def remove_questioned_conditions(phrases: list[Phrase]) -> None:
     """Asking "does the oven work" states no condition. An answer that follows does."""
     for index, phrase in enumerate(phrases):
-        if normalize_text(phrase.text) in QUESTION_OPENERS:
+        if phrase.normalized in QUESTION_OPENERS:
             predicate = skip_kinds(phrases, index + 1, NOUN_PHRASE | LINKS)
         elif phrase.text.strip() == "?":
             predicate = skip_kinds(phrases, index - 1, {Kind.SHORT_GRADE, *LINKS}, -1)
         else:
             continue
         if get_phrase(phrases, predicate).kind in CONDITIONS:
-            phrases[predicate] = Phrase(Kind.PAUSE)
+            phrases[predicate] = Phrase(Kind.STOP)
 
 
 def resolve_negations(phrases: Sequence[Phrase]) -> list[Phrase]:

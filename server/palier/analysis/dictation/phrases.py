@@ -3,7 +3,9 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from functools import cached_property
 
+from palier.catalog.lookup import normalize_text
 from palier.reports.models import Condition
 
 
@@ -48,10 +50,13 @@ class Kind(StrEnum):
 
 
 NOUNS = frozenset({Kind.ITEM, Kind.COVERING, Kind.PART})
-CONDITIONS = frozenset({Kind.GRADE, Kind.SHORT_GRADE, Kind.STATE, Kind.OPERATION})
+GRADES = frozenset({Kind.GRADE, Kind.SHORT_GRADE})
+CONDITIONS = frozenset({*GRADES, Kind.STATE, Kind.OPERATION})
 DEFECTS = frozenset({Kind.DEFECT, Kind.DEFECT_ADJECTIVE})
 ARTICLES = frozenset({Kind.DETERMINER, Kind.NUMBER})
 LOCATIONS = frozenset({Kind.ON, Kind.NEAR})
+CORRECTIONS = frozenset({Kind.STRONG_CORRECTION, Kind.WEAK_CORRECTION, Kind.RETRACTION})
+LINKS = frozenset({Kind.COPULA, Kind.INTENSIFIER})
 BREAKS = frozenset({Kind.PAUSE, Kind.STOP, Kind.BOUNDARY})
 
 
@@ -65,6 +70,10 @@ class Phrase:
     condition: Condition | None = None
     number: int | None = None
     is_plural: bool = False
+
+    @cached_property
+    def normalized(self) -> str:
+        return normalize_text(self.text)
 
 
 BOUNDARY = Phrase(Kind.BOUNDARY)
@@ -97,6 +106,10 @@ def find_next(phrases: Sequence[Phrase], index: int, skipped: Collection[Kind] =
 
 def find_previous(phrases: Sequence[Phrase], index: int, skipped: Collection[Kind] = ()) -> Phrase:
     return get_phrase(phrases, skip_kinds(phrases, index - 1, skipped, step=-1))
+
+
+def count_conditions(phrases: Sequence[Phrase]) -> int:
+    return sum(phrase.kind in CONDITIONS for phrase in phrases)
 
 
 def join_text(phrases: Sequence[Phrase]) -> str:

@@ -20,7 +20,9 @@ MAX_NUMBER_DIGIT_COUNT = 4
 NON_NUMBER_WORDS = {"et", "and", "neufs"}
 
 TOKEN_PATTERN = re.compile(r"(?P<gap>.*?)(?P<word>\d+(?:[.,]\d+)?|[^\W\d_]+|[.,;:!?\n])", re.S)
-DIMENSIONS_PATTERN = re.compile(r"\d[\d.,]+ (?:x|par|fois|by) \d[\d.,]*")
+DIMENSIONS_PATTERN = re.compile(r"\d[\d.,]+ (?:x|par|fois|by) \d[\d.,]*", re.IGNORECASE)
+SPACE_PATTERN = re.compile(r"(?:[^\S\n]|\N{ZERO WIDTH SPACE})+")
+SENTENCE_LINE_BREAK_PATTERN = re.compile(r"(?<=,) ?\n ?| ?\n ?(?=[a-zà-ÿœ])")
 PUNCTUATION_KINDS = dict.fromkeys(",:", Kind.PAUSE) | dict.fromkeys(".;!?\n", Kind.STOP)
 
 
@@ -29,6 +31,14 @@ class Token:
     text: str
     word: str
     normalized: str
+
+
+def clean_transcript(transcript: str) -> str:
+    """Unify accents, apostrophes and spaces. Join the lines of one sentence."""
+    composed = unicodedata.normalize("NFC", transcript).replace(
+        "\N{MODIFIER LETTER APOSTROPHE}", "’"
+    )
+    return SENTENCE_LINE_BREAK_PATTERN.sub(" ", SPACE_PATTERN.sub(" ", composed))
 
 
 def correct_misrecognitions(transcript: str, lexicon: Lexicon) -> str:
@@ -108,8 +118,8 @@ def match_phrase(tokens: Sequence[Token], language: Language) -> tuple[Phrase, i
 
 
 def tag_transcript(transcript: str, language: Language) -> list[Phrase]:
-    composed = unicodedata.normalize("NFC", transcript)
-    tokens = split_tokens(correct_misrecognitions(composed, load_lexicon(language)))
+    corrected = correct_misrecognitions(clean_transcript(transcript), load_lexicon(language))
+    tokens = split_tokens(corrected)
     phrases = []
     index = 0
     while index < len(tokens):
