@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getMediaServices } from '@/features/media';
@@ -17,7 +15,7 @@ import { BillingContext } from '../data/billing';
 import { IssueScreen } from '../screens/IssueScreen';
 import { sampleBalance, serveResponses } from './testServer';
 
-const pdfBytes = new TextEncoder().encode('%PDF-1.7');
+const PDF_SHA256 = 'a'.repeat(64);
 
 function renderIssue(
   { workspace, reportId },
@@ -25,13 +23,13 @@ function renderIssue(
     outcome = 'approved',
     isOnline = true,
     issue = { status: 'paid' },
-    storedBytes = pdfBytes,
+    storedSha256 = PDF_SHA256,
   } = {},
 ) {
   const billing = { startPayment: jest.fn(async () => outcome) };
   const { files } = getMediaServices(workspace);
   jest.spyOn(getSyncEngine(workspace), 'synchronize').mockResolvedValue(isOnline);
-  jest.spyOn(files, 'readBytes').mockResolvedValue(storedBytes);
+  jest.spyOn(files, 'getChecksum').mockResolvedValue(storedSha256);
   jest.spyOn(files, 'evictCopy').mockResolvedValue();
   const saveFile = jest.spyOn(files, 'saveFile').mockResolvedValue(true);
   const requestedSegments = serveResponses(workspace, { balance: sampleBalance, issue });
@@ -79,7 +77,7 @@ async function createIssuedReport(timestampLevel = 'test') {
       updatedAt: '2027-01-10T11:42:00Z',
       reportId: report.reportId,
       pdfKey: 'pdf',
-      sha256: createHash('sha256').update(pdfBytes).digest('hex'),
+      sha256: PDF_SHA256,
       timestampToken: '',
       timestampLevel,
       issuedAt: '2027-01-10T11:42:00Z',
@@ -209,7 +207,7 @@ test('saves a PDF that matches its checksum', async () => {
 });
 
 test('never saves a PDF that differs from its checksum', async () => {
-  const { saveFile } = renderIssue(await createIssuedReport(), { storedBytes: new Uint8Array(8) });
+  const { saveFile } = renderIssue(await createIssuedReport(), { storedSha256: 'b'.repeat(64) });
 
   await pressButton('Download');
 

@@ -4,7 +4,6 @@ import type { Workspace } from '@/context';
 import { getMediaServices } from '@/features/media';
 import { buildDocumentFileName, loadDocument } from '@/features/signing';
 import { type IssuedDocument, issuedDocuments, type Queries } from '@/services/database';
-import { computeDigest } from '@/services/encryption';
 
 export class ChecksumMismatchError extends Error {
   constructor(expectedSha256: string, actualSha256: string) {
@@ -29,7 +28,7 @@ export async function verifyIssuedPdf(
   { pdfKey, sha256 }: IssuedDocument,
 ): Promise<void> {
   const { files } = getMediaServices(workspace);
-  const actualSha256 = await computeDigest(await files.readBytes(pdfKey));
+  const actualSha256 = await files.getChecksum(pdfKey);
   if (actualSha256 === sha256) return;
   await files.evictCopy(pdfKey);
   throw new ChecksumMismatchError(sha256, actualSha256);

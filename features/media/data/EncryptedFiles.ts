@@ -22,6 +22,7 @@ import { deleteArchivedCopies } from './archivedCopies';
 import type { FileHeader, MediaApi } from './MediaApi';
 
 const DIRECTORY_NAME = 'files';
+const CHECKSUM_FILE_NAME = 'sha256';
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 4;
 
 export type Plaintext = {
@@ -48,6 +49,11 @@ export async function readHeader(file: LocalFile): Promise<FileHeader> {
 
 function getSegmentPath(fileId: string, index: number): string {
   return `${DIRECTORY_NAME}/${fileId}/${index}`;
+}
+
+/** Beside the segments, so that it is deleted with them. */
+function getChecksumPath(fileId: string): string {
+  return `${DIRECTORY_NAME}/${fileId}/${CHECKSUM_FILE_NAME}`;
 }
 
 async function buildRow({ cipher, mimeType }: FileHeader, byteCount: number) {
@@ -136,6 +142,16 @@ export class EncryptedFiles {
       readChunk: async (index) =>
         decryptSegment(cipher, index, await this.storage.read(getSegmentPath(file.id, index))),
     };
+  }
+
+  async findChecksum(fileId: string): Promise<string | undefined> {
+    const names = await this.storage.list(`${DIRECTORY_NAME}/${fileId}`);
+    if (!names.includes(CHECKSUM_FILE_NAME)) return undefined;
+    return new TextDecoder().decode(await this.storage.read(getChecksumPath(fileId)));
+  }
+
+  saveChecksum(fileId: string, sha256: string): Promise<void> {
+    return this.storage.write(getChecksumPath(fileId), new TextEncoder().encode(sha256));
   }
 
   getSegmentBody(fileId: string, index: number): Promise<RequestBody> {

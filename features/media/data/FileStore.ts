@@ -1,9 +1,10 @@
+import { Mutex } from 'async-mutex';
 import { fromByteArray } from 'base64-js';
 import { randomUUID } from 'expo-crypto';
 
 import type { LocalDatabase } from '@/services/database';
 import { type LocalFile, localFiles } from '@/services/database/schema/files';
-import { type Bytes, SEGMENT_BYTE_COUNT } from '@/services/encryption';
+import { type Bytes, computeDigest, SEGMENT_BYTE_COUNT } from '@/services/encryption';
 import {
   createPlaintextCopy,
   type FileLease,
@@ -12,11 +13,15 @@ import {
 } from '@/services/storage';
 
 import { buildFileName } from '../domain/captures';
+import { MAX_NATIVE_DIGEST_BYTE_COUNT } from '../domain/limits';
 import { type EncryptedFiles, wrapBytes } from './EncryptedFiles';
 import { renderJpegsSequentially } from './imageDecoding';
+import { computeDigestIncrementally } from './incrementalDigest';
 
 /** The team's files, as other features use them. Each read downloads the file if necessary. */
 export class FileStore {
+  private readonly checksumMutex = new Mutex();
+
   constructor(
     private readonly database: LocalDatabase,
     private readonly encryptedFiles: EncryptedFiles,
@@ -46,6 +51,18 @@ export class FileStore {
   /** Makes the next read download the file again. It has no effect on this device's own files. */
   evictCopy(fileId: string): Promise<void> {
     return this.encryptedFiles.evict(fileId);
+  }
+
+  /** Returns the file's SHA-256. It is computed once, since every later read is authenticated. */
+  async getChecksum(fileId: string): Promise<string> {
+    const file = await this.encryptedFiles.load(fileId);
+    return this.checksumMutex.runExclusive(async () => {
+      const savedChecksum = await this.encryptedFiles.findChecksum(fileId);
+      if (savedChecksum) return savedChecksum;
+      const checksum = await this.computeChecksum(file);
+      await this.encryptedFiles.saveChecksum(fileId, checksum);
+      return checksum;
+    });
   }
 
   async readBytes(fileId: string): Promise<Bytes> {
@@ -81,6 +98,12 @@ export class FileStore {
   async saveFile(fileId: string, fileName: string): Promise<boolean> {
     const { source, mimeType } = await this.open(fileId);
     return savePlaintextCopy(source, { fileName, mimeType });
+  }
+
+  private async computeChecksum(file: LocalFile): Promise<string> {
+    return file.byteCount <= MAX_NATIVE_DIGEST_BYTE_COUNT
+      ? computeDigest(await this.readBytes(file.id))
+      : computeDigestIncrementally(await this.encryptedFiles.decrypt(file));
   }
 
   private async open(fileId: string) {

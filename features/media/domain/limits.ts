@@ -6,6 +6,8 @@ export const MAX_VIDEO_BYTE_COUNT = 1024 ** 3;
 export const VIDEO_LOAD_TIMEOUT_MS = 20_000;
 /** A recorder overshoots its limit by the data that it has buffered. */
 const MAX_RECORDING_BYTE_COUNT = 1000 ** 3;
+/** The platform's SHA-256 is far faster than JavaScript's, but needs the whole file in memory. */
+export const MAX_NATIVE_DIGEST_BYTE_COUNT = 64 * 1024 ** 2;
 /** Capture stops early enough for the database to keep saving text and signatures. */
 export const RESERVED_BYTE_COUNT = 50 * 1024 ** 2;
 
