@@ -10,7 +10,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@gorhom|@shopify|nativewind|react-error-boundary|'),
+      pattern.replace('(?!(', '(?!(@gorhom|@noble|@shopify|nativewind|react-error-boundary|'),
     ),
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',

@@ -1,3 +1,4 @@
+export * from './useDeleteAndGoBack';
 export * from './useDeleteWithUndo';
 export * from './useDiscardConfirmation';
 export * from './useIsLandscape';

@@ -5,4 +5,4 @@ export { DictateTextButton } from './components/DictateTextButton';
 export { PendingAnalysisList } from './components/PendingAnalysisList';
 export { usePendingAnalyses } from './hooks/usePendingAnalyses';
 export { useRequestQueue } from './hooks/useRequestQueue';
-export { isTransientError, type RequestSource } from './data/RequestQueue';
+export type { RequestSource } from './data/RequestQueue';

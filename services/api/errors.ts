@@ -20,3 +20,12 @@ export function getErrorCode(error: unknown): string {
   const code = parseErrorBody(error.response?.data)?.code;
   return typeof code === 'string' ? code : CONNECTION_NEEDED;
 }
+
+/** An expired session and a rate limit. */
+const TRANSIENT_STATUSES = [401, 429];
+
+/** True when the same request may succeed later: it got no response, or a transient status. */
+export function isTransientError(error: unknown): boolean {
+  if (!isAxiosError(error)) return false;
+  return !error.response || TRANSIENT_STATUSES.includes(error.response.status);
+}

@@ -10,7 +10,7 @@ import {
 import { getErrorCode } from './errors';
 import type { components } from './generated/schema';
 
-export { CONNECTION_NEEDED, getErrorCode } from './errors';
+export { CONNECTION_NEEDED, getErrorCode, isTransientError } from './errors';
 export type Schemas = components['schemas'];
 
 declare module 'axios' {

@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import { isAxiosError } from 'axios';
 
 import type { LocalDatabase, Queries, Transaction } from '@/services/database';
 
@@ -13,14 +12,6 @@ export type RequestSource<Request extends { id: string }, Outcome> = {
   /** Must move the request out of the `queued` status. */
   storeOutcome: (transaction: Transaction, request: Request, outcome: Outcome) => Promise<void>;
 };
-
-/** An expired session and a rate limit both pass without any change to the request. */
-const TRANSIENT_STATUSES = [401, 429];
-
-export function isTransientError(error: unknown): boolean {
-  if (!isAxiosError(error)) return false;
-  return !error.response || TRANSIENT_STATUSES.includes(error.response.status);
-}
 
 /** Sends stored requests one at a time, so that only one file is in memory. */
 export class RequestQueue<Request extends { id: string }, Outcome> {

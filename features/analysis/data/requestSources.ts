@@ -1,10 +1,10 @@
 import { and, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 
-import { api, type Schemas } from '@/services/api';
+import { api, isTransientError, type Schemas } from '@/services/api';
 import { analysisRequests, type Proposal } from '@/services/database/schema/analysis';
 import type { WorkspaceId } from '@/services/session';
 
-import { isTransientError, type RequestSource } from './RequestQueue';
+import type { RequestSource } from './RequestQueue';
 import { type RequestContext, selectRequests, updateRequest } from './requests';
 
 const MAX_PHOTO_EDGE = 1600;

@@ -47,3 +47,14 @@ test('a member cannot delete a contact that someone else created', async () => {
   await screen.findByText('Camille Exemple');
   expect(screen.queryByRole('button', { name: 'Delete contact' })).toBeNull();
 });
+
+test('deleting a contact closes its screen', async () => {
+  const workspace = await createWorkspace();
+  const params = { contactId: await insertContact(workspace) };
+  const { navigation } = renderScreen(ContactDetailScreen, { workspace, params });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Delete contact' }));
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Tabs'));
+  expect(await readTable(workspace, contacts)).toMatchObject([{ deleted: true }]);
+});

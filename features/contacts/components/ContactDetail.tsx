@@ -11,7 +11,7 @@ import {
   Typography,
 } from '@/components/ui';
 import { listContactReports, ReportRow } from '@/features/reports';
-import { useDeleteWithUndo, useLiveQuery, usePermissions } from '@/hooks';
+import { useDeleteAndGoBack, useLiveQuery, usePermissions } from '@/hooks';
 import type { Contact } from '@/services/database';
 import { useRootNavigation } from '@/services/navigation';
 
@@ -23,18 +23,13 @@ type Props = { contact: Contact; variant: 'screen' | 'pane' };
 export function ContactDetail({ contact, variant }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const deleteWithUndo = useDeleteWithUndo();
+  const deleteAndGoBack = useDeleteAndGoBack(variant);
   const { canDelete } = usePermissions();
   const contactId = contact.id;
   const reports = useLiveQuery(['contactReports', contactId], (queries) =>
     listContactReports(queries, contactId),
   );
   const isInDraft = reports?.some((report) => report.status === 'draft');
-
-  async function deleteContact() {
-    const isDeleted = await deleteWithUndo('contact', contactId, t('contacts.deleted'));
-    if (isDeleted && variant === 'screen') navigation.goBack();
-  }
 
   return (
     <Screen
@@ -86,7 +81,7 @@ export function ContactDetail({ contact, variant }: Props) {
             className="mt-3"
             label={t('contacts.delete')}
             isDisabled={isInDraft}
-            onPress={deleteContact}
+            onPress={() => deleteAndGoBack('contact', contactId, t('contacts.deleted'))}
           />
           {isInDraft && (
             <Typography variant="metadata" className="text-center">

@@ -3,8 +3,8 @@ import { and, eq, inArray, ne, notInArray } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import type { Workspace } from '@/context';
-import { isTransientError, type RequestSource } from '@/features/analysis';
-import { api, getErrorCode, type Schemas } from '@/services/api';
+import type { RequestSource } from '@/features/analysis';
+import { api, getErrorCode, isTransientError, type Schemas } from '@/services/api';
 import { type Report, reports, type Transaction } from '@/services/database';
 import { type ReportImport, reportImports } from '@/services/database/schema/importing';
 import type { Bytes } from '@/services/encryption';

@@ -1,9 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { isAxiosError } from 'axios';
 import { and, eq, inArray } from 'drizzle-orm';
 
 import { readSyncState } from '@/features/sync';
-import { getErrorCode } from '@/services/api';
+import { getErrorCode, isTransientError } from '@/services/api';
 import type { LocalDatabase } from '@/services/database';
 import { type LocalFile, localFiles } from '@/services/database/schema/files';
 
@@ -13,15 +12,12 @@ import { type MediaApi, UnexpectedResponseError } from './MediaApi';
 import { selectFilesOfEarlierEpochs, selectUnsentFiles } from './queries';
 
 const OFFLINE_POLL_INTERVAL_MS = 10_000;
-/** An expired session and a rate limit say nothing about the file. */
-const WAITING_STATUSES = [401, 429];
 
 type Options = { signal?: AbortSignal; getTime?: () => number };
 type Run = { signal?: AbortSignal; getTime: () => number; syncEpoch: string | null };
 
 function isServerUnavailable(error: unknown): boolean {
-  if (!isAxiosError(error)) return error instanceof UnexpectedResponseError;
-  return !error.response || WAITING_STATUSES.includes(error.response.status);
+  return isTransientError(error) || error instanceof UnexpectedResponseError;
 }
 
 /** Sends the device's files to the server, one segment at a time. */

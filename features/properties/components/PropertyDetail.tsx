@@ -11,7 +11,7 @@ import {
   Typography,
 } from '@/components/ui';
 import { listPropertyReports, ReportRow } from '@/features/reports';
-import { useDeleteWithUndo, useLiveQuery, usePermissions } from '@/hooks';
+import { useDeleteAndGoBack, useLiveQuery, usePermissions } from '@/hooks';
 import type { Property } from '@/services/database';
 import { useRootNavigation } from '@/services/navigation';
 import { joinDetails } from '@/utils/format';
@@ -23,7 +23,7 @@ type Props = { property: Property; variant: 'screen' | 'pane' };
 export function PropertyDetail({ property, variant }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const deleteWithUndo = useDeleteWithUndo();
+  const deleteAndGoBack = useDeleteAndGoBack(variant);
   const { canDelete } = usePermissions();
   const propertyId = property.id;
   const reports = useLiveQuery(['propertyReports', propertyId], (queries) =>
@@ -40,9 +40,7 @@ export function PropertyDetail({ property, variant }: Props) {
         confirmLabel: t('common.delete'),
         isDestructive: true,
       }));
-    if (!isConfirmed) return;
-    const isDeleted = await deleteWithUndo('property', propertyId, t('properties.deleted'));
-    if (isDeleted && variant === 'screen') navigation.goBack();
+    if (isConfirmed) await deleteAndGoBack('property', propertyId, t('properties.deleted'));
   }
 
   return (

@@ -10,7 +10,7 @@ import {
   ScreenHeader,
   Typography,
 } from '@/components/ui';
-import { useDeleteWithUndo, usePermissions } from '@/hooks';
+import { useDeleteAndGoBack, usePermissions } from '@/hooks';
 import type { RoomTemplate } from '@/services/database';
 import { useRootNavigation } from '@/services/navigation';
 
@@ -19,14 +19,9 @@ type Props = { template: RoomTemplate; variant: 'screen' | 'pane' };
 export function TemplateDetail({ template, variant }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const deleteWithUndo = useDeleteWithUndo();
+  const deleteAndGoBack = useDeleteAndGoBack(variant);
   const { isOwner } = usePermissions();
   const templateId = template.id;
-
-  async function deleteTemplate() {
-    const isDeleted = await deleteWithUndo('room_template', templateId, t('templates.deleted'));
-    if (isDeleted && variant === 'screen') navigation.goBack();
-  }
 
   return (
     <Screen
@@ -73,7 +68,7 @@ export function TemplateDetail({ template, variant }: Props) {
             variant="danger"
             icon="trash-outline"
             label={t('templates.delete')}
-            onPress={deleteTemplate}
+            onPress={() => deleteAndGoBack('room_template', templateId, t('templates.deleted'))}
           />
         </>
       )}
