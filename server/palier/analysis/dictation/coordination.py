@@ -4,7 +4,14 @@ from itertools import pairwise
 
 from palier.analysis.dictation.mentions import Mention
 from palier.analysis.dictation.observations import Observation
-from palier.analysis.dictation.phrases import CONDITIONS, DEFECTS, Kind, get_phrase, skip_kinds
+from palier.analysis.dictation.phrases import (
+    CONDITIONS,
+    DEFECTS,
+    Kind,
+    count_conditions,
+    get_phrase,
+    skip_kinds,
+)
 
 COLLECTIVE_TERMS = {
     *("le tout", "tout est", "tous", "tout ca", "l ensemble", "tous les deux", "les deux sont"),
@@ -18,12 +25,12 @@ def is_coordinated(first: Mention, second: Mention) -> bool:
     kinds = {phrase.kind for phrase in first.body}
     if kinds & {*CONDITIONS, *DEFECTS, Kind.STOP, Kind.CHATTER}:
         return False
-    if any(phrase.kind in CONDITIONS for phrase in second.prefix):
+    if count_conditions(second.prefix):
         return False
     if get_phrase(first.body, len(first.body) - 1).kind in COORDINATORS:
         return True
     if all(get_phrase(mention.prefix, 0).kind == Kind.NUMBER for mention in (first, second)):
-        return kinds <= {Kind.PAUSE, Kind.ATTRIBUTE, Kind.PRENOMINAL}
+        return kinds <= {Kind.PAUSE, Kind.ATTRIBUTE, Kind.PRENOMINAL, Kind.ON, Kind.OF, Kind.WORD}
     return kinds <= {Kind.PAUSE} and not first.is_incidental
 
 

@@ -12,6 +12,7 @@ from palier.analysis.dictation.phrases import (
     NOUNS,
     Kind,
     Phrase,
+    count_conditions,
     find_next,
     find_previous,
     get_phrase,
@@ -55,7 +56,7 @@ def is_weak_correction(corrected: Sequence[Phrase], repair: Sequence[Phrase]) ->
     noun = get_phrase(repair, skip_kinds(repair, 0, ARTICLES))
     if noun.kind not in NOUNS:
         return True
-    is_described = any(phrase.kind in CONDITIONS for phrase in corrected)
+    is_described = count_conditions(corrected) > 0
     is_repeated = bool(noun.item_key) and any(
         phrase.item_key == noun.item_key for phrase in corrected
     )

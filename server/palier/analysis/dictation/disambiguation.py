@@ -4,10 +4,12 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from palier.analysis.dictation.components import HOST_KEYS, can_belong_to
+from palier.analysis.dictation.conditions import SPEAKER_TERMS
 from palier.analysis.dictation.homonyms import RULES_BY_WORD, Rule, resolve_room_name
 from palier.analysis.dictation.phrases import (
     DEFECTS,
     LOCATIONS,
+    NOUNS,
     Kind,
     Phrase,
     find_next,
@@ -54,6 +56,13 @@ def resolve_english_item(phrases: Sequence[Phrase], index: int) -> Phrase:
     return Phrase(Kind.ATTRIBUTE, phrase.text) if is_qualifier else phrase
 
 
+def resolve_chatter(phrases: Sequence[Phrase], index: int) -> Phrase:
+    """After a preposition, chatter is a word: "tache de café", "posé par le locataire"."""
+    is_complement = find_previous(phrases, index, {Kind.DETERMINER}).kind in {Kind.OF, *LOCATIONS}
+    is_noun = phrases[index].normalized not in SPEAKER_TERMS
+    return Phrase(Kind.WORD, phrases[index].text) if is_complement and is_noun else phrases[index]
+
+
 def find_rule(phrase: Phrase, language: Language) -> Rule | None:
     if rule := RULES_BY_WORD[language].get(phrase.normalized):
         return rule
@@ -61,7 +70,7 @@ def find_rule(phrase: Phrase, language: Language) -> Rule | None:
         return resolve_room_name
     if phrase.kind == Kind.ITEM:
         return resolve_french_item if language == "fr" else resolve_english_item
-    return None
+    return resolve_chatter if phrase.kind == Kind.CHATTER else None
 
 
 def negates_verb(phrases: Sequence[Phrase], index: int) -> bool:
@@ -69,11 +78,8 @@ def negates_verb(phrases: Sequence[Phrase], index: int) -> bool:
     if phrases[index].normalized not in {"pas", "pas du tout"}:
         return False
     has_ne = find_previous(phrases, index - 1).normalized in {"ne", "n"}
-    precedes_defect = (
-        find_next(phrases, index).normalized in {"de", "d"}
-        and find_next(phrases, index + 1).kind in DEFECTS
-    )
-    return has_ne or not precedes_defect
+    has_de = find_next(phrases, index).normalized in {"de", "d"}
+    return has_ne or not (has_de and find_next(phrases, index + 1).kind in {*DEFECTS, *NOUNS})
 
 
 def merge_phrases(previous: Phrase, phrase: Phrase, is_verb_negation: bool) -> Phrase | None:

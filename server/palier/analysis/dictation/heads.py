@@ -102,18 +102,18 @@ def is_second_landmark(phrases: Sequence[Phrase], index: int, governor_index: in
 
 
 def is_contrasted(phrases: Sequence[Phrase], index: int, current: Mention) -> bool:
-    """True for the second noun of "six large plates, four small plates"."""
-    adjectives = {Kind.ATTRIBUTE, Kind.PRENOMINAL}
-    own_adjectives, current_adjectives = (
-        {phrase.normalized for phrase in group if phrase.kind in adjectives}
-        for group in (phrases[index - 1 : index + 2], [*current.prefix, *current.body[:1]])
+    """True for the second noun of "six large plates, four side plates"."""
+    qualifiers = {*MODIFIERS, Kind.WORD}
+    count_index = skip_kinds(phrases, index - 1, qualifiers, -1)
+    is_qualified = count_index < index - 1 or find_next(phrases, index).kind in {
+        Kind.ATTRIBUTE,
+        Kind.OF,
+        Kind.ON,
+    }
+    is_counted = (
+        get_phrase(phrases, count_index).kind == get_phrase(current.prefix, 0).kind == Kind.NUMBER
     )
-    is_counted = find_previous(phrases, index, adjectives).kind == Kind.NUMBER
-    return (
-        is_counted
-        and bool(current.prefix or current_adjectives)
-        and bool(own_adjectives - current_adjectives)
-    )
+    return is_counted and is_qualified
 
 
 def is_distinct_instance(
@@ -181,7 +181,8 @@ def is_known_head(phrases: Sequence[Phrase], index: int, current: Mention | None
     noun = phrases[index]
     governor_index = find_governor_index(phrases, index)
     governor = get_phrase(phrases, governor_index)
-    if governor.kind == Kind.NEGATION:
+    ends_verb = find_previous(phrases, index).normalized == "pas"  # A negated noun takes "pas de".
+    if governor.kind == Kind.NEGATION and not ends_verb:
         return False
     if governor.kind in LOCATIONS:
         return is_location_head(phrases, index, governor_index, current)

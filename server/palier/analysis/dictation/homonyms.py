@@ -9,6 +9,7 @@ from palier.analysis.dictation.phrases import (
     CONDITIONS,
     CORRECTIONS,
     DEFECTS,
+    LINKS,
     NOUNS,
     Kind,
     Phrase,
@@ -26,6 +27,7 @@ SHADED_COLOURS = {
     *("grey", "gray", "blue", "green", "brown", "beige", "pink", "yellow", "coloured", "colored"),
     *("oak", "wood", "pine"),
 }
+PARTICIPLE_ENDINGS = ("é", "ée", "és", "ées", "ee", "ees")
 HEADING_LINKS = {Kind.PAUSE, Kind.STOP, Kind.FILLER, Kind.INTRODUCTION, Kind.OF, *ARTICLES}
 
 
@@ -33,7 +35,7 @@ def resolve_neuf(phrases: Sequence[Phrase], index: int) -> Phrase:
     """French "neuf" is both "nine" and "new", and recognisers write either as "9"."""
     phrase, following = phrases[index], find_next(phrases, index)
     previous = find_previous(phrases, index, {*MODIFIERS, Kind.FILLER, Kind.PAUSE})
-    follows_subject = previous.kind in {*NOUNS, Kind.WORD, Kind.COPULA, Kind.INTENSIFIER}
+    follows_subject = previous.kind in {*NOUNS, *LINKS, Kind.WORD, Kind.UNIT}
     corrects_number = previous.kind in CORRECTIONS and any(
         (earlier.number or 0) > 1 for earlier in phrases[max(0, index - 3) : index]
     )
@@ -58,7 +60,7 @@ def resolve_glass(phrases: Sequence[Phrase], index: int) -> Phrase:
 
 def resolve_marche(phrases: Sequence[Phrase], index: int) -> Phrase:
     """After an article, French "marche" is a step, not "works"."""
-    is_noun = find_previous(phrases, index, {Kind.POSITION}).kind in ARTICLES
+    is_noun = find_previous(phrases, index, {Kind.PRENOMINAL}).kind in ARTICLES
     is_negated = find_next(phrases, index).kind == Kind.NEGATION
     return Phrase(Kind.PART, phrases[index].text) if is_noun and not is_negated else phrases[index]
 
@@ -69,12 +71,6 @@ def resolve_a(phrases: Sequence[Phrase], index: int) -> Phrase:
         find_next(phrases, index).kind in {Kind.NUMBER, Kind.OF} and "à" not in phrases[index].text
     )
     return Phrase(Kind.COPULA, phrases[index].text) if is_verb else phrases[index]
-
-
-def resolve_cafe(phrases: Sequence[Phrase], index: int) -> Phrase:
-    """French "café" is chatter, except in "cuillère à café" or "tache de café"."""
-    is_complement = find_previous(phrases, index).normalized in {"a", "de"}
-    return Phrase(Kind.WORD, phrases[index].text) if is_complement else phrases[index]
 
 
 def resolve_plus(phrases: Sequence[Phrase], index: int) -> Phrase:
@@ -96,7 +92,11 @@ def resolve_in(phrases: Sequence[Phrase], index: int) -> Phrase:
 def resolve_no(phrases: Sequence[Phrase], index: int) -> Phrase:
     """The words "no" and "non" correct a number, attribute or grade, and negate the rest."""
     following = find_next(phrases, index, {Kind.FILLER, Kind.INTENSIFIER, Kind.COPULA})
-    corrected = {*ARTICLES, *BREAKS, *CORRECTIONS, *CONDITIONS, Kind.ATTRIBUTE, Kind.INTRODUCTION}
+    corrected = {*ARTICLES, *BREAKS, *CORRECTIONS, *CONDITIONS, Kind.INTRODUCTION}
+    is_participle = following.text.lower().endswith(PARTICIPLE_ENDINGS)  # "Blanc, non fixé."
+    previous = find_previous(phrases, index, {Kind.FILLER, Kind.PAUSE})
+    if previous.kind == Kind.ATTRIBUTE and not is_participle:
+        corrected.add(Kind.ATTRIBUTE)
     is_french_noun = following.kind in NOUNS and phrases[index].normalized == "non"
     if following.kind in corrected or is_french_noun:
         return phrases[index]
@@ -173,7 +173,6 @@ RULES_BY_WORD: dict[Language, dict[str, Rule]] = {
         "verre": resolve_glass,
         "marche": resolve_marche,
         "a": resolve_a,
-        "cafe": resolve_cafe,
         "non": resolve_no,
         "plus": resolve_plus,
         "l": resolve_l,

@@ -1,5 +1,6 @@
 """The terms of one language, from the catalog and the vocabulary files."""
 
+import re
 import tomllib
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -56,6 +57,11 @@ def list_terms(entry: CatalogEntry, language: Language) -> list[str]:
 
 def is_unaccented(term: str) -> bool:
     return all(character.isascii() for character in term if character.isalpha())
+
+
+def separate_digits(term: str) -> str:
+    """Split "RJ45" into two words, as `split_tokens` does."""
+    return re.sub(r"(?<=[A-Za-z])(?=\d)", " ", term)
 
 
 def capitalize_first(text: str) -> str:
@@ -122,7 +128,10 @@ def load_lexicon(language: Language) -> Lexicon:
     path = Path(__file__).parent / "vocabulary" / f"{language}.toml"
     vocabulary = Vocabulary.model_validate(tomllib.loads(path.read_text(encoding="utf-8")))
     # Unaccented terms come last, so that they keep the keys that accented ones would share.
-    terms = sorted(generate_terms(vocabulary, language), key=lambda entry: is_unaccented(entry[0]))
+    terms = sorted(
+        ((separate_digits(term), phrase) for term, phrase in generate_terms(vocabulary, language)),
+        key=lambda entry: is_unaccented(entry[0]),
+    )
     inflected_terms = {
         key: phrase
         for term, phrase in terms

@@ -7,7 +7,7 @@ from palier.analysis.dictation.disambiguation import disambiguate_phrases
 from palier.analysis.dictation.mentions import Mention
 from palier.analysis.dictation.negations import resolve_negations
 from palier.analysis.dictation.observations import Observation, read_observation
-from palier.analysis.dictation.phrases import DEFECTS, Kind
+from palier.analysis.dictation.phrases import DEFECTS, Kind, get_phrase
 from palier.analysis.dictation.segmentation import split_mentions
 from palier.analysis.dictation.tagging import tag_transcript
 from palier.analysis.schemas import ItemProposal
@@ -20,7 +20,9 @@ UNKNOWN_ITEM_CONFIDENCE = 0.6
 def is_chatter(mention: Mention, observation: Observation) -> bool:
     """True for an item that is only named in passing, as in "can you open the window"."""
     kinds = {phrase.kind for phrase in (*mention.prefix, *mention.body) if not phrase.item_key}
-    is_described = observation.condition or kinds & {*DEFECTS, Kind.ATTRIBUTE}
+    is_definite = get_phrase(mention.prefix, 0).kind == Kind.DETERMINER  # "Pass the white chair."
+    descriptive_kinds = DEFECTS if is_definite else {*DEFECTS, Kind.ATTRIBUTE}
+    is_described = observation.condition or kinds & descriptive_kinds
     return mention.is_incidental and not is_described and observation.quantity == 1
 
 

@@ -5,12 +5,7 @@ from itertools import takewhile
 
 from palier.analysis.dictation import heads, names, prefixes, syntax, unknown_items
 from palier.analysis.dictation.mentions import Mention
-from palier.analysis.dictation.phrases import (
-    NOUNS,
-    Kind,
-    Phrase,
-    get_phrase,
-)
+from palier.analysis.dictation.phrases import NOUNS, Kind, Phrase, get_phrase
 from palier.schemas import Language
 
 CHATTER_DISTANCE = 6
@@ -41,11 +36,9 @@ def start_mention(
 
 
 def is_head(phrases: Sequence[Phrase], index: int, current: Mention | None) -> bool:
-    if phrases[index].kind in NOUNS:
-        return heads.is_known_head(phrases, index, current)
-    return phrases[index].kind == Kind.WORD and unknown_items.is_unknown_head(
-        phrases, index, current
-    )
+    if phrases[index].kind == Kind.WORD:
+        return unknown_items.is_unknown_head(phrases, index, current)
+    return phrases[index].kind in NOUNS and heads.is_known_head(phrases, index, current)
 
 
 def split_mentions(phrases: Sequence[Phrase], language: Language) -> list[Mention]:

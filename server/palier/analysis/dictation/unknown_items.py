@@ -105,9 +105,9 @@ def is_next_item(phrases: Sequence[Phrase], index: int, end: int, current: Menti
         return True
     if predicate == Kind.SHORT_GRADE:
         return get_phrase(phrases, end).kind != Kind.COPULA
-    is_counted = article == Kind.NUMBER
-    if is_counted and governor in GRADES and is_graded(phrases, end - 1):
+    if governor in GRADES and is_graded(phrases, end - 1):
         return True
+    is_counted = article == Kind.NUMBER
     is_apart = is_counted or governor == Kind.STOP or current.item_key in SURFACE_KEYS
     if predicate == Kind.STATE and is_apart:
         return True
