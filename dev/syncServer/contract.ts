@@ -105,6 +105,15 @@ export const contractCases: Record<string, (team: ContractTeam) => Promise<void>
     );
   },
 
+  async 'a push with `since` returns what a pull would'({ owner, member }) {
+    const { itemId, cursor } = await createDraft(owner);
+    const ops = [buildEditOp(itemId, 'name', 'Sol')];
+
+    const { page } = await member.pushOps({ ops, since: cursor });
+
+    assert.deepEqual(page, await member.pullChanges(cursor));
+  },
+
   async 'edits of different fields merge'({ owner, member }) {
     const { itemId } = await createDraft(owner);
     await pushOps(owner, buildEditOp(itemId, 'name', 'Sol'));

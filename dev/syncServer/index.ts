@@ -58,6 +58,7 @@ export class InMemorySyncServer {
       rejected: [],
       cursor: table.cursor,
       syncEpoch,
+      page: null,
     };
     for (const op of request.ops as WireOp[]) {
       const outcome = this.outcomes.get(op.id) ?? this.computeOutcome(context, op);
@@ -66,6 +67,7 @@ export class InMemorySyncServer {
       response.rejected.push(...outcome.rejected);
       if (outcome.conflicts.length + outcome.rejected.length === 0) response.appliedIds.push(op.id);
     }
+    if (typeof request.since === 'number') response.page = this.pullChanges(request.since);
     return response;
   }
 

@@ -1,4 +1,4 @@
-"""The PostgreSQL engines and the transaction of a request or task."""
+"""The PostgreSQL engine and the transaction of a request or task."""
 
 import asyncio
 import logging
@@ -10,6 +10,7 @@ from typing import Annotated, TypeVar
 from fastapi import Depends
 from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from psycopg import RawCursor
+from psycopg.rows import DictRow, dict_row
 from sqlalchemy import URL, Engine, make_url
 from sqlmodel import Session, create_engine
 
@@ -21,7 +22,7 @@ ResultT = TypeVar("ResultT")
 
 MAX_TRANSACTION_COUNT = 20
 """Per API process. It must stay below the size of FastAPI's thread pool, which is 40."""
-READ_CONNECTION_COUNT = 10
+CONNECT_TIMEOUT_SECONDS = 5
 
 _AFTER_COMMIT_KEY = "after_commit_callbacks"
 
@@ -41,28 +42,18 @@ def get_engine() -> Engine:
         pool_size=MAX_TRANSACTION_COUNT,
         pool_pre_ping=True,
         hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
 
 
-@cache
-def get_read_engine() -> Engine:
-    """For frequent reads of one statement, which cost one round trip here instead of four.
+def execute_sql(session: Session, statement: str, *parameters: object) -> RawCursor[DictRow]:
+    """Run `statement`, whose placeholders are `$1`, `$2` and so on, in the session's transaction.
 
-    There is no ping, so the first read after a restart of PostgreSQL fails and renews the pool.
+    For the statements of every push: SQLAlchemy's result handling would double their CPU time.
     """
-    return create_engine(
-        parse_database_url(get_settings().database_url),
-        pool_size=READ_CONNECTION_COUNT,
-        max_overflow=0,
-        # A connection that was just used has its statements prepared and planned.
-        pool_use_lifo=True,
-        isolation_level="AUTOCOMMIT",
-        skip_autocommit_rollback=True,
-        hide_parameters=True,
-        # With its default placeholders, psycopg parses a long statement at every execution.
-        paramstyle="numeric_dollar",
-        connect_args={"cursor_factory": RawCursor},
-    )
+    connection = session.connection().connection.driver_connection
+    assert connection is not None
+    return RawCursor(connection, row_factory=dict_row).execute(statement, parameters)
 
 
 def run_after_commit(session: Session, callback: Callable[[], object]) -> None:

@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Mapping
 
+import psycopg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -76,6 +77,7 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_disconnect(_: Request, __: ClientDisconnect) -> JSONResponse:
         return build_error_response(400, "invalid_request", "The body ended early.")
 
+    @app.exception_handler(psycopg.OperationalError)
     @app.exception_handler(database_errors.OperationalError)
     @app.exception_handler(database_errors.TimeoutError)
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:

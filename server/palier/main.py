@@ -8,17 +8,22 @@ from fastapi.middleware.cors import CORSMiddleware
 from palier.errors import add_error_handlers
 from palier.logs import configure_logging
 from palier.middleware import ResponseMiddleware
+from palier.read_pool import open_read_pool
 from palier.request_body import BodyLimitMiddleware
 from palier.routes import router
 from palier.settings import get_settings
+from palier.worker import celery_app
 
 
 def create_app(extra_routers: Sequence[APIRouter] = ()) -> FastAPI:
     configure_logging()
+    # Celery binds tasks and loads its configuration on first use, which is not thread-safe.
+    celery_app.finalize()
     app = FastAPI(
         title="Palier",
         # The interactive documentation page loads its scripts from a third party.
         docs=None,
+        lifespan=open_read_pool,
         middleware=[
             Middleware(CorrelationIdMiddleware),
             Middleware(

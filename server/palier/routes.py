@@ -17,9 +17,10 @@ router = APIRouter(
     responses={"4XX": {"model": ErrorBody}},
     generate_unique_id_function=lambda route: route.name,
 )
+# Routes are matched in order, and most requests are for these.
+router.include_router(sync_router)
 router.include_router(auth_router)
 router.include_router(teams_router)
-router.include_router(sync_router)
 router.include_router(media_router)
 router.include_router(analysis_router)
 router.include_router(pdf_import_router)

@@ -16,7 +16,7 @@ from dev.databases import create_temporary_database
 from dev.environment import StackAddresses, build_environment
 from dev.stand_ins import find_free_port, run_stand_ins
 from palier.auth.passwords import password_context
-from palier.database import get_engine, get_read_engine
+from palier.database import get_engine
 from palier.settings import get_settings
 from palier.worker import celery_app
 from tests.accounts import create_member
@@ -37,7 +37,6 @@ def mail_sink():
         with run_stand_ins(Path(directory), addresses) as sink:
             yield sink
         get_engine().dispose()
-        get_read_engine().dispose()
 
 
 @pytest.fixture(scope="session")

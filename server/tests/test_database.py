@@ -1,22 +1,39 @@
-import asyncio
+from concurrent.futures import ThreadPoolExecutor
 
-import httpx
+from sqlalchemy import text
 
-from palier.main import create_app
+from palier.database import get_engine
 
 BURST_REQUEST_COUNT = 150
 
 
-async def send_burst(user):
-    transport = httpx.ASGITransport(create_app())
-    async with httpx.AsyncClient(transport=transport, base_url="http://api") as client:
-        requests = [
-            client.get("/billing/balance", headers=user.headers) for _ in range(BURST_REQUEST_COUNT)
-        ]
-        return await asyncio.gather(*requests)
+def terminate_other_connections():
+    statement = text("""
+        SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = current_database() AND pid <> pg_backend_pid()
+    """)
+    with get_engine().connect() as connection:
+        while connection.execute(statement).rowcount:
+            connection.rollback()
 
 
-def test_more_concurrent_requests_than_connections_and_threads_all_succeed(owner):
-    responses = asyncio.run(send_burst(owner))
+def send_burst(client, user, path, request_count):
+    with ThreadPoolExecutor(request_count) as executor:
+        return list(
+            executor.map(lambda _: client.get(path, headers=user.headers), range(request_count))
+        )
+
+
+def test_more_concurrent_requests_than_connections_and_threads_all_succeed(client, owner):
+    responses = send_burst(client, owner, "/billing/balance", BURST_REQUEST_COUNT)
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_only_the_first_request_fails_after_the_connections_are_lost(client, owner):
+    send_burst(client, owner, "/changes", 20)
+    terminate_other_connections()
+
+    responses = [client.get("/changes", headers=owner.headers) for _ in range(3)]
+
+    assert [response.status_code for response in responses] == [503, 200, 200]

@@ -33,6 +33,18 @@ test('an edit is sent without user action', async () => {
   expect(await first.countPending()).toBe(0);
 });
 
+test("a push brings a teammate's edit without a pull", async () => {
+  const { first, second, pullChanges } = await startEngine();
+  const contactId = await insertContact(second);
+  await second.sync();
+
+  await insertContact(first);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(await first.read('contact', contactId)).toBeDefined();
+  expect(pullChanges).not.toHaveBeenCalled();
+});
+
 test('the queue empties after many failures, with no further edit', async () => {
   const { first, pushOps } = await startEngine();
   pushOps.mockRejectedValue(new SyncError('server'));
@@ -89,9 +101,10 @@ test('a network change ends a request that hangs', async () => {
 test('the offline state ends with the first answer, before the sync completes', async () => {
   const { first, engine, pullChanges } = await startEngine();
   engine.handleNetworkChange(false);
-  pullChanges.mockReturnValue(new Promise(() => undefined));
+  const firstPage = { ...(await first.transport.pullChanges(0)), cursor: 1000, hasMore: true };
+  pullChanges.mockResolvedValueOnce(firstPage).mockReturnValue(new Promise(() => undefined));
 
-  await insertContact(first);
+  void engine.synchronize();
   await jest.advanceTimersByTimeAsync(100);
 
   expect(engine.activity.getState()).toMatchObject({ isSyncing: true, failure: null });

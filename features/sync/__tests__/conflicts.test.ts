@@ -94,14 +94,11 @@ describe('a delete', () => {
     expect(await first.read('item', earlierItemId)).toMatchObject({ deleted: true });
   });
 
-  test('undone between its push and the pull keeps its children visible', async () => {
+  test('undone during its push keeps its children visible', async () => {
     const { first, roomId, itemId } = await createSharedDraft();
     await first.delete('room', roomId);
 
-    await first.sync({
-      pullChanges: (since) =>
-        first.restore('room', roomId).then(() => first.transport.pullChanges(since)),
-    });
+    await first.syncWithConcurrentEdit(() => first.restore('room', roomId));
 
     expect(await first.read('item', itemId)).toMatchObject({ deleted: false });
   });
@@ -128,9 +125,7 @@ describe('signing', () => {
     const { first, reportId } = await createSharedDraft();
     const snapshotId = await first.finalise(reportId);
 
-    await first.sync({
-      pullChanges: (since) => first.sign(snapshotId).then(() => first.transport.pullChanges(since)),
-    });
+    await first.syncWithConcurrentEdit(() => first.sign(snapshotId));
 
     expect(await first.read('report', reportId)).toMatchObject({ status: 'signed' });
   });

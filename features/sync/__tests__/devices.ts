@@ -25,6 +25,12 @@ export async function createDevice(server, { role = 'owner', path } = {}) {
     transport,
     sync: (overrides = {}, onProgress) =>
       runSync(database, { ...transport, ...overrides }, onProgress),
+    /** Runs `edit` after the server has answered the push, before the response arrives. */
+    syncWithConcurrentEdit: (edit) =>
+      device.sync({
+        pushOps: (request) =>
+          transport.pushOps(request).then((response) => edit().then(() => response)),
+      }),
     read: (entity, id) => readRecord(device, entity, id),
     update: (entity, id, values) => database.write((tx) => updateRecord(tx, entity, id, values)),
     delete: (entity, id) => database.write((tx) => deleteRecord(tx, entity, id)),

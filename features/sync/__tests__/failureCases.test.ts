@@ -55,14 +55,22 @@ test('a device that joins later receives the full history, page by page', async 
   ]);
 });
 
-test('a record deleted between its push and the pull stays deleted', async () => {
+test('a device that pushes while several pages behind receives them all', async () => {
+  const server = new InMemorySyncServer(2);
+  const [first, second] = [await createDevice(server), await createDevice(server)];
+  for (let count = 0; count < 5; count += 1) await insertContact(first).then(() => first.sync());
+  await insertContact(second);
+
+  await second.sync();
+
+  expect(await readTable(second, contacts)).toHaveLength(6);
+});
+
+test('a record deleted during its push stays deleted', async () => {
   const { first } = await createSharedDraft();
   const contactId = await insertContact(first);
 
-  await first.sync({
-    pullChanges: (since) =>
-      first.delete('contact', contactId).then(() => first.transport.pullChanges(since)),
-  });
+  await first.syncWithConcurrentEdit(() => first.delete('contact', contactId));
 
   expect(await first.read('contact', contactId)).toMatchObject({ deleted: true });
 });

@@ -6,14 +6,14 @@ import { storeChanges } from './storeChanges';
 export type PullProgress = { pulledCount: number; totalCount: number };
 export type ProgressListener = (progress: PullProgress) => void;
 
-/** Yields each page after `since`, and downloads the next one while the caller stores it. */
+/** Yields `firstPage` and the pages after it. Each downloads while the caller stores the last. */
 export async function* iteratePages(
   transport: SyncTransport,
-  since: number,
+  firstPage: ChangePage,
   onProgress?: ProgressListener,
 ): AsyncGenerator<ChangePage> {
   let pulledCount = 0;
-  let nextPage: Promise<ChangePage> | undefined = transport.pullChanges(since);
+  let nextPage: Promise<ChangePage> | undefined = Promise.resolve(firstPage);
   while (nextPage) {
     const page: ChangePage = await nextPage;
     nextPage = page.hasMore ? transport.pullChanges(page.cursor) : undefined;
@@ -26,14 +26,15 @@ export async function* iteratePages(
 }
 
 /** Commits each page with its cursor, so that an interrupted pull resumes where it stopped. */
-export async function pullChanges(
+export async function storePages(
   database: LocalDatabase,
   transport: SyncTransport,
   state: SyncState,
+  firstPage: ChangePage,
   onProgress?: ProgressListener,
 ): Promise<void> {
   let knownEpoch = state.syncEpoch;
-  for await (const page of iteratePages(transport, state.cursor, onProgress)) {
+  for await (const page of iteratePages(transport, firstPage, onProgress)) {
     const { changes, cursor, syncEpoch } = page;
     knownEpoch ??= syncEpoch;
     if (syncEpoch !== knownEpoch) throw new SyncError('epochChanged');

@@ -15,7 +15,12 @@ import {
 
 import { removeConflict, saveConflict } from '../data/conflicts';
 import { getConflictKind } from '../domain/conflictKind';
-import { SyncError, type SyncResponse, type SyncTransport } from '../domain/protocol';
+import {
+  type ChangePage,
+  SyncError,
+  type SyncResponse,
+  type SyncTransport,
+} from '../domain/protocol';
 
 const MAX_BATCH_OP_COUNT = 500;
 /** Small enough to upload on a weak connection. A larger op travels alone. */
@@ -23,24 +28,34 @@ const TARGET_BATCH_BYTE_COUNT = 1024 * 1024;
 /** The server's limit, less the envelope. */
 const MAX_OP_BYTE_COUNT = 20 * 1024 * 1024 - 1024;
 
-/** Sends every op that is queued now, in order. Ops leave the queue only with their result. */
+/**
+ * Sends every op that is queued now, in order. Ops leave the queue only with their result.
+ * Returns the first page of changes after `cursor`, which the last batch asks for.
+ */
 export async function pushPendingOps(
   database: LocalDatabase,
   transport: SyncTransport,
-  { deviceId, syncEpoch }: SyncState,
-): Promise<void> {
+  { deviceId, syncEpoch, cursor }: SyncState,
+): Promise<ChangePage | null> {
   const [queue] = await database.read((queries) =>
     queries.select({ lastSequence: max(syncOps.sequence) }).from(syncOps),
   );
   const lastSequence = queue?.lastSequence ?? null;
-  let isComplete = lastSequence === null;
-  while (!isComplete) {
-    const ops = await database.write((transaction) => takeBatch(transaction, lastSequence!));
-    if (ops.length === 0) return;
-    const wireOps = ops.map((op) => omit(op, ['sequence', 'isSent']));
-    const response = await transport.pushOps({ ops: wireOps, deviceId, syncEpoch });
+  if (lastSequence === null) return null;
+  while (true) {
+    const ops: SyncOp[] = await database.write((transaction) =>
+      takeBatch(transaction, lastSequence),
+    );
+    if (ops.length === 0) return null;
+    const isLastBatch = ops.at(-1)!.sequence === lastSequence;
+    const response = await transport.pushOps({
+      ops: ops.map((op) => omit(op, ['sequence', 'isSent'])),
+      deviceId,
+      syncEpoch,
+      since: isLastBatch ? cursor : null,
+    });
     await database.write((transaction) => storeResults(transaction, ops, response));
-    isComplete = ops.at(-1)!.sequence === lastSequence;
+    if (isLastBatch) return response.page;
   }
 }
 

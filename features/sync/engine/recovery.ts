@@ -31,10 +31,11 @@ export async function recoverFromRestore(
   transport: SyncTransport,
   onProgress?: ProgressListener,
 ): Promise<void> {
+  const firstPage = await transport.pullChanges(0);
   const pages: ChangePage[] = [];
-  for await (const page of iteratePages(transport, 0, onProgress)) pages.push(page);
+  for await (const page of iteratePages(transport, firstPage, onProgress)) pages.push(page);
   const { cursor, syncEpoch } = pages.at(-1)!;
-  if (syncEpoch !== pages[0]!.syncEpoch) throw new SyncError('epochChanged');
+  if (syncEpoch !== firstPage.syncEpoch) throw new SyncError('epochChanged');
   const changes = new Map(
     pages.flatMap((page) => page.changes).map((change) => [change.entityId, change]),
   );

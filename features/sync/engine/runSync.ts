@@ -2,7 +2,7 @@ import type { LocalDatabase } from '@/services/database';
 
 import { loadSyncState } from '../data/syncState';
 import { SyncError, type SyncTransport } from '../domain/protocol';
-import { type ProgressListener, pullChanges } from './pull';
+import { type ProgressListener, storePages } from './pull';
 import { pushPendingOps } from './push';
 import { recoverFromRestore } from './recovery';
 
@@ -17,8 +17,9 @@ export async function runSync(
 ): Promise<void> {
   async function pushAndPull(): Promise<void> {
     const state = await loadSyncState(database);
-    await pushPendingOps(database, transport, state);
-    await pullChanges(database, transport, state, onProgress);
+    const returnedPage = await pushPendingOps(database, transport, state);
+    const firstPage = returnedPage ?? (await transport.pullChanges(state.cursor));
+    await storePages(database, transport, state, firstPage, onProgress);
   }
 
   try {

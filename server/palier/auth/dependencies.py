@@ -2,29 +2,28 @@ from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam
-from sqlmodel import and_, col, select
+from psycopg.rows import DictRow
+from sqlmodel import select
 
 from palier.auth.models import Account, DeviceSession
-from palier.auth.tokens import decode_token
-from palier.database import DatabaseSession, get_read_engine
+from palier.auth.tokens import TokenClaims, decode_token
+from palier.database import DatabaseSession
 from palier.errors import ApiError
-from palier.teams.models import Membership, TeamRole
+from palier.read_pool import ReadPool, get_read_pool
+from palier.teams.models import TeamRole
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
-_IS_CURRENT_MEMBERSHIP = and_(
-    Membership.user_id == DeviceSession.user_id,
-    Membership.team_id == bindparam("team_id"),
-    col(Membership.deleted_at).is_(None),
-)
-_SELECT_ROLE = (
-    select(DeviceSession.user_id, col(Membership.role))
-    .outerjoin(Membership, _IS_CURRENT_MEMBERSHIP)
-    .where(DeviceSession.id == bindparam("session_id"))
-)
+SELECT_ACCESS = """
+    SELECT device_session.user_id, membership.role
+    FROM device_session LEFT JOIN membership
+        ON membership.user_id = device_session.user_id
+        AND membership.team_id = $1 AND membership.deleted_at IS NULL
+    WHERE device_session.id = $2
+"""
+"""The parameters are a token's team id and session id. `check_access` interprets the result."""
 
 
 @dataclass(frozen=True)
@@ -49,32 +48,34 @@ def build_revoked_error() -> ApiError:
     return ApiError(401, "invalid_token", "The token's session was revoked.")
 
 
-def authenticate_token(token: str) -> Member:
-    claims = decode_token(token)
-    parameters = {"session_id": claims.session_id, "team_id": claims.team_id}
-    with get_read_engine().connect() as connection:
-        row = connection.execute(_SELECT_ROLE, parameters).first()
+def check_access(row: DictRow | None) -> DictRow:
+    """Return `row`, which has the columns of `SELECT_ACCESS`, if it shows a current member."""
     if row is None:
         raise build_revoked_error()
-    user_id, role = row
-    if not role:
+    if row["role"] is None:
         raise ApiError(401, "membership_ended", "The user is not a member of the team.")
-    return Member(user_id, claims.team_id, role)
+    return row
 
 
-async def get_bearer_token(
+async def authenticate_member(read_pool: ReadPool, claims: TokenClaims) -> Member:
+    row = check_access(await read_pool.fetch_row(SELECT_ACCESS, claims.team_id, claims.session_id))
+    return Member(row["user_id"], claims.team_id, row["role"])
+
+
+async def get_token_claims(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> str:
+) -> TokenClaims:
     if credentials is None:
         raise ApiError(401, "invalid_token", "The Authorization header is missing.")
-    return credentials.credentials
+    return decode_token(credentials.credentials)
 
 
-BearerToken = Annotated[str, Depends(get_bearer_token)]
+SignedClaims = Annotated[TokenClaims, Depends(get_token_claims)]
+"""The claims of an unexpired token, whose session or membership may have ended."""
 
 
-def get_current_member(token: BearerToken) -> Member:
-    return authenticate_token(token)
+async def get_current_member(request: Request, claims: SignedClaims) -> Member:
+    return await authenticate_member(get_read_pool(request), claims)
 
 
 CurrentMember = Annotated[Member, Depends(get_current_member)]
@@ -93,9 +94,8 @@ async def get_current_owner(member: CurrentMember) -> Member:
 CurrentOwner = Annotated[Member, Depends(get_current_owner)]
 
 
-def get_current_device(token: BearerToken, session: DatabaseSession) -> SignedInDevice:
+def get_current_device(claims: SignedClaims, session: DatabaseSession) -> SignedInDevice:
     """Authenticate an account route, and lock the account to serialise such requests."""
-    claims = decode_token(token)
     row = session.exec(
         select(Account, DeviceSession)
         .join(DeviceSession)

@@ -3,11 +3,11 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, update
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col
 
 from palier.columns import get_current_time
-from palier.database import get_read_engine
 from palier.errors import ApiError
+from palier.read_pool import ReadPool
 from palier.sync.hints import publish_cursor
 from palier.sync.rows import SyncedRow
 from palier.teams.models import Team
@@ -20,9 +20,9 @@ _INCREMENT_COUNTER = (
 )
 
 
-def read_team_cursor(team_id: UUID) -> int:
-    with get_read_engine().connect() as connection:
-        return connection.scalar(select(Team.change_counter).where(Team.id == team_id)) or 0
+async def read_team_cursor(read_pool: ReadPool, team_id: UUID) -> int:
+    row = await read_pool.fetch_row("SELECT change_counter FROM team WHERE id = $1", team_id)
+    return int(row["change_counter"]) if row else 0
 
 
 def lock_team(session: Session, team_id: UUID) -> int:

@@ -2,16 +2,15 @@
 
 from datetime import UTC, datetime
 
-from sqlmodel import Session, func, select
+from sqlmodel import Session
 
 from palier.columns import get_current_time
+from palier.database import execute_sql
 from palier.sync.models import DatabaseRestore
 from palier.sync.timestamps import format_timestamp
 
 INITIAL_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
-
-
-_SELECT_LAST_RESTORE = select(func.max(DatabaseRestore.restored_at))
+SELECT_LAST_RESTORE = "SELECT max(restored_at) AS restored_at FROM database_restore"
 
 
 def format_sync_epoch(restored_at: datetime | None) -> str:
@@ -19,7 +18,8 @@ def format_sync_epoch(restored_at: datetime | None) -> str:
 
 
 def get_sync_epoch(session: Session) -> str:
-    return format_sync_epoch(session.connection().scalar(_SELECT_LAST_RESTORE))
+    [row] = execute_sql(session, SELECT_LAST_RESTORE)
+    return format_sync_epoch(row["restored_at"])
 
 
 def start_sync_epoch(session: Session) -> str:

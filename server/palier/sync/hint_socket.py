@@ -4,11 +4,12 @@ import asyncio
 from contextlib import suppress
 
 from fastapi import WebSocket, WebSocketDisconnect
-from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 
-from palier.auth.dependencies import authenticate_token
+from palier.auth.dependencies import Member, authenticate_member
+from palier.auth.tokens import decode_token
 from palier.errors import ApiError
+from palier.read_pool import get_read_pool
 from palier.schemas import ApiModel
 from palier.sync.cursor import read_team_cursor
 from palier.sync.hint_hub import Hint, HintHub
@@ -40,12 +41,16 @@ async def _receive_token(websocket: WebSocket) -> str:
         raise ApiError(401, "invalid_token", "The first message must be {token}.") from error
 
 
+async def _authenticate_socket(websocket: WebSocket, token: str) -> Member:
+    return await authenticate_member(get_read_pool(websocket), decode_token(token))
+
+
 async def _stream_hints(websocket: WebSocket, hub: HintHub, token: str) -> None:
-    member = await run_in_threadpool(authenticate_token, token)
+    member = await _authenticate_socket(websocket, token)
     with hub.subscribe_member(member) as hints:
         # A revocation may have been published just before the subscription.
         hints.put_nowait(None)
-        hints.put_nowait(await run_in_threadpool(read_team_cursor, member.team_id))
+        hints.put_nowait(await read_team_cursor(get_read_pool(websocket), member.team_id))
         tasks = [
             asyncio.create_task(_forward_hints(websocket, hints, token)),
             asyncio.create_task(_schedule_reauthentication(hints)),
@@ -62,7 +67,7 @@ async def _forward_hints(websocket: WebSocket, hints: asyncio.Queue[Hint], token
     while True:
         cursor = await hints.get()
         if cursor is None:
-            await run_in_threadpool(authenticate_token, token)
+            await _authenticate_socket(websocket, token)
         else:
             await websocket.send_json({"cursor": cursor})
 

@@ -29,7 +29,10 @@ def list_file_ids(entity: Entity, values: dict[str, Any]) -> list[UUID]:
 
 
 def prefetch_rows(store: RowStore, writes: list[tuple[Entity, UUID, dict[str, Any]]]) -> None:
-    """Load the written rows, the rows that they name and their ancestors: one query per table."""
+    """Load the written rows, the rows that they name and their ancestors up to the report.
+
+    This takes one query per table.
+    """
     row_ids: dict[EntityName, set[UUID]] = defaultdict(set)
     file_ids = []
     for entity, row_id, values in writes:
@@ -39,9 +42,11 @@ def prefetch_rows(store: RowStore, writes: list[tuple[Entity, UUID, dict[str, An
             row_ids[name].add(referenced_id)
     store.prefetch_files(file_ids)
     for entity in reversed(ENTITIES.values()):
+        if entity.name not in row_ids:
+            continue
         store.prefetch_rows(entity.name, row_ids[entity.name])
         for row_id in row_ids[entity.name]:
-            if row := store.get_row(entity.name, row_id):
+            if entity.name != "report" and (row := store.get_row(entity.name, row_id)):
                 for column, name in entity.parents.items():
                     if row[column] is not None:
                         row_ids[name].add(row[column])

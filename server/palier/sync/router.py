@@ -4,21 +4,15 @@ from typing import Annotated, Any
 from fastapi import APIRouter, Query, Request, Response, WebSocket
 from fastapi.routing import APIRoute
 
-from palier.auth.dependencies import (
-    BearerToken,
-    CurrentMember,
-    authenticate_token,
-    bearer_scheme,
-    get_bearer_token,
-)
-from palier.auth.tokens import decode_token
+from palier.auth.dependencies import CurrentMember, SignedClaims, bearer_scheme, get_token_claims
 from palier.database import run_in_transaction
+from palier.read_pool import get_read_pool
 from palier.request_body import set_body_limit
 from palier.sync.change_schemas import ChangePage
 from palier.sync.changes import DEFAULT_PAGE_SIZE, read_change_page
 from palier.sync.hint_hub import run_hint_hub
 from palier.sync.hint_socket import serve_hint_socket
-from palier.sync.schemas import MAX_REQUEST_BYTE_COUNT, SyncRequest, SyncResponse
+from palier.sync.schemas import MAX_REQUEST_BYTE_COUNT, Cursor, SyncRequest, SyncResponse
 from palier.sync.service import push_ops
 
 
@@ -30,7 +24,7 @@ class LargeBodyRoute(APIRoute):
 
         async def handle_large_request(request: Request) -> Response:
             if request.method == "POST":
-                decode_token(await get_bearer_token(await bearer_scheme(request)))
+                await get_token_claims(await bearer_scheme(request))
                 set_body_limit(request, MAX_REQUEST_BYTE_COUNT, "request_too_large")
             return await handle_request(request)
 
@@ -40,20 +34,27 @@ class LargeBodyRoute(APIRoute):
 router = APIRouter(tags=["sync"], lifespan=run_hint_hub, route_class=LargeBodyRoute)
 
 
-@router.post("/sync")
-async def push_changes(request: SyncRequest, member: CurrentMember) -> SyncResponse:
-    return await run_in_transaction(lambda session: push_ops(session, member, request))
+@router.post("/sync", response_model=SyncResponse)
+async def push_changes(
+    request: Request, body: SyncRequest, member: CurrentMember, claims: SignedClaims
+) -> Response:
+    result = await run_in_transaction(lambda session: push_ops(session, member, body))
+    page_json = "null"
+    if body.since is not None:
+        page_json = await read_change_page(get_read_pool(request), claims, body.since)
+    # Pydantic cannot embed JSON text, so the page is appended as the object's last member.
+    open_object_json = result.model_dump_json(by_alias=True).removesuffix("}")
+    return Response(f'{open_object_json},"page":{page_json}}}', media_type="application/json")
 
 
 @router.get("/changes", response_model=ChangePage)
-def pull_changes(
-    token: BearerToken,
-    since: Annotated[int, Query(ge=0, lt=2**63)] = 0,
+async def pull_changes(
+    request: Request,
+    claims: SignedClaims,
+    since: Cursor = 0,
     limit: Annotated[int, Query(ge=1, le=DEFAULT_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> Response:
-    # This is the most frequent request, and `CurrentMember` would cost it a second thread switch.
-    member = authenticate_token(token)
-    page_json = read_change_page(member.team_id, since, limit)
+    page_json = await read_change_page(get_read_pool(request), claims, since, limit)
     return Response(page_json, media_type="application/json")
 
 

@@ -8,10 +8,10 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Select, TextClause, any_, bindparam, select, text
-from sqlmodel import Session, col
+from sqlmodel import Session, col, select
 
 from palier.columns import get_current_time
+from palier.database import execute_sql
 from palier.media.models import StoredFile
 from palier.sync.entities import ENTITIES, Entity, EntityName
 
@@ -30,21 +30,22 @@ class Row:
 
 
 @cache
-def _build_select(entity: Entity, column: str) -> Select[Any]:
-    return select(entity.table).where(entity.table.c[column] == any_(bindparam("values")))
+def _build_select(entity: Entity, filter_column: str) -> str:
+    columns = ", ".join(f'"{column.name}"' for column in entity.table.c)
+    return f'SELECT {columns} FROM "{entity.name}" WHERE "{filter_column}" = ANY($1)'
 
 
 @cache
-def _build_upsert(entity: Entity) -> TextClause:
+def _build_upsert(entity: Entity) -> str:
     assignments = ", ".join(
         f'"{column.name}" = excluded."{column.name}"' for column in entity.table.c
     )
-    return text(f"""
+    return f"""
         INSERT INTO "{entity.name}"
-        SELECT * FROM json_populate_recordset(NULL::"{entity.name}", CAST(:rows AS json))
+        SELECT * FROM json_populate_recordset(NULL::"{entity.name}", $1)
         ON CONFLICT (id) DO UPDATE SET {assignments}
         WHERE "{entity.name}".team_id = excluded.team_id
-    """)
+    """
 
 
 class RowStore:
@@ -88,9 +89,7 @@ class RowStore:
 
     def prefetch_files(self, file_ids: Iterable[UUID]) -> None:
         if missing_ids := set(file_ids) - self._files.keys():
-            files = self.session.scalars(
-                select(StoredFile).where(col(StoredFile.id).in_(missing_ids))
-            )
+            files = self.session.exec(select(StoredFile).where(col(StoredFile.id).in_(missing_ids)))
             self._files |= dict.fromkeys(missing_ids) | {file.id: file for file in files}
 
     def get_file(self, file_id: UUID) -> StoredFile | None:
@@ -121,19 +120,15 @@ class RowStore:
     def flush_rows(self) -> None:
         for entity, rows in self._changed_rows.items():
             rows_json = to_json([row.values for row in rows]).decode()
-            self.session.connection().execute(_build_upsert(entity), {"rows": rows_json})
+            execute_sql(self.session, _build_upsert(entity), rows_json)
         self._changed_rows.clear()
 
     def _load_rows(self, name: EntityName, column: str, values: list[UUID]) -> None:
         if not values:
             return
         entity = ENTITIES[name]
-        result = self.session.connection().execute(
-            _build_select(entity, column), {"values": values}
-        )
-        column_names = list(result.keys())
-        for record in result.all():
-            row = Row(entity, dict(zip(column_names, record, strict=True)))
+        for record in execute_sql(self.session, _build_select(entity, column), values).fetchall():
+            row = Row(entity, record)
             if row["team_id"] == self.team_id:
                 self._rows[name].setdefault(row["id"], row)
             else:

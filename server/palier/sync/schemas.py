@@ -4,12 +4,14 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field, StringConstraints
 
 from palier.schemas import ApiModel
+from palier.sync.change_schemas import ChangePage
 from palier.sync.entities import EntityName
 
 MAX_OP_COUNT = 500
 MAX_REQUEST_BYTE_COUNT = 20 * 1024 * 1024
 
 OpId = Annotated[str, StringConstraints(pattern="^[!-~]{1,100}$")]
+Cursor = Annotated[int, Field(ge=0, lt=2**63)]
 
 
 class SyncOp(ApiModel):
@@ -38,7 +40,7 @@ class MalformedOp(ApiModel):
 class ObservedState(ApiModel):
     """What a device had seen when it deleted a row, or finalised or reopened a report."""
 
-    cursor: Annotated[int, Field(ge=0, lt=2**63)] | None = None
+    cursor: Cursor | None = None
     snapshot_id: UUID | None = None
     signature_ids: list[UUID] = []
 
@@ -48,6 +50,8 @@ class SyncRequest(ApiModel):
     device_id: UUID | None = None
     sync_epoch: str | None = None
     """The epoch that the device knows. A stale one fails the request with status 409."""
+    since: Cursor | None = None
+    """Asks for the `page` of changes after this cursor, which saves the device a pull."""
 
 
 class FieldConflict(ApiModel):
@@ -65,7 +69,7 @@ class RejectedOp(ApiModel):
     code: str
 
 
-class SyncResponse(ApiModel):
+class PushResult(ApiModel):
     """Each op is in exactly one list. An op with conflicts still applied its other fields."""
 
     applied_ids: list[str]
@@ -74,3 +78,8 @@ class SyncResponse(ApiModel):
     cursor: int
     """The cursor of the rows that this request wrote. It is no substitute for a pull."""
     sync_epoch: str
+
+
+class SyncResponse(PushResult):
+    page: ChangePage | None
+    """What GET /changes returns for the request's `since`, once the ops are committed."""

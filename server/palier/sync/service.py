@@ -3,10 +3,10 @@
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import any_, bindparam, text
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
 from palier.auth.dependencies import Member
+from palier.database import execute_sql
 from palier.documents.signed_copy import send_signed_copy
 from palier.errors import ApiError
 from palier.reports.models import Report
@@ -17,17 +17,16 @@ from palier.sync.entities import ENTITIES
 from palier.sync.epoch import get_sync_epoch
 from palier.sync.evidence import append_evidence
 from palier.sync.hierarchy import find_descendants
-from palier.sync.models import OpResult
 from palier.sync.references import build_not_found_error, prefetch_rows
 from palier.sync.row_store import RowStore
 from palier.sync.schemas import (
     MAX_OP_COUNT,
     FieldConflict,
     MalformedOp,
+    PushResult,
     RejectedOp,
     SyncOp,
     SyncRequest,
-    SyncResponse,
 )
 from palier.sync.upsert import apply_upsert
 from palier.sync.validation import parse_payload
@@ -35,21 +34,18 @@ from palier.sync.validation import parse_payload
 Outcome = dict[str, Any]
 """Empty for an applied op; otherwise it has the key `conflicts` or `rejection`."""
 
-_SELECT_OUTCOMES = select(OpResult.op_id, OpResult.outcome).where(
-    OpResult.team_id == bindparam("team_id"), col(OpResult.op_id) == any_(bindparam("op_ids"))
-)
-_INSERT_OUTCOMES = text("""
-    INSERT INTO op_result (team_id, op_id, outcome)
-    SELECT :team_id, key, value FROM jsonb_each(CAST(:outcomes AS jsonb))
-""")
-_UPSERT_REPORT_WRITES = text("""
+_SELECT_OUTCOMES = "SELECT op_id, outcome FROM op_result WHERE team_id = $1 AND op_id = ANY($2)"
+_INSERT_OUTCOMES = """
+    INSERT INTO op_result (team_id, op_id, outcome) SELECT $1, key, value FROM jsonb_each($2)
+"""
+_UPSERT_REPORT_WRITES = """
     INSERT INTO report_write (report_id, device_id, team_id, cursor)
-    VALUES (:report_id, :device_id, :team_id, :cursor)
+    SELECT unnest(CAST($1 AS uuid[])), $2, $3, $4
     ON CONFLICT (report_id, device_id) DO UPDATE SET cursor = excluded.cursor
-""")
+"""
 
 
-def push_ops(session: Session, member: Member, request: SyncRequest) -> SyncResponse:
+def push_ops(session: Session, member: Member, request: SyncRequest) -> PushResult:
     if len(request.ops) > MAX_OP_COUNT:
         raise ApiError(413, "too_many_ops", f"A request may have at most {MAX_OP_COUNT} ops.")
     sync_epoch = get_sync_epoch(session)
@@ -60,14 +56,13 @@ def push_ops(session: Session, member: Member, request: SyncRequest) -> SyncResp
     store = RowStore(session, member.team_id, lock_team(session, member.team_id))
     context = PushContext(store, member, request.device_id or member.user_id)
     ops = {op.id: op for op in request.ops}
-    parameters = {"team_id": member.team_id, "op_ids": list(ops)}
-    stored_outcomes = session.connection().execute(_SELECT_OUTCOMES, parameters)
-    outcomes = {op_id: dict(outcome) for op_id, outcome in stored_outcomes}
+    op_results = execute_sql(session, _SELECT_OUTCOMES, member.team_id, list(ops)).fetchall()
+    outcomes = {result["op_id"]: result["outcome"] for result in op_results}
     new_outcomes = _apply_ops(context, [op for op in ops.values() if op.id not in outcomes])
     _store_effects(context, new_outcomes)
 
     outcomes |= new_outcomes
-    return SyncResponse(
+    return PushResult(
         applied_ids=[op_id for op_id in ops if not outcomes[op_id]],
         conflicts=[
             FieldConflict(op_id=op_id, **conflict)
@@ -155,17 +150,11 @@ def _republish_rows(store: RowStore, op: SyncOp) -> None:
 
 def _store_effects(context: PushContext, outcomes: dict[str, Outcome]) -> None:
     store = context.store
-    connection = store.session.connection()
     store.flush_rows()
-    connection.execute(
-        _INSERT_OUTCOMES, {"team_id": store.team_id, "outcomes": to_json(outcomes).decode()}
-    )
-    if context.edited_report_ids:
-        write = {"device_id": context.device_id, "team_id": store.team_id, "cursor": store.cursor}
-        connection.execute(
-            _UPSERT_REPORT_WRITES,
-            [{"report_id": report_id, **write} for report_id in context.edited_report_ids],
-        )
+    execute_sql(store.session, _INSERT_OUTCOMES, store.team_id, to_json(outcomes).decode())
+    if report_ids := list(context.edited_report_ids):
+        parameters = (report_ids, context.device_id, store.team_id, store.cursor)
+        execute_sql(store.session, _UPSERT_REPORT_WRITES, *parameters)
     for report_id in context.signed_report_ids:
         report = store.session.get_one(Report, report_id)
         if report.status == "signed":

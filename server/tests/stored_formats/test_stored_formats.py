@@ -7,6 +7,7 @@ import psycopg
 import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from fastapi.testclient import TestClient
 from pydantic import SecretStr
 from pypdf import PdfReader
 from typer.testing import CliRunner
@@ -14,8 +15,9 @@ from typer.testing import CliRunner
 from dev.databases import create_temporary_database
 from dev.sample_reports.device import Device
 from palier import cli
-from palier.database import get_engine, get_read_engine
+from palier.database import get_engine
 from palier.documents.finalising import parse_finalised_snapshot
+from palier.main import create_app
 from palier.media.segments import compute_digest
 from palier.migration import migrate_database
 from palier.settings import get_settings
@@ -27,10 +29,9 @@ MASTER_KEY = SecretStr("Zml4dHVyZS1tYXN0ZXIta2V5LWZvci10ZXN0cy0wMDE=")
 CREDENTIALS = {"email": "owner@example.com", "password": "état des lieux"}
 
 
-def close_engines():
-    for get_cached_engine in (get_engine, get_read_engine):
-        get_cached_engine().dispose()
-        get_cached_engine.cache_clear()
+def close_engine():
+    get_engine().dispose()
+    get_engine.cache_clear()
 
 
 @pytest.fixture(scope="module", params=["postgresql_0002.sql"])
@@ -46,15 +47,16 @@ def migrated_dump(request):
         monkeypatch.setattr(get_settings(), "database_url", database_url)
         monkeypatch.setattr(get_settings(), "master_key", MASTER_KEY)
         monkeypatch.setattr(get_settings(), "media_directory", FIXTURE_DIRECTORY / "media")
-        close_engines()
+        close_engine()
         yield
-        close_engines()
+        close_engine()
 
 
 @pytest.fixture(scope="module")
-def device(client, migrated_dump):
-    response = client.post("/auth/password", json=CREDENTIALS).raise_for_status()
-    return Device(client, response.json()["token"])
+def device(migrated_dump):
+    with TestClient(create_app()) as client:
+        response = client.post("/auth/password", json=CREDENTIALS).raise_for_status()
+        yield Device(client, response.json()["token"])
 
 
 def pull_payloads(device, entity):

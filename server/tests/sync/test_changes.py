@@ -47,6 +47,19 @@ def test_a_pull_during_an_open_write_skips_nothing(device, owner):
     assert list_entity_ids(device.pull(cursor)) == [str(contact.id)]
 
 
+def test_a_push_returns_the_changes_after_its_since(client, owner, member_device, report):
+    teammate_property_id = member_device.apply(build_property_op())
+    body = {"ops": [report.build_edit_op()], "since": report.cursor}
+
+    page = client.post("/sync", json=body, headers=owner.headers).json()["page"]
+
+    assert set(list_entity_ids(page)) == {teammate_property_id, report.item_id}
+
+
+def test_a_push_without_since_returns_no_page(device):
+    assert device.push(build_property_op())["page"] is None
+
+
 def test_a_new_member_receives_the_full_history(client, owner, report):
     newcomer = Device(client, create_member(owner.team_id))
 

@@ -27,10 +27,11 @@ def test_member_cannot_manage_the_team(client, member, method, path):
     assert get_refusal(response) == (403, "owner_required")
 
 
-def test_removed_member_loses_access_at_once(client, owner, member):
+@pytest.mark.parametrize("path", ["/media/{id}", "/changes"])
+def test_removed_member_loses_access_at_once(client, owner, member, path):
     remove_member(client, owner, member)
 
-    response = client.get(f"/media/{uuid4()}", headers=member.headers)
+    response = client.get(path.format(id=uuid4()), headers=member.headers)
 
     assert get_refusal(response) == (401, "membership_ended")
 
