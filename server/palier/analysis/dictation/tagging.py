@@ -44,7 +44,7 @@ def clean_transcript(transcript: str) -> str:
 def correct_misrecognitions(transcript: str, lexicon: Lexicon) -> str:
     for written, spoken in lexicon.misrecognitions.items():
         pattern = re.escape(written).replace("'", "['’]")
-        transcript = re.sub(rf"\b{pattern}\b", spoken, transcript, flags=re.IGNORECASE)
+        transcript = re.sub(rf"\b{pattern}(?!\w)", spoken, transcript, flags=re.IGNORECASE)
     return transcript
 
 
