@@ -1,3 +1,4 @@
+import gc
 from collections.abc import Sequence
 
 from asgi_correlation_id import CorrelationIdMiddleware
@@ -40,4 +41,6 @@ def create_app(extra_routers: Sequence[APIRouter] = ()) -> FastAPI:
     add_error_handlers(app)
     for included_router in (router, *extra_routers):
         app.include_router(included_router)
+    # A full collection stalls every request. Most of its time would go to the imported modules.
+    gc.freeze()
     return app
