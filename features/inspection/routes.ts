@@ -21,10 +21,10 @@ declare module '@/services/navigation' {
 }
 
 export const inspectionRoutes: RouteDefinition[] = [
-  { name: 'ReportEditor', component: ReportEditorScreen, path: 'reports/:reportId' },
-  { name: 'Room', component: RoomScreen, path: 'reports/:reportId/rooms/:roomId' },
-  { name: 'Meters', component: MetersScreen, path: 'reports/:reportId/meters' },
-  { name: 'Keys', component: KeysScreen, path: 'reports/:reportId/keys' },
-  { name: 'Remarks', component: RemarksScreen, path: 'reports/:reportId/remarks' },
-  { name: 'Changes', component: ChangesScreen, path: 'reports/:reportId/changes' },
+  { name: 'ReportEditor', getComponent: () => ReportEditorScreen, path: 'reports/:reportId' },
+  { name: 'Room', getComponent: () => RoomScreen, path: 'reports/:reportId/rooms/:roomId' },
+  { name: 'Meters', getComponent: () => MetersScreen, path: 'reports/:reportId/meters' },
+  { name: 'Keys', getComponent: () => KeysScreen, path: 'reports/:reportId/keys' },
+  { name: 'Remarks', getComponent: () => RemarksScreen, path: 'reports/:reportId/remarks' },
+  { name: 'Changes', getComponent: () => ChangesScreen, path: 'reports/:reportId/changes' },
 ];

@@ -1,4 +1,16 @@
-import { and, count, desc, eq, getTableColumns, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  or,
+  sql,
+} from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import {
@@ -12,21 +24,47 @@ import {
   rooms,
 } from '@/services/database';
 
+import type { ItemMaterials } from '../domain/itemChanges';
 import type { RoomProgress } from '../domain/progress';
 
 const isRoomOf = (reportId: string) => and(eq(rooms.reportId, reportId), eq(rooms.deleted, false));
 const isItemOfRoom = and(eq(items.roomId, rooms.id), eq(items.deleted, false));
+const isItemOf = (roomId: string) => and(eq(items.roomId, roomId), eq(items.deleted, false));
 
 export function listRooms(queries: Queries, reportId: string) {
   return queries.select().from(rooms).where(isRoomOf(reportId)).orderBy(rooms.order, rooms.id);
 }
 
 export function listRoomItems(queries: Queries, roomId: string) {
-  return queries
-    .select()
+  return queries.select().from(items).where(isItemOf(roomId)).orderBy(items.order, items.id);
+}
+
+/** `fingerprint` is the whole row as one text, so it differs after any change. */
+export type FingerprintedItem = Item & { fingerprint: string };
+
+/** Lists the same items as `listRoomItems`, but decodes only those that are not in `knownItems`. */
+export async function refreshRoomItems(
+  queries: Queries,
+  roomId: string,
+  knownItems: FingerprintedItem[] = [],
+): Promise<FingerprintedItem[]> {
+  const columns = getTableColumns(items);
+  const fingerprint = sql<string>`json_array${Object.values(columns)}`;
+  const entries = await queries
+    .select({ id: items.id, fingerprint })
     .from(items)
-    .where(and(eq(items.roomId, roomId), eq(items.deleted, false)))
+    .where(isItemOf(roomId))
     .orderBy(items.order, items.id);
+  const itemsById = new Map(knownItems.map((item) => [item.id, item]));
+  const changedIds = entries
+    .filter((entry) => entry.fingerprint !== itemsById.get(entry.id)?.fingerprint)
+    .map((entry) => entry.id);
+  const changedItems = await queries
+    .select({ ...columns, fingerprint })
+    .from(items)
+    .where(inArray(items.id, changedIds));
+  for (const item of changedItems) itemsById.set(item.id, item);
+  return entries.map((entry) => itemsById.get(entry.id)!);
 }
 
 export function listReportItems(queries: Queries, reportId: string) {
@@ -104,9 +142,9 @@ export async function readHasBaseline(queries: Queries, reportId: string): Promi
   return rows.length > 0;
 }
 
-export type MaterialSource = { roomName: string; items: Item[] };
+export type MaterialSource = { roomName: string; items: ItemMaterials[] };
 
-/** The nearest earlier room that has materials, with the items that have them. */
+/** The nearest earlier room that has materials, with the materials of its items. */
 export async function findMaterialSource(
   queries: Queries,
   room: Room,
@@ -121,9 +159,9 @@ export async function findMaterialSource(
     .limit(1);
   if (!sourceRoom) return null;
   const sourceItems = await queries
-    .select()
+    .selectDistinct({ catalogKey: items.catalogKey, materials: items.materials })
     .from(items)
-    .where(and(eq(items.roomId, sourceRoom.id), eq(items.deleted, false), hasMaterials));
+    .where(and(isItemOf(sourceRoom.id), hasMaterials));
   return { roomName: sourceRoom.name, items: sourceItems };
 }
 

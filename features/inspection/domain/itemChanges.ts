@@ -4,6 +4,7 @@ import type { Condition, EntityFields, Item, MoveInState } from '@/services/data
 
 export type ItemValues = Partial<EntityFields<'item'>>;
 export type ItemChange = { item: Item; values: ItemValues };
+export type ItemMaterials = Pick<Item, 'catalogKey' | 'materials'>;
 
 export function isItemAnswered(item: Pick<Item, 'condition' | 'isMissing'>): boolean {
   return item.condition !== null || item.isMissing;
@@ -50,7 +51,7 @@ export function planBulkAction(roomItems: Item[]): BulkAction | null {
 }
 
 /** Gives items without materials those of the same catalog item in `sourceItems`. */
-export function planMaterialReuse(roomItems: Item[], sourceItems: Item[]): ItemChange[] {
+export function planMaterialReuse(roomItems: Item[], sourceItems: ItemMaterials[]): ItemChange[] {
   const materialsByKey = new Map(
     sourceItems
       .filter((item) => item.catalogKey !== null && item.materials.length > 0)

@@ -24,7 +24,6 @@ export function ItemConditionPicker({ item, isReadOnly }: { item: Item; isReadOn
     <ConditionPicker
       label={item.name}
       value={pendingChoice?.item === item ? pendingChoice.condition : item.condition}
-
       onChange={saveCondition}
     />
   );

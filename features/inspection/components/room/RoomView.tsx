@@ -15,7 +15,12 @@ import type { Item, Room } from '@/services/database';
 import { useRootNavigation } from '@/services/navigation';
 import { joinDetails } from '@/utils/format';
 
-import { groupMediaByItemId, listRoomItems, readHasBaseline } from '../../data/queries';
+import {
+  type FingerprintedItem,
+  groupMediaByItemId,
+  readHasBaseline,
+  refreshRoomItems,
+} from '../../data/queries';
 import { isItemChanged } from '../../domain/comparison';
 import { isItemAnswered } from '../../domain/itemChanges';
 import { useScrollToCard } from '../../hooks/useScrollToCard';
@@ -28,20 +33,24 @@ import { RoomListHeader } from './RoomListHeader';
 import { RoomMenu } from './RoomMenu';
 
 type Props = StepViewProps & { roomId: string; itemId?: string };
+type RoomContent = { items: FingerprintedItem[]; hasBaseline: boolean };
 
 export function RoomView({ roomId, ...props }: Props) {
   const { id: reportId, type } = props.report;
   const room = useRecord('room', roomId);
-  const content = useLiveQuery(['roomContent', roomId, type], async (queries) => ({
-    items: await listRoomItems(queries, roomId),
-    hasBaseline: type === 'move_out' && (await readHasBaseline(queries, reportId)),
-  }));
+  const content = useLiveQuery<RoomContent>(
+    ['roomContent', roomId, type],
+    async (queries, previous) => ({
+      items: await refreshRoomItems(queries, roomId, previous?.items),
+      hasBaseline: type === 'move_out' && (await readHasBaseline(queries, reportId)),
+    }),
+  );
   if (room === null) return <MissingRecordScreen record={null} />;
   if (!room || !content) return <MissingRecordScreen record={undefined} />;
   return <LoadedRoomView {...props} {...content} room={room} />;
 }
 
-type LoadedProps = Omit<Props, 'roomId'> & { room: Room; items: Item[]; hasBaseline: boolean };
+type LoadedProps = Omit<Props, 'roomId'> & RoomContent & { room: Room };
 
 function LoadedRoomView(props: LoadedProps) {
   const { report, room, items, hasBaseline, itemId, variant, onOpenStep } = props;
