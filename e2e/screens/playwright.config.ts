@@ -1,19 +1,15 @@
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
 import e2eConfig from '../../playwright.config';
 import { launchOptions } from '../environment';
 import { VIEWFINDER_PATH } from './support/seedAgency';
 
-const rootDirectory = path.resolve(__dirname, '../..');
-
 /** Captures and audits every screen, on the stack and the browser of the end-to-end tests. */
 export default defineConfig({
   ...e2eConfig,
   testDir: '.',
   testIgnore: [],
-  outputDir: path.join(rootDirectory, 'test-results/screens'),
+  outputDir: '../../test-results/screens',
   globalSetup: './support/seedAgency.ts',
   fullyParallel: true,
   timeout: 600_000,
@@ -28,7 +24,4 @@ export default defineConfig({
     deviceScaleFactor: Number(process.env.SCALE ?? 1),
     contextOptions: { reducedMotion: 'reduce' },
   },
-  webServer: [e2eConfig.webServer ?? []]
-    .flat()
-    .map((server) => ({ ...server, cwd: rootDirectory })),
 });
