@@ -18,11 +18,11 @@ export function RootNavigator() {
       screenLayout={({ children }) => <ScreenRecoveryBoundary>{children}</ScreenRecoveryBoundary>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      {routes.map(({ name, component, options }) => (
+      {routes.map(({ name, getComponent, options }) => (
         <Stack.Screen
           key={name}
           name={name}
-          component={component as ComponentType}
+          getComponent={getComponent as () => ComponentType}
           options={options}
         />
       ))}

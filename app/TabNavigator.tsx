@@ -16,11 +16,16 @@ import { TemplatesScreen } from '@/features/templates';
 import { useIsWideLayout } from '@/hooks';
 
 const tabs = [
-  { name: 'Home', component: HomeScreen, labelKey: 'home', icon: 'home' },
-  { name: 'Properties', component: PropertiesScreen, labelKey: 'properties', icon: 'business' },
-  { name: 'Contacts', component: ContactsScreen, labelKey: 'contacts', icon: 'people' },
-  { name: 'Templates', component: TemplatesScreen, labelKey: 'templates', icon: 'albums' },
-  { name: 'Team', component: TeamScreen, labelKey: 'team', icon: 'briefcase' },
+  { name: 'Home', getComponent: () => HomeScreen, labelKey: 'home', icon: 'home' },
+  {
+    name: 'Properties',
+    getComponent: () => PropertiesScreen,
+    labelKey: 'properties',
+    icon: 'business',
+  },
+  { name: 'Contacts', getComponent: () => ContactsScreen, labelKey: 'contacts', icon: 'people' },
+  { name: 'Templates', getComponent: () => TemplatesScreen, labelKey: 'templates', icon: 'albums' },
+  { name: 'Team', getComponent: () => TeamScreen, labelKey: 'team', icon: 'briefcase' },
 ] as const;
 
 type TabParameterList = Record<(typeof tabs)[number]['name'], undefined>;
@@ -67,16 +72,15 @@ export function TabNavigator() {
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
-
         tabBarLabel: TabLabel,
         ...layoutOptions,
       }}
     >
-      {tabs.map(({ name, component, labelKey, icon }) => (
+      {tabs.map(({ name, getComponent, labelKey, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{
             title: t(`common.tabs.${labelKey}`),
             tabBarIcon: ({ focused }) => (

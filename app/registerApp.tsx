@@ -1,4 +1,7 @@
 import './styles';
+// These run at launch: the translations, and the definition of the background task.
+import '@/config/i18n';
+import '@/features/media';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

@@ -9,6 +9,11 @@ const repositoryRoot = path.dirname(__dirname);
 exports.createMetroConfig = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [repositoryRoot];
+  // On a phone a module runs when it is first used, so one that must run at launch needs a bare
+  // `import`. Chromium caches the compiled code of only the modules that run with the bundle.
+  config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+    transform: { experimentalImportSupport: true, inlineRequires: platform !== 'web' },
+  });
   config.resolver.assetExts.push('wasm');
   config.resolver.blockList = [
     config.resolver.blockList,

@@ -10,6 +10,6 @@ declare module '@/services/navigation' {
 }
 
 export const authRoutes: RouteDefinition[] = [
-  { name: 'RenewSession', component: RenewSessionScreen, path: 'session' },
-  { name: 'ResetPassword', component: RenewSessionScreen, path: 'session/password' },
+  { name: 'RenewSession', getComponent: () => RenewSessionScreen, path: 'session' },
+  { name: 'ResetPassword', getComponent: () => RenewSessionScreen, path: 'session/password' },
 ];

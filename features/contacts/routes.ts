@@ -11,6 +11,6 @@ declare module '@/services/navigation' {
 }
 
 export const contactsRoutes: RouteDefinition[] = [
-  { name: 'ContactEdit', component: ContactEditScreen, path: 'contacts/edit' },
-  { name: 'ContactDetail', component: ContactDetailScreen, path: 'contacts/:contactId' },
+  { name: 'ContactEdit', getComponent: () => ContactEditScreen, path: 'contacts/edit' },
+  { name: 'ContactDetail', getComponent: () => ContactDetailScreen, path: 'contacts/:contactId' },
 ];

@@ -9,5 +9,9 @@ declare module '@/services/navigation' {
 }
 
 export const importingRoutes: RouteDefinition[] = [
-  { name: 'ImportReport', component: ImportReportScreen, path: 'reports/:reportId/import' },
+  {
+    name: 'ImportReport',
+    getComponent: () => ImportReportScreen,
+    path: 'reports/:reportId/import',
+  },
 ];

@@ -11,6 +11,6 @@ declare module '@/services/navigation' {
 }
 
 export const issuingRoutes: RouteDefinition[] = [
-  { name: 'Issue', component: IssueScreen, path: 'reports/:reportId/issue' },
-  { name: 'Balance', component: BalanceScreen, path: 'balance' },
+  { name: 'Issue', getComponent: () => IssueScreen, path: 'reports/:reportId/issue' },
+  { name: 'Balance', getComponent: () => BalanceScreen, path: 'balance' },
 ];

@@ -1,3 +1,5 @@
+import './device/backgroundUploads';
+
 export { MediaStrip } from './components/MediaStrip';
 export { MediaThumbnail } from './components/MediaThumbnail';
 export { OfflineMediaNotice } from './components/OfflineMediaNotice';

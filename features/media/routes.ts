@@ -26,12 +26,17 @@ declare module '@/services/navigation' {
 const noSwipeBackOptions = { gestureEnabled: false };
 
 export const mediaRoutes: RouteDefinition[] = [
-  { name: 'Camera', component: CameraScreen, path: 'reports/:reportId/camera' },
-  { name: 'Gallery', component: GalleryScreen, path: 'reports/:reportId/gallery' },
-  { name: 'MediaViewer', component: MediaViewerScreen, path: 'media', options: noSwipeBackOptions },
+  { name: 'Camera', getComponent: () => CameraScreen, path: 'reports/:reportId/camera' },
+  { name: 'Gallery', getComponent: () => GalleryScreen, path: 'reports/:reportId/gallery' },
+  {
+    name: 'MediaViewer',
+    getComponent: () => MediaViewerScreen,
+    path: 'media',
+    options: noSwipeBackOptions,
+  },
   {
     name: 'Annotator',
-    component: AnnotatorScreen,
+    getComponent: () => AnnotatorScreen,
     path: 'media/:mediaId/annotate',
     options: noSwipeBackOptions,
   },

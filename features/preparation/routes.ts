@@ -11,6 +11,10 @@ declare module '@/services/navigation' {
 }
 
 export const preparationRoutes: RouteDefinition[] = [
-  { name: 'NewReport', component: NewReportScreen, path: 'new-report' },
-  { name: 'ReportDetails', component: ReportDetailsScreen, path: 'reports/:reportId/details' },
+  { name: 'NewReport', getComponent: () => NewReportScreen, path: 'new-report' },
+  {
+    name: 'ReportDetails',
+    getComponent: () => ReportDetailsScreen,
+    path: 'reports/:reportId/details',
+  },
 ];

@@ -11,6 +11,10 @@ declare module '@/services/navigation' {
 }
 
 export const propertiesRoutes: RouteDefinition[] = [
-  { name: 'PropertyEdit', component: PropertyEditScreen, path: 'properties/edit' },
-  { name: 'PropertyDetail', component: PropertyDetailScreen, path: 'properties/:propertyId' },
+  { name: 'PropertyEdit', getComponent: () => PropertyEditScreen, path: 'properties/edit' },
+  {
+    name: 'PropertyDetail',
+    getComponent: () => PropertyDetailScreen,
+    path: 'properties/:propertyId',
+  },
 ];

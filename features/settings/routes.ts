@@ -17,9 +17,13 @@ declare module '@/services/navigation' {
 }
 
 export const settingsRoutes: RouteDefinition[] = [
-  { name: 'Settings', component: SettingsScreen, path: 'settings' },
-  { name: 'Password', component: PasswordScreen, path: 'settings/password' },
-  { name: 'Devices', component: DevicesScreen, path: 'settings/devices' },
-  { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'settings/deletion' },
-  { name: 'IssuedDocuments', component: IssuedDocumentsScreen, path: 'settings/documents' },
+  { name: 'Settings', getComponent: () => SettingsScreen, path: 'settings' },
+  { name: 'Password', getComponent: () => PasswordScreen, path: 'settings/password' },
+  { name: 'Devices', getComponent: () => DevicesScreen, path: 'settings/devices' },
+  { name: 'DeleteAccount', getComponent: () => DeleteAccountScreen, path: 'settings/deletion' },
+  {
+    name: 'IssuedDocuments',
+    getComponent: () => IssuedDocumentsScreen,
+    path: 'settings/documents',
+  },
 ];

@@ -13,11 +13,11 @@ declare module '@/services/navigation' {
 }
 
 export const signingRoutes: RouteDefinition[] = [
-  { name: 'Review', component: ReviewScreen, path: 'reports/:reportId/review' },
-  { name: 'Document', component: DocumentScreen, path: 'reports/:reportId/document' },
+  { name: 'Review', getComponent: () => ReviewScreen, path: 'reports/:reportId/review' },
+  { name: 'Document', getComponent: () => DocumentScreen, path: 'reports/:reportId/document' },
   {
     name: 'Sign',
-    component: SignScreen,
+    getComponent: () => SignScreen,
     path: 'reports/:reportId/sign',
     // A stroke that starts near the edge must not swipe the screen away.
     options: { animation: 'slide_from_bottom', gestureEnabled: false },

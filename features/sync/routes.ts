@@ -11,6 +11,6 @@ declare module '@/services/navigation' {
 }
 
 export const syncRoutes: RouteDefinition[] = [
-  { name: 'SyncDetail', component: SyncDetailScreen, path: 'sync' },
-  { name: 'ConflictResolver', component: ConflictResolverScreen, path: 'sync/conflicts' },
+  { name: 'SyncDetail', getComponent: () => SyncDetailScreen, path: 'sync' },
+  { name: 'ConflictResolver', getComponent: () => ConflictResolverScreen, path: 'sync/conflicts' },
 ];

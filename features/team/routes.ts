@@ -11,6 +11,6 @@ declare module '@/services/navigation' {
 }
 
 export const teamRoutes: RouteDefinition[] = [
-  { name: 'Company', component: CompanyScreen, path: 'team/company' },
-  { name: 'Teams', component: TeamsScreen, path: 'teams' },
+  { name: 'Company', getComponent: () => CompanyScreen, path: 'team/company' },
+  { name: 'Teams', getComponent: () => TeamsScreen, path: 'teams' },
 ];

@@ -12,6 +12,10 @@ declare module '@/services/navigation' {
 }
 
 export const templatesRoutes: RouteDefinition[] = [
-  { name: 'TemplateEdit', component: TemplateEditScreen, path: 'templates/edit' },
-  { name: 'TemplateDetail', component: TemplateDetailScreen, path: 'templates/:templateId' },
+  { name: 'TemplateEdit', getComponent: () => TemplateEditScreen, path: 'templates/edit' },
+  {
+    name: 'TemplateDetail',
+    getComponent: () => TemplateDetailScreen,
+    path: 'templates/:templateId',
+  },
 ];

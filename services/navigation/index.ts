@@ -18,7 +18,8 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RoutePa
 export type RouteDefinition = {
   [Name in RouteName]: {
     name: Name;
-    component: ComponentType<ScreenProps<Name>>;
+    /** On a phone, a screen's modules load when it first opens, not at launch. */
+    getComponent: () => ComponentType<ScreenProps<Name>>;
     /** The address on the web and in links, such as `reports/:reportId`. */
     path: string;
     options?: NativeStackNavigationOptions;
