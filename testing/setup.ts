@@ -1,9 +1,11 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { setUpTests } from 'react-native-reanimated';
 
 import { i18n } from '@/config/i18n';
+
+import { runInAct } from './runInAct';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -29,9 +31,26 @@ setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 fc.configureGlobal({ seed: 2016382 });
 
-notifyManager.setNotifyFunction((notify) =>
-  globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
-);
+// Query notifications, animation frames and renders that were scheduled during `waitFor` can all
+// run after it has returned, where React requires `act` again.
+notifyManager.setNotifyFunction(runInAct);
+const { requestAnimationFrame } = globalThis;
+globalThis.requestAnimationFrame = (callback) =>
+  requestAnimationFrame((time) => runInAct(() => callback(time)));
+jest.mock('scheduler', () => {
+  const scheduler = jest.requireActual('scheduler');
+  const { runInAct } = jest.requireActual('./runInAct');
+  const wrapTask = (task) => (didTimeout) => {
+    const continuation = runInAct(() => task(didTimeout));
+    return continuation && wrapTask(continuation);
+  };
+  return {
+    ...scheduler,
+    unstable_scheduleCallback: (priority, task, options) =>
+      scheduler.unstable_scheduleCallback(priority, wrapTask(task), options),
+  };
+});
+
 // The query cache's eviction timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
