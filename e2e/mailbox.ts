@@ -9,7 +9,7 @@ export type Mail = {
   attachments: Record<string, string>;
 };
 
-export async function listMails(recipient: string): Promise<Mail[]> {
+async function listMails(recipient: string): Promise<Mail[]> {
   const response = await fetch(`${standInUrl}/mails?${new URLSearchParams({ recipient })}`);
   return response.json();
 }

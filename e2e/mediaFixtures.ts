@@ -36,7 +36,7 @@ export async function listUploadedMedia({ api }: Account): Promise<ServerMedia[]
     .map(({ entityId, payload }) => ({ ...payload, id: entityId }));
 }
 
-export const LOCATION_MARKER = '45.7640N 4.8357E';
+const LOCATION_MARKER = '45.7640N 4.8357E';
 
 function buildExifSegment(orientation: number): Buffer {
   const header = '4578696600004d4d002a00000008';

@@ -5,7 +5,7 @@ import { i18n } from '@/config/i18n';
 import { useWorkspace } from '@/context';
 import type { Transaction } from '@/services/database';
 
-export type WriteResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
+type WriteResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
 export type Write = <Value>(
   edit: (transaction: Transaction) => PromiseLike<Value>,
 ) => Promise<WriteResult<Value>>;

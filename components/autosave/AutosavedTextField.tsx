@@ -1,9 +1,8 @@
 import { TextField, type TextFieldProps } from '@/components/ui';
+import { MAX_NAME_LENGTH } from '@/config/limits';
 
 import type { FieldReference } from './saveTypedValue';
 import { useAutosavedText } from './useAutosavedField';
-
-export const MAX_LINE_LENGTH = 200;
 
 export type AutosavedTextFieldProps = Omit<TextFieldProps, 'value' | 'onChangeText'> & {
   reference: FieldReference;
@@ -16,10 +15,9 @@ export function AutosavedTextField({
   reference,
   storedValue,
   isRequired = false,
-  error,
   ...props
 }: AutosavedTextFieldProps) {
   const fieldProps = useAutosavedText(reference, storedValue, isRequired);
-  const lineProps = props.multiline ? {} : { maxLength: MAX_LINE_LENGTH };
-  return <TextField {...lineProps} {...props} {...fieldProps} error={error} />;
+  const lineProps = props.multiline ? {} : { maxLength: MAX_NAME_LENGTH };
+  return <TextField {...lineProps} {...props} {...fieldProps} />;
 }

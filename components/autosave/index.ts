@@ -1,3 +1,2 @@
 export * from './AutosavedTextField';
-export type { FieldReference } from './saveTypedValue';
 export * from './useAutosavedField';

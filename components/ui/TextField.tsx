@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, use, useState } from 'react';
 import { TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 
+import { MAX_TEXT_LENGTH } from '@/config/limits';
 import { useActiveColorScheme, usePalette } from '@/context';
 
 import { Icon, type IconName } from './Icon';
@@ -8,8 +9,6 @@ import { IsInSheetContext } from './Sheet';
 import { SheetTextInput } from './SheetTextInput';
 import { Typography } from './Typography';
 import { useAnnouncement } from './useAnnouncement';
-
-const MAX_TEXT_LENGTH = 20_000;
 
 // The container draws the focus ring.
 const inputStyle: TextStyle = {

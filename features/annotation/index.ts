@@ -1,4 +1,4 @@
 export { AnnotationLayer } from './components/AnnotationLayer';
 export { Annotator } from './components/Annotator';
-export { type AnnotationDrawing, buildAnnotationDrawing } from './domain/geometry';
+export { buildAnnotationDrawing } from './domain/geometry';
 export type { Annotation } from './domain/types';

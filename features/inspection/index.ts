@@ -1,5 +1,5 @@
 export * from './domain/comparison';
 export * from './domain/itemDescription';
-export { isMeterComplete, listMeterIndexes, type MeterIndex } from './domain/meters';
+export { listMeterIndexes } from './domain/meters';
 export { canReopenReport, useEditReport } from './hooks/useEditReport';
 export { inspectionRoutes } from './routes';

@@ -1,9 +1,7 @@
-export { ReportStatusBadge } from './components/ReportStatusBadge';
 export { StepIndicator, stepsByStatus } from './components/StepIndicator';
 export * from './data/addRooms';
 export { findSnapshot } from './data/findSnapshot';
 export * from './domain/meters';
-export { createUniqueRoomName } from './domain/roomNames';
 export { useReportHeading } from './hooks/useReportHeading';
 export { ReportRow, reportTypeIcons } from './components/ReportRow';
 export { listContactReports, listPropertyReports } from './data/reportSummaries';

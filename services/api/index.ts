@@ -27,7 +27,7 @@ const BEARER_PREFIX = 'Bearer ';
 export const api = create({ timeout: REQUEST_TIMEOUT_MS });
 
 /** Throws if the session has left `workspace`, so that its data never reaches another team. */
-export function getSessionToken(workspace?: WorkspaceId): string | null {
+function getSessionToken(workspace?: WorkspaceId): string | null {
   const { session, token } = useSessionStore.getState();
   if (workspace && !isSameWorkspace(session, workspace)) {
     throw new CanceledError('workspace is no longer the workspace of the session.');

@@ -10,7 +10,7 @@ export type Session = WorkspaceId & { email: string };
 export type Grant = WorkspaceId & { token: string };
 
 /** An `expired` session keeps its local data usable. A `removed` user has left the team. */
-export type SessionAccess = 'active' | 'expired' | 'removed';
+type SessionAccess = 'active' | 'expired' | 'removed';
 
 type SessionState = {
   isLoaded: boolean;

@@ -8,7 +8,6 @@ export {
 export {
   StorageFullError,
   type ChunkSource,
-  type FileDescription,
   type FileLease,
   type FileStorage,
   type RequestBody,

@@ -4,7 +4,7 @@ import { layOutLabel, type AnnotationLabel } from './label';
 import type { Annotation, Box, Point, Size } from './types';
 
 /** SVG values in image pixels, for a `viewBox` of `0 0 width height`. */
-export type AnnotationDrawing = {
+type AnnotationDrawing = {
   colour: string;
   /** Stroked with round caps and joins, and never filled. Empty for text. */
   path: string;

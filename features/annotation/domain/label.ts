@@ -75,7 +75,7 @@ function estimateCharacterWidth(character: string): number {
 }
 
 /** Black or white, whichever has the higher WCAG contrast ratio on `background` (`#RRGGBB`). */
-export function getContrastingColour(background: string): string {
+function getContrastingColour(background: string): string {
   const getChannel = (offset: number) =>
     (parseInt(background.slice(offset, offset + 2), 16) / 255) ** 2.2;
   const luminance = 0.2126 * getChannel(1) + 0.7152 * getChannel(3) + 0.0722 * getChannel(5);

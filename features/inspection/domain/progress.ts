@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { getRoomType, surfaceCategories } from '@/features/catalog';
-import type { Item, KeyEntry, MeterReading, Report, Room } from '@/services/database';
+import type { KeyEntry, MeterReading, Report, Room } from '@/services/database';
 
 import { countMeters } from './meters';
 
@@ -28,20 +28,13 @@ export type VisitStep =
 
 export type Step = VisitStep | { type: 'review' };
 
-export function findAbsentSurfaces(roomType: string, roomItems: Pick<Item, 'category'>[]) {
-  if (!getRoomType(roomType).isIndoor) return [];
-  return surfaceCategories.filter(
-    (category) => !roomItems.some((item) => item.category === category),
-  );
-}
-
 export function countRemainingItems(room: RoomProgress): number {
   const requiredSurfaceCount = getRoomType(room.roomType).isIndoor ? surfaceCategories.length : 0;
   const absentSurfaceCount = Math.max(0, requiredSurfaceCount - room.surfaceCount);
   return room.itemCount - room.answeredCount + absentSurfaceCount;
 }
 
-export function getStepKey(step: Step): string {
+function getStepKey(step: Step): string {
   return step.type === 'room' ? step.roomId : step.type;
 }
 

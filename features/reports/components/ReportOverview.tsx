@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { getRoomIcon } from '@/features/catalog';
 import { MediaThumbnail } from '@/features/media';
+import { listReportParties } from '@/features/parties';
 import { useLiveQuery } from '@/hooks';
 import { formatLongDate, joinDetails } from '@/utils/format';
 
@@ -28,9 +29,10 @@ const MAX_PHOTO_COUNT = 3;
 export function ReportOverview({ report }: { report: ReportSummary }) {
   const { t } = useTranslation();
   const openReport = useOpenReport();
-  const overview = useLiveQuery(['reportOverview', report.id], (queries) =>
-    readReportOverview(queries, report.id, MAX_PHOTO_COUNT),
-  );
+  const overview = useLiveQuery(['reportOverview', report.id], async (queries) => ({
+    ...(await readReportOverview(queries, report.id, MAX_PHOTO_COUNT)),
+    parties: (await listReportParties(queries, report.id)).filter(({ contact }) => contact),
+  }));
   const { parties = [], rooms = [], photos = [] } = overview ?? {};
 
   return (
@@ -90,12 +92,12 @@ export function ReportOverview({ report }: { report: ReportSummary }) {
         <>
           <SectionHeader title={t('preparation.parties')} />
           <Card className="gap-2.5">
-            {parties.map(({ id, role, fullName }) => (
-              <View key={id} className="flex-row items-center gap-3">
+            {parties.map(({ party, contact }) => (
+              <View key={party.id} className="flex-row items-center gap-3">
                 <Typography variant="cardTitle" className="flex-1">
-                  {fullName}
+                  {contact?.fullName}
                 </Typography>
-                <Typography variant="metadata">{t(`reports.role.${role}`)}</Typography>
+                <Typography variant="metadata">{t(`reports.role.${party.role}`)}</Typography>
               </View>
             ))}
           </Card>

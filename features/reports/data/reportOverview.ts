@@ -1,8 +1,8 @@
 import { and, count, eq, isNull } from 'drizzle-orm';
 
-import { contacts, items, media, type Queries, reportParties, rooms } from '@/services/database';
+import { items, media, type Queries, rooms } from '@/services/database';
 
-/** The parties, the rooms with their progress, and the first photos of rooms. */
+/** The rooms with their progress, and the first photos of rooms. */
 export async function readReportOverview(queries: Queries, reportId: string, photoCount: number) {
   const isUnassessed = and(
     isNull(items.condition),
@@ -10,12 +10,6 @@ export async function readReportOverview(queries: Queries, reportId: string, pho
     eq(items.deleted, false),
   );
   return {
-    parties: await queries
-      .select({ id: reportParties.id, role: reportParties.role, fullName: contacts.fullName })
-      .from(reportParties)
-      .innerJoin(contacts, eq(contacts.id, reportParties.contactId))
-      .where(and(eq(reportParties.reportId, reportId), eq(reportParties.deleted, false)))
-      .orderBy(reportParties.order),
     rooms: await queries
       .select({
         id: rooms.id,

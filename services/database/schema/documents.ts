@@ -66,7 +66,5 @@ export const issuedDocuments = sqliteTable(
   (table) => [index('issued_document_report').on(table.reportId)],
 );
 
-export type SnapshotRecord = typeof snapshots.$inferSelect;
 export type Signature = typeof signatures.$inferSelect;
-export type Payment = typeof payments.$inferSelect;
 export type IssuedDocument = typeof issuedDocuments.$inferSelect;

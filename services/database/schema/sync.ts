@@ -63,6 +63,5 @@ export const syncStates = sqliteTable('sync_state', {
 });
 
 export type SyncOp = typeof syncOps.$inferSelect;
-export type RejectedOp = typeof rejectedOps.$inferSelect;
 export type SyncConflict = typeof syncConflicts.$inferSelect;
 export type SyncState = typeof syncStates.$inferSelect;

@@ -10,7 +10,7 @@ import { parseDecimal } from '@/utils/parseDecimal';
 import { useAutosavedField } from '@/components/autosave';
 
 import { getConsumption } from '../../domain/comparison';
-import { type MeterIndex } from '../../domain/meters';
+import type { MeterIndex } from '../../domain/meters';
 
 const MAX_READING_LENGTH = 24;
 /** Grows with the text, so that two readings stack instead of being clipped. */

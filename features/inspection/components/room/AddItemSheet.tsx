@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ListRow, Sheet, type SheetProps, TextField, Typography } from '@/components/ui';
+import { MAX_NAME_LENGTH } from '@/config/limits';
 import { useLanguage, useWrite } from '@/hooks';
 import type { Item, Room } from '@/services/database';
 import { normalizeSearchText } from '@/utils/search';
-import { MAX_LINE_LENGTH } from '@/components/autosave';
 
 import { addItems } from '../../data/itemEdits';
 import { suggestItemNames } from '../../domain/itemSuggestions';
@@ -55,7 +55,7 @@ function ItemChoices({ room, items, onClose, onAdded }: Omit<Props, 'isOpen'>) {
         label={t('inspection.item.name')}
         placeholder={t('inspection.addItem.placeholder')}
         icon="search"
-        maxLength={MAX_LINE_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
         enterKeyHint="done"
         value={query}
         onChangeText={setQuery}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Banner, Chip, Typography } from '@/components/ui';
 import { AnalysisBanner } from '@/features/analysis';
-import { listItemNames } from '@/features/catalog';
+import { listItemNames, listMissingSurfaces } from '@/features/catalog';
 import { MediaStrip } from '@/features/media';
 import { useLanguage, useLiveQuery, useWrite } from '@/hooks';
 import type { Item, Report, Room } from '@/services/database';
@@ -11,7 +11,6 @@ import type { Item, Report, Room } from '@/services/database';
 import { addItems } from '../../data/itemEdits';
 import { findMaterialSource } from '../../data/queries';
 import { planMaterialReuse } from '../../domain/itemChanges';
-import { findAbsentSurfaces } from '../../domain/progress';
 import { useItemEdits } from '../../hooks/useItemEdits';
 import { FinalisedBanner } from '../step/FinalisedBanner';
 import { MoveInPhotos } from './MoveInPhotos';
@@ -42,7 +41,7 @@ export function RoomListHeader({ report, room, items }: Props) {
         isReadOnly={!isDraft}
       />
       {isDraft && <AnalysisBanner roomId={room.id} />}
-      {isDraft && <AbsentSurfacesBanner room={room} items={items} />}
+      {isDraft && <MissingSurfacesBanner room={room} items={items} />}
       {isDraft && items.every((item) => !item.moveIn) && (
         <ReuseMaterialsChip room={room} items={items} />
       )}
@@ -50,11 +49,11 @@ export function RoomListHeader({ report, room, items }: Props) {
   );
 }
 
-function AbsentSurfacesBanner({ room, items }: Omit<Props, 'report'>) {
+function MissingSurfacesBanner({ room, items }: Omit<Props, 'report'>) {
   const { t } = useTranslation();
   const language = useLanguage();
   const write = useWrite();
-  const surfaces = findAbsentSurfaces(room.roomType, items);
+  const surfaces = listMissingSurfaces(room.roomType, items);
   if (surfaces.length === 0) return null;
   const names = listItemNames(surfaces, language);
   return (
