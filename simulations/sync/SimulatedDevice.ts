@@ -7,8 +7,11 @@ import { createHttpTransport } from '@/features/sync/engine/httpTransport';
 import { runSync } from '@/features/sync/engine/runSync';
 import { LocalDatabase, migrateDatabase, syncStates } from '@/services/database';
 
+/** Makes pulls span several pages. */
+const PAGE_SIZE = 10;
+
 /** Runs around each request. Throwing drops the request or loses the response. */
-export type RequestHook = (stage: 'request' | 'response') => Promise<void>;
+type RequestHook = (stage: 'request' | 'response') => Promise<void>;
 
 /** The app's database and sync code, on a file that outlives restarts. */
 export class SimulatedDevice {
@@ -34,6 +37,7 @@ export class SimulatedDevice {
   }
 
   async synchronize(hook: RequestHook = async () => undefined): Promise<void> {
+    this.session.client.defaults.params = { limit: PAGE_SIZE };
     const http = createHttpTransport(this.session.client);
     const activeRequests: Promise<unknown>[] = [];
     function sendWithHook<Body>(sendRequest: () => Promise<Body>): Promise<Body> {
@@ -44,7 +48,7 @@ export class SimulatedDevice {
       return request;
     }
     const transport: SyncTransport = {
-      pushOps: (request) => sendWithHook(() => http.pushOps(request)),
+      pushOps: (request) => sendWithHook(() => http.pushOps({ ...request, limit: PAGE_SIZE })),
       pullChanges: (since) => sendWithHook(() => http.pullChanges(since)),
     };
     try {

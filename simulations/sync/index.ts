@@ -11,9 +11,6 @@ import { runWithTemporaryStack, signInWithRole } from '@/dev/temporaryStack';
 import { History } from './History';
 import { runSeed } from './runSeed';
 
-/** Makes pulls span several pages. */
-const PAGE_SIZE = 10;
-
 const { values: options } = parseArgs({
   options: {
     seeds: { type: 'string', default: '20' },
@@ -30,7 +27,6 @@ function parseInteger(name: keyof typeof options): number {
 async function runSimulation(apiUrl: string, seeds: number[]): Promise<void> {
   const owner = await signInWithRole(apiUrl, 'owner');
   const member = await signInWithRole(apiUrl, 'member');
-  for (const { client } of [owner, member]) client.defaults.params = { limit: PAGE_SIZE };
 
   const failedSeeds = [];
   let editCount = 0;

@@ -70,11 +70,11 @@ async def get_token_claims(
     return decode_token(credentials.credentials)
 
 
-SignedClaims = Annotated[TokenClaims, Depends(get_token_claims)]
+VerifiedClaims = Annotated[TokenClaims, Depends(get_token_claims)]
 """The claims of an unexpired token, whose session or membership may have ended."""
 
 
-async def get_current_member(request: Request, claims: SignedClaims) -> Member:
+async def get_current_member(request: Request, claims: VerifiedClaims) -> Member:
     return await authenticate_member(get_read_pool(request), claims)
 
 
@@ -94,7 +94,7 @@ async def get_current_owner(member: CurrentMember) -> Member:
 CurrentOwner = Annotated[Member, Depends(get_current_owner)]
 
 
-def get_current_device(claims: SignedClaims, session: DatabaseSession) -> SignedInDevice:
+def get_current_device(claims: VerifiedClaims, session: DatabaseSession) -> SignedInDevice:
     """Authenticate an account route, and lock the account to serialise such requests."""
     row = session.exec(
         select(Account, DeviceSession)

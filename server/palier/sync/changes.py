@@ -17,8 +17,6 @@ from palier.sync.entities import ENTITIES, Entity
 from palier.sync.epoch import SELECT_LAST_RESTORE, format_sync_epoch
 from palier.sync.timestamps import POSTGRESQL_TIMESTAMP_FORMAT
 
-DEFAULT_PAGE_SIZE = 5000
-
 
 def _build_column_sql(entity: Entity, column: str) -> str:
     value = f'"{column}"'
@@ -70,9 +68,7 @@ def _build_page_statement() -> str:
     """
 
 
-async def read_change_page(
-    read_pool: ReadPool, claims: TokenClaims, since: int, limit: int = DEFAULT_PAGE_SIZE
-) -> str:
+async def read_change_page(read_pool: ReadPool, claims: TokenClaims, since: int, limit: int) -> str:
     """Return the JSON text of a `ChangePage`, or refuse `claims` as `CurrentMember` does."""
     parameters = (claims.team_id, claims.session_id, since, limit)
     row = check_access(await read_pool.fetch_row(_build_page_statement(), *parameters))

@@ -8,10 +8,12 @@ from palier.sync.change_schemas import ChangePage
 from palier.sync.entities import EntityName
 
 MAX_OP_COUNT = 500
+MAX_PAGE_SIZE = 5000
 MAX_REQUEST_BYTE_COUNT = 20 * 1024 * 1024
 
 OpId = Annotated[str, StringConstraints(pattern="^[!-~]{1,100}$")]
 Cursor = Annotated[int, Field(ge=0, lt=2**63)]
+PageSize = Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)]
 
 
 class SyncOp(ApiModel):
@@ -52,6 +54,7 @@ class SyncRequest(ApiModel):
     """The epoch that the device knows. A stale one fails the request with status 409."""
     since: Cursor | None = None
     """Asks for the `page` of changes after this cursor, which saves the device a pull."""
+    limit: PageSize | None = None
 
 
 class FieldConflict(ApiModel):
@@ -82,4 +85,4 @@ class PushResult(ApiModel):
 
 class SyncResponse(PushResult):
     page: ChangePage | None
-    """What GET /changes returns for the request's `since`, once the ops are committed."""
+    """What GET /changes returns for the request's `since` and `limit`, after the commit."""

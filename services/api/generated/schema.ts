@@ -2790,6 +2790,8 @@ export interface components {
             syncEpoch?: string | null;
             /** Since */
             since?: number | null;
+            /** Limit */
+            limit?: number | null;
         };
         /** SyncResponse */
         SyncResponse: {
