@@ -4,7 +4,7 @@ export { SyncBadge } from './components/SyncBadge';
 export { SyncProvider } from './components/SyncProvider';
 export { WorkspaceLoader } from './components/WorkspaceLoader';
 export { addSignature, finaliseReport, listSignatures, reopenReport } from './data/lifecycle';
-export { countUnsyncedEdits, readSyncState } from './data/syncState';
+export { readSyncState } from './data/syncState';
 export { synchronizeWorkspace } from './data/workspaceEngine';
 export { isPaidStatus, listSigningParties } from './domain/reportStatus';
 export { useIsOnline, useSynchronize, useUnsyncedEditCount } from './hooks/useSync';

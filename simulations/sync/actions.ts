@@ -48,13 +48,16 @@ const textFields: Partial<Record<WritableEntity, string[]>> = {
   item: ['name', 'description'],
 };
 
-async function listLineage(
+async function listRowAndAncestors(
   transaction: Transaction,
   { entity, id }: RecordReference,
 ): Promise<FieldValues[]> {
   const row = await findRecord(transaction, entity, id);
   const parent = row && getParentReference(entity, row);
-  return [row ?? { deleted: true }, ...(parent ? await listLineage(transaction, parent) : [])];
+  return [
+    row ?? { deleted: true },
+    ...(parent ? await listRowAndAncestors(transaction, parent) : []),
+  ];
 }
 
 async function pickRecord(
@@ -64,10 +67,10 @@ async function pickRecord(
 ): Promise<VisibleRecord | undefined> {
   const candidates = history.records.filter(({ entity }) => entities.includes(entity));
   for (const reference of random.shuffleEntries(candidates)) {
-    const lineage = await listLineage(transaction, reference);
-    if (lineage.some((row) => row.deleted)) continue;
-    const reportStatus = lineage.find((row) => 'propertyId' in row)?.status ?? 'draft';
-    const record = { ...reference, row: lineage[0]!, reportStatus };
+    const rows = await listRowAndAncestors(transaction, reference);
+    if (rows.some((row) => row.deleted)) continue;
+    const reportStatus = rows.find((row) => 'propertyId' in row)?.status ?? 'draft';
+    const record = { ...reference, row: rows[0]!, reportStatus };
     if (isEligible(record)) return record;
   }
 }
@@ -148,7 +151,7 @@ const undoDelete: Action = async ({ transaction, history, random }) => {
 
 const isFinalised = (record: VisibleRecord) => record.reportStatus !== 'draft';
 
-const finalise: Action = async (context) => {
+const finaliseDraft: Action = async (context) => {
   const { transaction } = context;
   const report = await pickRecord(context, ['report']);
   if (!report) return;
@@ -166,7 +169,7 @@ const finalise: Action = async (context) => {
   return `finalises ${await finaliseReport(transaction, report.id, { content, sha256 })}`;
 };
 
-const sign: Action = async (context) => {
+const signSnapshot: Action = async (context) => {
   const { transaction, history, random } = context;
   const report = await pickRecord(
     context,
@@ -201,7 +204,7 @@ async function confirmSignatureRemoval(
   return ids;
 }
 
-const reopen: Action = async (context) => {
+const reopenFinalisedReport: Action = async (context) => {
   const report = await pickRecord(context, ['report'], isFinalised);
   if (!report) return;
   await reopenReport(
@@ -242,9 +245,9 @@ const actionWeights: [Action, number][] = [
   [addChild, 3],
   [deleteSubtree, 2],
   [undoDelete, 2],
-  [finalise, 1],
-  [sign, 4],
-  [reopen, 1],
+  [finaliseDraft, 1],
+  [signSnapshot, 4],
+  [reopenFinalisedReport, 1],
   [resolveOneConflict, 3],
 ];
 

@@ -49,7 +49,7 @@ export async function runSeed(
       new SimulatedDevice(`device${index}`, session, path.join(databaseDirectory, `${index}.db`)),
   );
 
-  async function perform(
+  async function performAction(
     device: SimulatedDevice,
     action: (context: ActionContext) => Promise<string | undefined>,
   ) {
@@ -64,7 +64,7 @@ export async function runSeed(
     history.log.push(`${device.name} syncs`);
     await device.synchronize(async (stage) => {
       if (stage === 'response' && random.drawBoolean(EDIT_DURING_REQUEST_PROBABILITY)) {
-        await perform(device, random.pickEntry(weightedActions)!);
+        await performAction(device, random.pickEntry(weightedActions)!);
       }
       if (!random.drawBoolean(FAULT_PROBABILITY)) return;
       history.log.push(`${device.name} loses the ${stage}`);
@@ -82,20 +82,20 @@ export async function runSeed(
       let isIdle = (await device.database.read(countUnsyncedEdits)) === 0;
       history.log.push(`${device.name} syncs without faults`);
       await device.synchronize();
-      while (await perform(device, resolveOneConflict)) isIdle = false;
+      while (await performAction(device, resolveOneConflict)) isIdle = false;
       idleCount = isIdle ? idleCount + 1 : 0;
     }
   }
 
   try {
     for (const device of devices) await device.install(cursor);
-    await perform(devices[0]!, createReport);
+    await performAction(devices[0]!, createReport);
     for (const device of devices) await device.synchronize();
     for (let step = 0; step < STEP_COUNT; step += 1) {
       const device = random.pickEntry(devices)!;
       if (random.drawBoolean(RESTART_PROBABILITY)) await device.restart();
       if (random.drawBoolean(SYNC_PROBABILITY)) await synchronizeWithFaults(device);
-      else await perform(device, random.pickEntry(weightedActions)!);
+      else await performAction(device, random.pickEntry(weightedActions)!);
     }
     await settleDevices();
     await checkInvariants(devices, (await pullPage(sessions[0]!, cursor)).changes, history);

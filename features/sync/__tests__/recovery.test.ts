@@ -22,10 +22,10 @@ test('after a restore, a device sends again its lost rows, edits and deletes', a
   restoreBackup();
   await first.sync();
 
-  const witness = await pullAsNewDevice();
-  expect(await witness.read('item', newItemId)).toMatchObject({ deleted: false });
-  expect(await witness.read('report', reportId)).toMatchObject({ generalRemarks: 'Propre' });
-  expect(await witness.read('room', roomId)).toMatchObject({ deleted: true });
+  const newDevice = await pullAsNewDevice();
+  expect(await newDevice.read('item', newItemId)).toMatchObject({ deleted: false });
+  expect(await newDevice.read('report', reportId)).toMatchObject({ generalRemarks: 'Propre' });
+  expect(await newDevice.read('room', roomId)).toMatchObject({ deleted: true });
 });
 
 test('a pending edit of a lost row applies after the restore', async () => {

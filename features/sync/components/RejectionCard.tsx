@@ -17,7 +17,7 @@ export function RejectionCard({ id, record, reason, lines }: Rejection) {
       showToast({ message: t('sync.rejection.copied'), tone: 'success' });
   }
 
-  async function dismiss() {
+  async function confirmDismissal() {
     const isConfirmed = await confirmAction({
       title: t('sync.rejection.confirmTitle'),
       message: t('sync.rejection.confirmMessage'),
@@ -51,7 +51,12 @@ export function RejectionCard({ id, record, reason, lines }: Rejection) {
             onPress={copyContent}
           />
         ) : null}
-        <Button variant="text" icon="close" label={t('sync.rejection.dismiss')} onPress={dismiss} />
+        <Button
+          variant="text"
+          icon="close"
+          label={t('sync.rejection.dismiss')}
+          onPress={confirmDismissal}
+        />
       </View>
     </Card>
   );

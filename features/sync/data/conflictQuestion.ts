@@ -52,7 +52,7 @@ function buildVersionAnswers(
   ];
 }
 
-async function wordFieldConflict(queries: Queries, conflict: SyncConflict): Promise<Wording> {
+async function buildFieldWording(queries: Queries, conflict: SyncConflict): Promise<Wording> {
   const { entity, entityId, field, localValue, remoteValue } = conflict;
   const row: FieldValues = (await findRecord(queries, entity, entityId)) ?? { [field]: localValue };
   return {
@@ -75,7 +75,7 @@ async function describeSigners(queries: Queries, snapshotId: unknown): Promise<s
   return lines.join('\n') || i18n.t('sync.conflict.noSignature');
 }
 
-async function wordSnapshotConflict(queries: Queries, conflict: SyncConflict): Promise<Wording> {
+async function buildSnapshotWording(queries: Queries, conflict: SyncConflict): Promise<Wording> {
   const isPaid = isPaidStatus((await findRecord(queries, 'report', conflict.entityId))?.status);
   const answers = buildVersionAnswers(
     conflict,
@@ -89,7 +89,7 @@ async function wordSnapshotConflict(queries: Queries, conflict: SyncConflict): P
   };
 }
 
-async function wordFinalisationConflict(
+async function buildFinalisationWording(
   queries: Queries,
   conflict: SyncConflict,
 ): Promise<Wording> {
@@ -122,7 +122,7 @@ async function wordFinalisationConflict(
   };
 }
 
-async function wordDeletionConflict(): Promise<Wording> {
+async function buildDeletionWording(): Promise<Wording> {
   const buildAnswer = (side: ConflictSide): ConflictAnswer => ({
     side,
     title: i18n.t(`sync.conflict.deletion.${side}.title`),
@@ -137,10 +137,10 @@ async function wordDeletionConflict(): Promise<Wording> {
 }
 
 const wordingBuilders = {
-  field: wordFieldConflict,
-  snapshot: wordSnapshotConflict,
-  finalisation: wordFinalisationConflict,
-  deletion: wordDeletionConflict,
+  field: buildFieldWording,
+  snapshot: buildSnapshotWording,
+  finalisation: buildFinalisationWording,
+  deletion: buildDeletionWording,
 };
 
 export async function buildConflictQuestion(

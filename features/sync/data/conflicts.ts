@@ -103,7 +103,7 @@ async function resolveSnapshotConflict(
 ): Promise<void> {
   const report = await findRecord(transaction, 'report', entityId);
   if (isPaidStatus(report?.status)) return;
-  const rivalSnapshotId = remoteValue as string | null;
-  if (side === 'remote') return setStandingSnapshot(transaction, entityId, rivalSnapshotId);
-  await replaceSnapshot(transaction, entityId, localValue as string, rivalSnapshotId);
+  const otherSnapshotId = remoteValue as string | null;
+  if (side === 'remote') return setStandingSnapshot(transaction, entityId, otherSnapshotId);
+  await replaceSnapshot(transaction, entityId, localValue as string, otherSnapshotId);
 }

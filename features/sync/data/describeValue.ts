@@ -39,7 +39,7 @@ const INTERNAL_FIELDS = new Set([
   'source',
 ]);
 
-function translateIfKnown(key: string): string | undefined {
+export function translateIfKnown(key: string): string | undefined {
   return i18n.exists(key) ? (i18n.t(key as TranslationKey) as string) : undefined;
 }
 

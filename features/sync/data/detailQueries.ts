@@ -1,12 +1,17 @@
 import { desc, eq, max } from 'drizzle-orm';
 
-import { i18n, type TranslationKey } from '@/config/i18n';
+import { i18n } from '@/config/i18n';
 import { type Queries, rejectedOps, type SyncOp, syncOps } from '@/services/database';
 
 import { getConflictId, getConflictKind } from '../domain/conflictKind';
 import { listConflicts } from './conflicts';
 import { describeRecord } from './describeRecord';
-import { describePayload, getFieldLabel, listReadableFields } from './describeValue';
+import {
+  describePayload,
+  getFieldLabel,
+  listReadableFields,
+  translateIfKnown,
+} from './describeValue';
 
 const MAX_LISTED_EDIT_COUNT = 30;
 
@@ -23,7 +28,7 @@ function describeAction(ops: Pick<SyncOp, 'op' | 'payload' | 'basePayload'>[]): 
 }
 
 /** The most recently edited records. */
-export async function listWaitingEdits(queries: Queries) {
+export async function listPendingEdits(queries: Queries) {
   const records = await queries
     .select({ entity: syncOps.entity, id: syncOps.entityId })
     .from(syncOps)
@@ -42,17 +47,17 @@ export async function listWaitingEdits(queries: Queries) {
   return edits;
 }
 
+export function listRejectedOps(queries: Queries) {
+  return queries.select().from(rejectedOps).orderBy(rejectedOps.createdAt);
+}
+
 export async function listRejections(queries: Queries) {
-  const ops = await queries.select().from(rejectedOps).orderBy(rejectedOps.createdAt);
   const rejections = [];
-  for (const { id, entity, entityId, op, payload, code } of ops) {
-    const reasonKey = i18n.exists(`sync.reasons.${code}`)
-      ? `sync.reasons.${code}`
-      : 'sync.reasons.other';
+  for (const { id, entity, entityId, op, payload, code } of await listRejectedOps(queries)) {
     rejections.push({
       id,
       record: await describeRecord(queries, entity, entityId, payload),
-      reason: i18n.t(reasonKey as TranslationKey) as string,
+      reason: translateIfKnown(`sync.reasons.${code}`) ?? i18n.t('sync.reasons.other'),
       lines:
         op === 'upsert' ? await describePayload(queries, payload) : [i18n.t(`sync.actions.${op}`)],
     });

@@ -82,15 +82,15 @@ export async function reopenReport(
     .where(and(eq(syncConflicts.entityId, reportId), eq(syncConflicts.field, 'snapshotId')));
 }
 
-/** Makes `snapshotId` stand instead of `rivalSnapshotId`. Both keep their signatures. */
+/** Makes `snapshotId` stand instead of `otherSnapshotId`. Both keep their signatures. */
 export async function replaceSnapshot(
   transaction: Transaction,
   reportId: string,
   snapshotId: string,
-  rivalSnapshotId: string | null,
+  otherSnapshotId: string | null,
 ): Promise<void> {
   const report = await getUnpaidReport(transaction, reportId);
-  await queueTransition(transaction, report, snapshotId, { snapshotId: rivalSnapshotId });
+  await queueTransition(transaction, report, snapshotId, { snapshotId: otherSnapshotId });
 }
 
 /** Changes the local row only. */

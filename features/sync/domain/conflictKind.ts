@@ -6,7 +6,7 @@ import type { SyncConflict } from '@/services/database';
  * - `finalisation`: finalising or signing raced an edit or a delete.
  * - `snapshot`: two devices finalised different snapshots.
  */
-export type ConflictKind = 'field' | 'deletion' | 'finalisation' | 'snapshot';
+type ConflictKind = 'field' | 'deletion' | 'finalisation' | 'snapshot';
 
 /** The value, in a `finalisation` conflict, of the side that deleted the report. */
 export const DELETED_STATUS = 'deleted';

@@ -1,6 +1,6 @@
 import { diffWordsWithSpace } from 'diff';
 
-export type TextSegment = { text: string; isDifferent: boolean };
+type TextSegment = { text: string; isDifferent: boolean };
 
 /** Bounds the time spent on two long, unrelated texts. */
 const MAX_EDIT_LENGTH = 400;

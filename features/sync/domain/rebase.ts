@@ -5,9 +5,7 @@ import type { FieldValues, SyncConflict, SyncOp } from '@/services/database';
 
 import { DELETED_STATUS, getConflictKind } from './conflictKind';
 import type { Change } from './protocol';
-import { isPaidStatus } from './reportStatus';
-
-const LIFECYCLE_FIELDS = ['status', 'snapshotId'];
+import { isPaidStatus, LIFECYCLE_FIELDS } from './reportStatus';
 
 export function convertChangeToRow(change: Change): FieldValues {
   return { ...change.payload, deleted: change.deleted, deletionId: change.payload.deletedAt };

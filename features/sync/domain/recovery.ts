@@ -9,6 +9,8 @@ import {
   type WritableEntity,
 } from '@/services/database';
 
+import { LIFECYCLE_FIELDS } from './reportStatus';
+
 export type RecoveryRow = {
   entity: WritableEntity;
   local: FieldValues;
@@ -37,7 +39,7 @@ function buildOp(row: RecoveryRow, content: Partial<OpContent>): OpContent {
 }
 
 function getFields({ entity, local }: RecoveryRow): FieldValues {
-  const lifecycleFields = entity === 'report' ? ['status', 'snapshotId'] : [];
+  const lifecycleFields = entity === 'report' ? LIFECYCLE_FIELDS : [];
   return omit(local, [...serverOwnedFields, ...lifecycleFields]);
 }
 

@@ -2,6 +2,9 @@ import type { ReportParty, Signature } from '@/services/database';
 
 type Party = Pick<ReportParty, 'id' | 'role' | 'representedPartyId'>;
 
+/** The fields of a report that only finalising, signing and reopening change. */
+export const LIFECYCLE_FIELDS = ['status', 'snapshotId'];
+
 export function isPaidStatus(status: unknown): boolean {
   return status === 'paid' || status === 'issued';
 }

@@ -1,9 +1,9 @@
 import { createContext, type ReactNode, use } from 'react';
 
 import { useLiveQuery } from '@/hooks';
-import { rejectedOps } from '@/services/database';
 
 import { listConflicts } from '../data/conflicts';
+import { listRejectedOps } from '../data/detailQueries';
 import type { SyncSummary } from '../domain/badgeState';
 import { useSyncActivity, useUnsyncedEditCount } from './useSync';
 
@@ -22,9 +22,7 @@ export function useConflicts() {
 }
 
 export function useRejectedOps() {
-  return useLiveQuery(['rejectedOps'], (queries) =>
-    queries.select().from(rejectedOps).orderBy(rejectedOps.createdAt),
-  );
+  return useLiveQuery(['rejectedOps'], listRejectedOps);
 }
 
 export function useSyncSummary(): SyncSummary | undefined {

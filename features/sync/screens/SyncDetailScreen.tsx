@@ -16,7 +16,7 @@ import { joinDetails } from '@/utils/format';
 
 import { RejectionCard } from '../components/RejectionCard';
 import { SyncStatusCard } from '../components/SyncStatusCard';
-import { listConflictSummaries, listRejections, listWaitingEdits } from '../data/detailQueries';
+import { listConflictSummaries, listRejections, listPendingEdits } from '../data/detailQueries';
 import { useSynchronize, useUnsyncedEditCount } from '../hooks/useSync';
 import { UploadStatusContext, useSyncSummary } from '../hooks/useSyncSummary';
 
@@ -30,7 +30,7 @@ export function SyncDetailScreen({ navigation }: ScreenProps<'SyncDetail'>) {
   const lists = useLiveQuery(['syncDetail', useLanguage()], async (queries) => ({
     conflicts: await listConflictSummaries(queries),
     rejections: await listRejections(queries),
-    edits: await listWaitingEdits(queries),
+    edits: await listPendingEdits(queries),
   }));
 
   const header = <ScreenHeader title={t('sync.detail.title')} />;

@@ -92,13 +92,15 @@ def add_signature(context: PushContext, signature: Row) -> list[Conflict]:
 
     was_deleted = report.is_deleted
     was_standing = report["snapshot_id"] == snapshot["id"]
-    has_signed_rival = not was_standing and bool(signatures.get_standing_signatures(store, report))
+    has_other_signed_snapshot = not was_standing and bool(
+        signatures.get_standing_signatures(store, report)
+    )
     store.insert_row(signature)
     store.republish_row(report)
     restore_row(store, report)
     if report["status"] not in PAID_STATUSES:
         _restore_evidence(store, report, snapshot)
-    if has_signed_rival:
+    if has_other_signed_snapshot:
         return [Conflict(report, "snapshot_id", snapshot["id"], report["snapshot_id"])]
 
     _set_standing_snapshot(context, report, snapshot)

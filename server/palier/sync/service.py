@@ -99,7 +99,7 @@ def _apply_ops(context: PushContext, ops: list[SyncOp | MalformedOp]) -> dict[st
         except ApiError as error:
             outcomes[op.id] = _reject_op(context.store, op, error)
         else:
-            outcomes[op.id] = _report_conflicts(context.store, op, conflicts) if conflicts else {}
+            outcomes[op.id] = _record_conflicts(context.store, op, conflicts) if conflicts else {}
     return outcomes
 
 
@@ -131,7 +131,7 @@ def _reject_op(store: RowStore, op: SyncOp, error: ApiError) -> Outcome:
     return {"rejection": {"status": error.status, "code": error.code}}
 
 
-def _report_conflicts(store: RowStore, op: SyncOp, conflicts: list[Conflict]) -> Outcome:
+def _record_conflicts(store: RowStore, op: SyncOp, conflicts: list[Conflict]) -> Outcome:
     _republish_rows(store, op)
     for conflict in conflicts:
         store.republish_row(conflict.row)
