@@ -117,14 +117,22 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
+  /** Outlives this component, unlike `modal`. */
+  const dismissModal = useRef<() => void>(undefined);
   const [openState] = useState(() => createStore(() => true));
   useOverlay(true, onClose);
 
   useEffect(() => {
     openState.setState(true);
     modal.current?.present();
+    dismissModal.current = modal.current?.dismiss;
     return () => openState.setState(false);
   }, [openState]);
+
+  /** A modal that is unmounted before its animation starts stays in the portal, and slides in. */
+  function dismissIfClosed(index: number): void {
+    if (index >= 0 && !openState.getState()) dismissModal.current?.();
+  }
 
   const isFooterPinned = isTall && Boolean(footer);
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) };
@@ -158,6 +166,7 @@ function PresentedSheet({
       backdropComponent={isLocked ? LockedBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={dismissIfClosed}
       onDismiss={() => openState.getState() && onClose()}
     >
       <SheetContent openState={openState}>

@@ -17,3 +17,20 @@ test('the browser’s Back closes a sheet before it leaves the screen', async ({
   await page.goBack();
   await expect(page).toHaveURL('/');
 });
+
+test('a sheet that is closed before it slides in does not stay', async ({ signedInPage: page }) => {
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await page.evaluate(() => {
+    const pressEscape = () =>
+      document.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape' }));
+    document.addEventListener('focusin', ({ target }) => {
+      if (target instanceof HTMLElement && target.role === 'dialog') pressEscape();
+    });
+  });
+  const sheetAppearance = page.waitForFunction(() => document.querySelector('[role=dialog]'));
+
+  await page.getByRole('button', { name: 'Invite', exact: true }).click();
+
+  await sheetAppearance;
+  await expect(page.locator('[role=dialog]')).toHaveCount(0);
+});
