@@ -8,6 +8,8 @@ const repositoryRoot = path.dirname(__dirname);
 /** Serves both Expo project roots: the repository root and dev/. */
 exports.createMetroConfig = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
+  // The address is inlined into the code, but is not part of the transform cache's key.
+  config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
   config.watchFolders = [repositoryRoot];
   // On a phone a module runs when it is first used, so one that must run at launch needs a bare
   // `import`. Chromium caches the compiled code of only the modules that run with the bundle.
