@@ -13,6 +13,23 @@ EMPTY_BOX = "☐"
 Pixels = NDArray[np.uint8]
 
 
+@dataclass(frozen=True, slots=True)
+class TextStyle:
+    size: float = 9
+    is_bold: bool = False
+    face: str = ""
+    """The font's name and colour. Empty for a scan, whose `size` and `is_bold` are estimates."""
+
+    def matches(self, other: "TextStyle") -> bool:
+        tolerance = 0.02 if self.face else 0.14
+        is_same_size = abs(self.size - other.size) <= tolerance * max(self.size, other.size)
+        return is_same_size and (self.is_bold, self.face) == (other.is_bold, other.face)
+
+    def differs_from(self, other: "TextStyle") -> bool:
+        """Unlike `not matches`, this is false when either style is an estimate."""
+        return bool(self.face and other.face) and not self.matches(other)
+
+
 @dataclass(slots=True, eq=False)
 class TextBox:
     """A word, or a phrase made of `words`."""
@@ -22,9 +39,11 @@ class TextBox:
     top: float
     right: float
     bottom: float
-    is_bold: bool = False
+    style: TextStyle = TextStyle()
     is_rotated: bool = False
     words: Sequence["TextBox"] = ()
+    follows_space: bool = True
+    """False when the producer wrote no space before the word, as at the start of a cell."""
 
     @property
     def centre_x(self) -> float:
@@ -38,6 +57,10 @@ class TextBox:
     def height(self) -> float:
         return self.bottom - self.top
 
+    @property
+    def is_bold(self) -> bool:
+        return self.style.is_bold
+
     def measure_overlap(self, left: float, right: float) -> float:
         """The horizontal overlap with a range. A negative value is the gap to it."""
         return min(self.right, right) - max(self.left, left)
@@ -50,7 +73,7 @@ def merge_boxes(boxes: Sequence[TextBox]) -> TextBox:
         min(box.top for box in boxes),
         max(box.right for box in boxes),
         max(box.bottom for box in boxes),
-        max(boxes, key=lambda box: len(box.text)).is_bold,
+        max(boxes, key=lambda box: len(box.text)).style,
         boxes[0].is_rotated,
         [word for box in boxes for word in box.words or [box]],
     )

@@ -5,7 +5,7 @@ from hypothesis import strategies as st
 from benchmarks.import_fixtures.rendering import LABELS
 from palier.analysis.pdf_import.interpretation.conditions import DEFAULT_LEGEND, extract_rating
 from palier.analysis.pdf_import.interpretation.report import interpret_pages
-from palier.analysis.pdf_import.page import Page, TextBox
+from palier.analysis.pdf_import.page import Page, TextBox, TextStyle
 
 ITEM_NAMES = ["Sol", "Murs", "Plafond", "Évier", "Adoucisseur", "Porte d'entrée", "Bureau"]
 NEUTRAL_TEXTS = [*ITEM_NAMES, "État des lieux", "Cuisine", "Entrée", "Sortie", "Chambre 2", "Pièce"]
@@ -17,7 +17,15 @@ RATING_TEXTS = [*LABELS.values(), "TB", "B", "M", "M = Moyen", "Bon", "Mauvais"]
 def create_page(cells):
     """`cells` holds the text, left, top and rotation of each word, on white paper."""
     words = [
-        TextBox(text, left, top, left + 5 * len(text), top + 11, text == "Cuisine", is_rotated)
+        TextBox(
+            text,
+            left,
+            top,
+            left + 5 * len(text),
+            top + 11,
+            TextStyle(9, text == "Cuisine"),
+            is_rotated,
+        )
         for text, left, top, is_rotated in cells
     ]
     return Page(words, np.full((842, 595), 255, np.uint8), 1)

@@ -1,34 +1,47 @@
-"""Words of a scanned page. Tesseract reads and writes pipes, so no page reaches the disk."""
+"""Words of a scanned page."""
 
-import csv
-import io
-import os
-import re
-import subprocess
 from dataclasses import dataclass
-from itertools import groupby, pairwise
-from statistics import median
 
 import numpy as np
 from PIL import Image
 
+from palier.analysis.pdf_import.extraction.rotated_labels import recognize_rotated_labels
 from palier.analysis.pdf_import.extraction.scan_image import (
     deskew_image,
+    dilate,
     erase_rules,
     flatten_background,
 )
-from palier.analysis.pdf_import.page import Page, TextBox
+from palier.analysis.pdf_import.extraction.scan_words import build_checkbox, build_words
+from palier.analysis.pdf_import.extraction.segmentation import (
+    Mask,
+    Region,
+    find_checkboxes,
+    find_fragments,
+    find_outline,
+)
+from palier.analysis.pdf_import.extraction.tesseract import RecognizedWord, recognize_fragments
+from palier.analysis.pdf_import.page import Page, Pixels
 
-_TIMEOUT_SECONDS = 60
-_RELIABLE_CONFIDENCE = 70
-_MIN_CONFIDENCE = 15
+_INK_LEVEL = 175
 _STORED_IMAGE_REDUCTION = 2
 
 
 @dataclass
-class RecognizedWord:
-    box: TextBox
-    confidence: float
+class _Recognition:
+    upright_image: Image.Image
+    text_pixels: Pixels
+    """Without ruling lines and checkboxes."""
+    checkboxes: list[tuple[Region, bool]]
+    fragments: dict[Region, list[RecognizedWord]]
+
+    @property
+    def words(self) -> list[RecognizedWord]:
+        return [word for words in self.fragments.values() for word in words]
+
+    @property
+    def legible_count(self) -> int:
+        return sum(word.is_legible for word in self.words)
 
 
 def recognize_page(image: Image.Image, pixels_per_unit: float) -> Page:
@@ -36,166 +49,57 @@ def recognize_page(image: Image.Image, pixels_per_unit: float) -> Page:
     image = flatten_background(image)
     attempts = []
     for degrees in (0, 270, 90, 180):
-        upright = deskew_image(image.rotate(degrees, expand=True))
-        text_image = Image.fromarray(erase_rules(np.asarray(upright), pixels_per_unit))
-        words = _run_tesseract(text_image, pixels_per_unit)
-        attempts.append((_count_reliable_words(words), words, upright, text_image))
-        if not words or _count_reliable_words(words) >= 0.25 * len(words):
+        attempt = _recognize(deskew_image(image.rotate(degrees, expand=True)), pixels_per_unit)
+        attempts.append(attempt)
+        if attempt.legible_count >= 0.25 * len(attempt.words):
             break
-    _, words, upright, text_image = max(attempts, key=lambda attempt: attempt[0])
+    best = max(attempts, key=lambda attempt: attempt.legible_count)
+    page_pixels = np.asarray(best.upright_image)
     page = Page(
-        [word.box for word in words if word.confidence >= _MIN_CONFIDENCE],
-        np.asarray(upright.reduce(_STORED_IMAGE_REDUCTION)),
+        build_words(best.fragments, page_pixels, best.text_pixels, pixels_per_unit)
+        + [build_checkbox(*checkbox, pixels_per_unit) for checkbox in best.checkboxes],
+        np.asarray(best.upright_image.reduce(_STORED_IMAGE_REDUCTION)),
         pixels_per_unit / _STORED_IMAGE_REDUCTION,
         is_scanned=True,
     )
-    _recognize_rotated_headers(page, text_image, pixels_per_unit)
+    recognize_rotated_labels(page, Image.fromarray(best.text_pixels), pixels_per_unit)
     return page
 
 
-def _count_reliable_words(words: list[RecognizedWord]) -> int:
-    return sum(
-        word.confidence >= _RELIABLE_CONFIDENCE
-        and len(word.box.text) >= 3
-        and word.box.right - word.box.left > word.box.height
-        for word in words
-    )
-
-
-def _run_tesseract(image: Image.Image, pixels_per_unit: float) -> list[RecognizedWord]:
-    encoded_image = io.BytesIO()
-    image.save(encoded_image, "PPM")
-    resolution = str(round(72 * pixels_per_unit))
-    result = subprocess.run(
-        ["tesseract", "stdin", "stdout", "-l", "fra", "--psm", "6", "--dpi", resolution, "tsv"],
-        input=encoded_image.getvalue(),
-        capture_output=True,
-        check=True,
-        timeout=_TIMEOUT_SECONDS,
-        env=os.environ | {"OMP_THREAD_LIMIT": "1"},
-    )
-    rows = csv.DictReader(
-        io.StringIO(result.stdout.decode()), delimiter="\t", quoting=csv.QUOTE_NONE
-    )
-    word_rows = [row for row in rows if row["text"].strip(" |_[]")]
-    words = []
-    for _, line_rows in groupby(word_rows, lambda row: (row["par_num"], row["line_num"])):
-        line = [_parse_word(row, pixels_per_unit) for row in line_rows]
-        _align_word_heights([word.box for word in line])
-        words += line
-    return words
-
-
-def _parse_word(row: dict[str, str], pixels_per_unit: float) -> RecognizedWord:
-    left, top, width, height = (
-        int(row[name]) / pixels_per_unit for name in ("left", "top", "width", "height")
-    )
-    box = TextBox(row["text"].strip(" |_"), left, top, left + width, top + height)
-    return RecognizedWord(box, float(row["conf"]))
-
-
-def _align_word_heights(words: list[TextBox]) -> None:
-    """Replace the tight boxes of one line by boxes of the font's height, as a text layer has."""
-    long_words = [word for word in words if sum(map(str.isalpha, word.text)) >= 3] or words
-    font_size = median(_estimate_font(word)[0] for word in long_words)
-    line_baseline = median(_estimate_font(word)[1] for word in long_words)
-    for word in words:
-        baseline = _estimate_font(word)[1]
-        if abs(baseline - line_baseline) < 0.45 * font_size:
-            baseline = line_baseline
-        word.top, word.bottom = baseline - 0.95 * font_size, baseline + 0.25 * font_size
-
-
-def _estimate_font(word: TextBox) -> tuple[float, float]:
-    """The font size and the baseline, from the ascenders and descenders that `word` has."""
-    has_ascender = re.search(r"[^acegmnopqrsuvwxyz.,:;-]", word.text)
-    ascent = 0.93 if re.search("[ÀÂÉÈÊÎÔ]", word.text) else 0.75 if has_ascender else 0.55
-    descent = (
-        0.2 if re.search("[gjpqyç]", word.text) else 0.12 if re.search("[,;()Q]", word.text) else 0
-    )
-    font_size = word.height / (ascent + descent)
-    return font_size, word.bottom - descent * font_size
-
-
-def _recognize_rotated_headers(page: Page, text_image: Image.Image, pixels_per_unit: float) -> None:
-    """Replace the words in runs of tall, narrow cells by their text read sideways."""
-    for cells in _find_tall_cell_runs(page):
-        crops = [
-            text_image.crop(
-                (
-                    round(cell.left * pixels_per_unit),
-                    round(cell.top * pixels_per_unit),
-                    round(cell.right * pixels_per_unit),
-                    round(cell.bottom * pixels_per_unit),
-                )
-            )
-            for cell in cells
-        ]
-        if sum(np.asarray(crop).min() < 128 for crop in crops) < 3:
-            continue
-        texts = _read_sideways(crops, pixels_per_unit)
-        if sum(len(text) >= 3 for text in texts) < 2:
-            continue
-        region = cells[0].left, cells[-1].right
-        page.words = [
-            word
-            for word in page.words
-            if not (
-                region[0] < word.centre_x < region[1]
-                and cells[0].top < word.centre_y < cells[0].bottom
-            )
-        ]
-        page.words += [
-            TextBox(text, cell.left + 3, cell.top + 2, cell.right - 3, cell.bottom - 2, False, True)
-            for cell, text in zip(cells, texts, strict=True)
-            if text
-        ]
-
-
-def _find_tall_cell_runs(page: Page) -> list[list[TextBox]]:
-    rule_positions = {
-        round(y / 3) * 3: y
-        for fraction in (0.2, 0.5, 0.7)
-        for y in page.find_horizontal_rules(
-            page.width * fraction, 0, page.width * (fraction + 0.15), page.height
-        )
-    }
-    runs = []
-    for top, bottom in pairwise(sorted(rule_positions.values())):
-        if not 28 <= bottom - top <= 130:
-            continue
-        cells = [
-            TextBox("", left, top, right, bottom)
-            for left, right in pairwise(
-                page.find_vertical_rules(0, top + 3, page.width, bottom - 3)
-            )
-            if 9 <= right - left <= min(50, (bottom - top) / 1.15)
-        ]
-        if len(cells) >= 3:
-            runs.append(cells)
-    return runs
-
-
-def _read_sideways(crops: list[Image.Image], pixels_per_unit: float) -> list[str]:
-    """Read all crops in one image, in which each has a row of its own."""
-    row_height = max(crop.width for crop in crops) + 20
-    words: list[RecognizedWord] = []
-    for degrees in (270, 90):
-        sheet = Image.new(
-            "L", (max(crop.height for crop in crops) + 40, row_height * len(crops)), 255
-        )
-        for index, crop in enumerate(crops):
-            sheet.paste(crop.rotate(degrees, expand=True), (20, index * row_height + 10))
-        words = _run_tesseract(sheet, pixels_per_unit)
-        if _count_reliable_words(words) >= 2:
-            break
-    else:
-        return [""] * len(crops)
-    return [
-        " ".join(
-            word.box.text
-            for word in words
-            if int(word.box.centre_y * pixels_per_unit // row_height) == index
-        )
-        for index in range(len(crops))
+def _recognize(image: Image.Image, pixels_per_unit: float) -> _Recognition:
+    pixels = erase_rules(np.asarray(image), pixels_per_unit)
+    ink = pixels < _INK_LEVEL
+    fragments = find_fragments(ink, pixels_per_unit)
+    checkboxes = [
+        box for region in fragments for box in find_checkboxes(ink, region, pixels_per_unit)
     ]
+    for box, _ in checkboxes:
+        pixels[_pad_region(box).slices] = 255
+    for region in fragments:
+        is_label_sized = (
+            region.height < 25 * pixels_per_unit and region.width < 110 * pixels_per_unit
+        )
+        if (
+            is_label_sized
+            and (outline := find_outline(ink[region.slices], pixels_per_unit)) is not None
+        ):
+            pixels[region.slices][dilate(dilate(outline, 1).T, 1).T] = 255
+    regions = [
+        _pad_region(region)
+        for region in find_fragments(pixels < _INK_LEVEL, pixels_per_unit)
+        if not _is_picture(ink[region.slices], pixels_per_unit)
+    ]
+    crops = [Image.fromarray(pixels[region.slices]) for region in regions]
+    words = recognize_fragments(crops, round(72 * pixels_per_unit))
+    return _Recognition(image, pixels, checkboxes, dict(zip(regions, words, strict=True)))
+
+
+def _pad_region(region: Region) -> Region:
+    """Include the light edges of the strokes."""
+    return Region(
+        max(0, region.left - 1), max(0, region.top - 1), region.right + 1, region.bottom + 1
+    )
+
+
+def _is_picture(ink: Mask, pixels_per_unit: float) -> bool:
+    return bool(min(ink.shape) > 30 * pixels_per_unit and ink.mean() > 0.35)

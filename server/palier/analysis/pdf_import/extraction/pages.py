@@ -9,12 +9,10 @@ import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 from PIL import Image
 
+from palier.analysis.pdf_import.extraction.annotations import extract_annotation_words
+from palier.analysis.pdf_import.extraction.coordinates import PageTransform
 from palier.analysis.pdf_import.extraction.ocr import recognize_page
-from palier.analysis.pdf_import.extraction.text_layer import (
-    PageTransform,
-    extract_annotation_words,
-    extract_text_words,
-)
+from palier.analysis.pdf_import.extraction.text_layer import extract_text_words
 from palier.analysis.pdf_import.limits import MAX_SCANNED_PAGE_COUNT
 from palier.analysis.pdf_import.page import SHORT_SIDE_LENGTH, Page, TextBox
 from palier.errors import ApiError

@@ -40,10 +40,13 @@ def erase_rules(pixels: Pixels, pixels_per_unit: float) -> Pixels:
     """Return dark text on white, without the ruling lines that Tesseract reads as letters."""
     pixels = _invert_dark_bands(pixels, pixels_per_unit)
     is_ink = pixels < np.minimum(_estimate_shading(pixels, pixels_per_unit) - 35, 215)
-    is_horizontal = _keep_long_runs(_dilate(is_ink, 1), round(28 * pixels_per_unit))
-    is_vertical = _keep_long_runs(_dilate(is_ink.T, 1), round(17 * pixels_per_unit))
-    is_rule = _dilate(is_horizontal, 1) | _dilate(is_vertical, 1).T
-    is_text = _dilate(_dilate(is_ink, 1).T, 1).T & ~is_rule
+    is_horizontal = _keep_long_runs(dilate(is_ink, 1), round(28 * pixels_per_unit))
+    is_vertical = _keep_long_runs(dilate(is_ink.T, 1), round(17 * pixels_per_unit))
+    is_rule = dilate(is_horizontal, 1) | dilate(is_vertical, 1).T
+    is_stroke = is_ink & ~is_rule
+    # Letters keep the pixels with which they touch an underline.
+    is_foot = dilate(is_stroke, 2) & is_ink & ~dilate(is_vertical, 2).T
+    is_text = dilate(dilate(is_stroke, 1).T, 1).T & ~is_rule | is_foot
     return np.where(is_text, pixels, 255).astype(np.uint8)
 
 
@@ -71,7 +74,7 @@ def _invert_dark_bands(pixels: Pixels, pixels_per_unit: float) -> Pixels:
     return np.where(mask, inverted.clip(0, 255), pixels).astype(np.uint8)
 
 
-def _dilate(mask: NDArray[np.bool_], radius: int) -> NDArray[np.bool_]:
+def dilate(mask: NDArray[np.bool_], radius: int) -> NDArray[np.bool_]:
     """Grow `mask` by `radius` rows in both directions."""
     result = mask.copy()
     for offset in range(1, radius + 1):

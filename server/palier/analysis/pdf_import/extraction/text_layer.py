@@ -1,56 +1,32 @@
-"""Words of a page's text layer, form fields and typed annotations."""
+"""Words of a page's text layer."""
 
 import ctypes
 import math
 import re
-from collections.abc import Callable, Iterator
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
-from palier.analysis.pdf_import.page import CHECKED_BOX, EMPTY_BOX, TextBox, merge_boxes
+from palier.analysis.pdf_import.extraction.coordinates import PageTransform
+from palier.analysis.pdf_import.extraction.letters import Letter, group_letters
+from palier.analysis.pdf_import.page import CHECKED_BOX, EMPTY_BOX, TextBox, TextStyle
 
 # The private-use characters are the boxes, ticks and bullets of the Wingdings and Symbol fonts.
-_GLYPHS = str.maketrans(
+GLYPHS = str.maketrans(
     dict.fromkeys("☑☒⊠⌧✓✔✗✘✕✖✅❌◉⦿\uf0fe\uf0fd\uf0fc\uf0fb\uf078\uf052\uf053\uf054", CHECKED_BOX)
     | dict.fromkeys("□▢◻❏❐❑❒○◯⬜\uf0a8\uf06f\uf070\uf071\uf072\uf0a3\uf0a1", EMPTY_BOX)
     | dict.fromkeys("\uf0b7\uf0a7\uf0d8\uf076▪◦‣►▸➢", "•")
+    | dict.fromkeys("\uf0e0\uf0e8➔➜⇒⟶", "→")
     | dict.fromkeys("\x02\ufffe\xad‐‑", "-")
     | dict.fromkeys("\x00_|│", " ")
 )
-_DOT_LEADER = re.compile(r"[.…]{3,}|…{2,}")
+_WINGDINGS_GLYPHS = str.maketrans(
+    dict.fromkeys("þýüûx", CHECKED_BOX) | dict.fromkeys("¨opqr", EMPTY_BOX) | {"§": "•"}
+)
+_DOT_LEADER = re.compile(r"[.…·]{3,}|…{2,}|(?:\. ){3,}\.?|[─━═]+")
 _WORD = re.compile(f"[{CHECKED_BOX}{EMPTY_BOX}•]|[^\\s{CHECKED_BOX}{EMPTY_BOX}•]+")
-_BOLD_FONT_NAME = re.compile(rb"bold|black|heavy|demi", re.IGNORECASE)
-_MAX_DIAGONAL_TEXT_HEIGHT = 24
-_FIELD_LINE_HEIGHT = 10
-_FIELD_CHARACTER_WIDTH = 4.5
-
-
-class PageTransform:
-    """Maps PDF coordinates to those of the displayed page, with its rotation and crop box."""
-
-    def __init__(self, page: pdfium.PdfPage, units_per_point: float) -> None:
-        self.rotation: int = page.get_rotation()
-        self._bounds: tuple[float, float, float, float] = page.get_bbox()
-        self._units_per_point = units_per_point
-
-    def create_box(self, text: str, rectangle: pdfium_c.FS_RECTF) -> TextBox:
-        x0, y0 = self._map_point(rectangle.left, rectangle.top)
-        x1, y1 = self._map_point(rectangle.right, rectangle.bottom)
-        return TextBox(text, min(x0, x1), min(y0, y1), max(x0, x1), max(y0, y1))
-
-    def _map_point(self, x: float, y: float) -> tuple[float, float]:
-        left, bottom, right, top = self._bounds
-        match self.rotation:
-            case 90:
-                x, y = y - bottom, x - left
-            case 180:
-                x, y = right - x, y - bottom
-            case 270:
-                x, y = top - y, right - x
-            case _:
-                x, y = x - left, top - y
-        return x * self._units_per_point, y * self._units_per_point
+_BOLD_FONT_NAME = re.compile(r"bold|black|heavy|demi", re.IGNORECASE)
+_MAX_DIAGONAL_FONT_SIZE = 18
 
 
 def extract_text_words(page: pdfium.PdfPage, transform: PageTransform) -> list[TextBox]:
@@ -63,95 +39,51 @@ def extract_text_words(page: pdfium.PdfPage, transform: PageTransform) -> list[T
         " " if 0xD800 <= code_point <= 0xDFFF or code_point > 0x10FFFF else chr(code_point)
         for code_point in code_points
     )
-    text = _DOT_LEADER.sub(lambda match: " " * len(match[0]), text.translate(_GLYPHS))
-    words = [
-        word for match in _WORD.finditer(text) for word in _read_words(text_page, match, transform)
-    ]
+    text = _DOT_LEADER.sub(lambda match: " " * len(match[0]), text.translate(GLYPHS))
+    letters: list[Letter] = []
+    end = 0
+    for match in _WORD.finditer(text):
+        gap = range(end, match.start())
+        is_written = any(not pdfium_c.FPDFText_IsGenerated(text_page.raw, index) for index in gap)
+        if boxes := _read_letters(text_page, match, transform):
+            letters += [Letter(boxes[0], is_written, not is_written), *map(Letter, boxes[1:])]
+        end = match.end()
     text_page.close()
-    return words
+    return group_letters(letters)
 
 
-def _read_words(
+def _read_letters(
     text_page: pdfium.PdfTextPage, match: re.Match[str], transform: PageTransform
-) -> Iterator[TextBox]:
-    """Yield the run of characters in `match`, split where it jumps to another line or cell."""
+) -> list[TextBox]:
+    """One box per character of `match`, and none for a watermark."""
     angle = math.degrees(pdfium_c.FPDFText_GetCharAngle(text_page.raw, match.start()))
     angle = (angle + transform.rotation) % 180
     is_rotated = 25 < angle < 155
-    is_diagonal = is_rotated and abs(angle - 90) > 10
-    font_name = ctypes.create_string_buffer(128)
-    pdfium_c.FPDFText_GetFontInfo(text_page.raw, match.start(), font_name, len(font_name), None)
-
-    runs: list[list[TextBox]] = []
+    style = _read_style(text_page, match.start(), transform)
+    if is_rotated and abs(angle - 90) > 10 and style.size > _MAX_DIAGONAL_FONT_SIZE:
+        return []
+    text = match[0].translate(_WINGDINGS_GLYPHS) if "Wingdings" in style.face else match[0]
+    letters = []
     rectangle = pdfium_c.FS_RECTF()
-    for index, character in enumerate(match[0], match.start()):
+    for index, character in enumerate(text, match.start()):
         pdfium_c.FPDFText_GetLooseCharBox(text_page.raw, index, rectangle)
-        box = transform.create_box(character, rectangle)
-        if runs and _are_adjacent(runs[-1][-1], box):
-            runs[-1].append(box)
-        else:
-            runs.append([box])
-
-    for run in runs:
-        is_watermark = is_diagonal and run[0].height > _MAX_DIAGONAL_TEXT_HEIGHT
-        if is_watermark:
-            continue
-        word = merge_boxes(run)
-        word.text = "".join(box.text for box in run)
-        word.words = ()
-        word.is_bold = bool(_BOLD_FONT_NAME.search(font_name.value))
-        word.is_rotated = is_rotated
-        yield word
+        letter = transform.create_box(character, rectangle)
+        letter.style, letter.is_rotated = style, is_rotated
+        letters.append(letter)
+    return letters
 
 
-def _are_adjacent(first: TextBox, second: TextBox) -> bool:
-    tolerance = 0.4 * max(first.height, first.right - first.left, 5)
-    vertical_gap = max(first.top, second.top) - min(first.bottom, second.bottom)
-    return -first.measure_overlap(second.left, second.right) < tolerance > vertical_gap
-
-
-def extract_annotation_words(
-    document: pdfium.PdfDocument, page: pdfium.PdfPage, transform: PageTransform
-) -> list[TextBox]:
-    """One word per filled field or typed annotation, placed at the start of its rectangle."""
-    words = []
-    for index in range(pdfium_c.FPDFPage_GetAnnotCount(page)):
-        annotation = pdfium_c.FPDFPage_GetAnnot(page, index)
-        is_hidden = pdfium_c.FPDFAnnot_GetFlags(annotation) & pdfium_c.FPDF_ANNOT_FLAG_HIDDEN
-        text = " ".join(_read_annotation_text(document, annotation).translate(_GLYPHS).split())
-        rectangle = pdfium_c.FS_RECTF()
-        pdfium_c.FPDFAnnot_GetRect(annotation, rectangle)
-        pdfium_c.FPDFPage_CloseAnnot(annotation)
-        if not text or is_hidden:
-            continue
-        word = transform.create_box(text, rectangle)
-        if text not in (CHECKED_BOX, EMPTY_BOX):
-            word.left += 2
-            word.right = min(word.right - 2, word.left + len(text) * _FIELD_CHARACTER_WIDTH)
-        word.top = min(word.centre_y - _FIELD_LINE_HEIGHT / 2, word.top + _FIELD_LINE_HEIGHT)
-        word.bottom = word.top + _FIELD_LINE_HEIGHT
-        words.append(word)
-    return words
-
-
-def _read_annotation_text(
-    document: pdfium.PdfDocument, annotation: pdfium_c.FPDF_ANNOTATION
-) -> str:
-    subtype = pdfium_c.FPDFAnnot_GetSubtype(annotation)
-    if subtype == pdfium_c.FPDF_ANNOT_FREETEXT:
-        return _read_string(pdfium_c.FPDFAnnot_GetStringValue, annotation, b"Contents")
-    if subtype != pdfium_c.FPDF_ANNOT_WIDGET or not document.formenv:
-        return ""
-    field_type = pdfium_c.FPDFAnnot_GetFormFieldType(document.formenv, annotation)
-    if field_type in (pdfium_c.FPDF_FORMFIELD_CHECKBOX, pdfium_c.FPDF_FORMFIELD_RADIOBUTTON):
-        is_checked = pdfium_c.FPDFAnnot_IsChecked(document.formenv, annotation)
-        return CHECKED_BOX if is_checked else EMPTY_BOX
-    return _read_string(pdfium_c.FPDFAnnot_GetFormFieldValue, document.formenv, annotation)
-
-
-def _read_string(function: Callable[..., int], *arguments: object) -> str:
-    """Call a PDFium function that fills a UTF-16 buffer and returns its byte count."""
-    byte_count = function(*arguments, None, 0)
-    buffer = ctypes.create_string_buffer(byte_count)
-    function(*arguments, ctypes.cast(buffer, ctypes.POINTER(pdfium_c.FPDF_WCHAR)), byte_count)
-    return buffer.raw[:-2].decode("utf-16-le", errors="ignore")
+def _read_style(text_page: pdfium.PdfTextPage, index: int, transform: PageTransform) -> TextStyle:
+    buffer = ctypes.create_string_buffer(128)
+    pdfium_c.FPDFText_GetFontInfo(text_page.raw, index, buffer, len(buffer), None)
+    font_name = buffer.value.decode(errors="ignore").rpartition("+")[2]
+    channels = [ctypes.c_uint() for _ in "rgba"]
+    pdfium_c.FPDFText_GetFillColor(text_page.raw, index, *channels)
+    matrix = pdfium_c.FS_MATRIX()
+    pdfium_c.FPDFText_GetMatrix(text_page.raw, index, matrix)
+    size = pdfium_c.FPDFText_GetFontSize(text_page.raw, index) * math.hypot(matrix.c, matrix.d)
+    return TextStyle(
+        round(abs(size) * transform.units_per_point, 1),
+        bool(_BOLD_FONT_NAME.search(font_name)),
+        f"{font_name} {[channel.value for channel in channels]}",
+    )

@@ -2,27 +2,38 @@
 
 import re
 from dataclasses import dataclass, field, replace
+from itertools import pairwise
 
 from text_to_num import text2num
 
-from palier.analysis.pdf_import.interpretation.conditions import Legend, Rating, extract_rating
+from palier.analysis.pdf_import.interpretation.conditions import (
+    Legend,
+    Rating,
+    extract_rating,
+    is_material,
+)
 from palier.analysis.pdf_import.interpretation.vocabulary import (
     SEPARATORS,
     find_leading_item,
     fold_text,
+    is_category,
     parse_room_name,
 )
 from palier.analysis.pdf_import.page import CHECKED_BOX, EMPTY_BOX
 
 ATTRIBUTE_LABEL = re.compile(
-    r"\W*(?:(?P<condition>etat(?: general| (?:d'|a l'|de |a la )?(?:entree|sortie))?|condition"
-    r"|entree|sortie)|(?P<quantity>quantite|qte|nombre|quantity|qty)|(?P<kept>proprete"
-    r"|fonctionnement)|obs\.?|observations?|commentaires?|remarques?|descriptions?|descriptif|nature"
+    r"\W*(?:(?P<condition>etat(?: general| d'usure| (?:d'|a l'|de |a la )?(?:entree|sortie))?"
+    r"|condition|entree|sortie|usure|(?:check|move).(?:in|out))"
+    r"|(?P<quantity>quantite|qte|nombre|quantity|qty)"
+    r"|(?P<kept>proprete|fonctionnement|cleanliness)"
+    r"|a noter|obs\.?|observations?|commentaires?|remarques?|descriptions?|descriptif|nature"
     r"|revetement|materiaux?|couleur|type|details?|defauts?|comments?|notes?|marque)\s*:\s*"
 )
 _QUANTITY_IN_NAME = re.compile(
     r"^(\d{1,3})\s*[x×]?\s+(?=[^\W\d])|\s*(?:\(\s*[x×]?\s*(\d{1,3})\s*\)|\s[x×]\s?(\d{1,3}))$"
 )
+_CAPTION = re.compile(r"^(?:photos?|fig\w*|ref)\W+(?:n\W+)?\d|- photo \d")
+_UNFINISHED_NAME = re.compile(r"(?:[/,(&+-]|\b(?:de|du|des|et|ou|à|au|aux|en|of|and|d['’]))$")
 _PATH_SEPARATOR = re.compile(r"\s[>›–—-]\s")
 _QUANTITY_IN_TEXT = re.compile(r"(?i)\(?\b(?:quantit[ée]|qt[ée]|nombre|qty)\s*:?\s*(\d{1,3})\b\)?")
 
@@ -37,6 +48,8 @@ class Entry:
     """Set when the entry's row or sentence names a room, instead of a heading."""
     is_structured: bool = True
     """True for a table row or a labelled line, and False for a sentence."""
+    follows_break: bool = False
+    """True for the first entry of a page or of a column."""
 
     @property
     def is_filled(self) -> bool:
@@ -47,6 +60,17 @@ class Entry:
         text = re.sub(r"^\(([^()]*)\)$", r"\1", text)
         if any(character.isalnum() for character in text):
             self.details.append(text)
+
+    def add_part(self, part: "Entry") -> None:
+        self.rating = self.rating or part.rating
+        self.quantity = self.quantity if part.quantity is None else part.quantity
+        self.details += part.details
+
+    def add_note(self, text: str) -> None:
+        """Add a line that is printed under the item, unless it is a caption or a category."""
+        label = ATTRIBUTE_LABEL.match(fold_text(text))
+        if not is_caption(text) and not is_category(text):
+            self.add_detail(text[label.end() :] if label and not label["kept"] else text)
 
     def add_text(self, text: str, legend: Legend) -> None:
         """Add running text, from which a missing rating and quantity are taken."""
@@ -65,7 +89,7 @@ class Entry:
         ):
             value = text[label.end() : end]
             if label["condition"]:
-                rating, value = extract_rating(value, legend)
+                rating, value = extract_rating(value.strip(SEPARATORS), legend)
                 self.rating = rating or self.rating
                 self.add_detail(value)
             elif label["quantity"]:
@@ -75,34 +99,60 @@ class Entry:
 
 
 def create_entry(label: str) -> Entry:
-    """Create an entry from a name that may include a room or a count: "Séjour > Chaises (x4)"."""
-    name = re.sub(rf"^\s*\d+(?:\.\d+)*[.)]\s|^\d+\.\d+\s|[{CHECKED_BOX}{EMPTY_BOX}]", "", label)
+    """Create an entry from a name that may include a room, a count or a material.
+
+    Examples: "Séjour > Chaises (x4)" and "Sol (parquet)".
+    """
+    name = re.sub(
+        rf"^\s*\d+(?:\.\d+)*[.)]\s|^\d+(?:\.\d+)+\s|^[a-z][.)]\s|^[■●]|[{CHECKED_BOX}{EMPTY_BOX}]",
+        "",
+        label,
+    )
     name = name.strip(SEPARATORS)
     path = _PATH_SEPARATOR.split(name, maxsplit=1)
     room_name = parse_room_name(path[0]) if len(path) == 2 else None
     if room_name and (
-        ">" in name or find_leading_item(path[1]) or not find_leading_item(room_name)
+        re.search("[>›]", name) or find_leading_item(path[1]) or not find_leading_item(room_name)
     ):
         return replace(create_entry(path[1]), room_name=room_name)
     if match := _QUANTITY_IN_NAME.search(name):
         quantity = int(next(group for group in match.groups() if group))
         return Entry(name.replace(match[0], "", 1).strip(SEPARATORS), quantity=quantity)
+    if (match := re.fullmatch(r"(.+?) \((.+)\)", name)) and is_material(match[2]):
+        return Entry(match[1], details=[match[2]])
     return Entry(name)
 
 
 def join_split_entries(entries: list[Entry]) -> list[Entry]:
-    """Give each entry without a name to the neighbour from which a page break separated it."""
-    for index, part in enumerate(entries):
-        if part.name:
-            continue
-        before = [entry for entry in entries[:index] if entry.name][-1:]
-        after = [entry for entry in entries[index + 1 :] if entry.name][:1]
-        candidates = [e for e in before + after if e.rating is None] if part.rating else before
-        for entry in candidates[:1]:
-            entry.rating = entry.rating or part.rating
-            entry.quantity = entry.quantity if part.quantity is None else part.quantity
-            entry.details += part.details
-    return [entry for entry in entries if entry.name]
+    """Join the parts of each item that a page break or a column break separated."""
+    joined: list[Entry] = []
+    for entry, following in pairwise([*entries, None]):
+        assert entry is not None
+        previous = joined[-1] if joined else None
+        if previous and entry.name and _continues_name(previous, entry):
+            previous.name = join_wrapped_text([previous.name, entry.name])
+            previous.add_part(entry)
+        elif entry.name:
+            joined.append(entry)
+        elif previous and previous.rating and entry.rating and following and not following.rating:
+            following.add_part(entry)
+        elif previous:
+            previous.add_part(entry)
+    return joined
+
+
+def _continues_name(previous: Entry, entry: Entry) -> bool:
+    is_lower_case = entry.name[0].islower() and previous.name[0].isupper()
+    is_incomplete = previous.rating is None or entry.rating is None
+    return entry.follows_break and is_incomplete and (is_lower_case or is_unfinished(previous.name))
+
+
+def is_caption(text: str) -> bool:
+    return _CAPTION.search(fold_text(text)) is not None
+
+
+def is_unfinished(name: str) -> bool:
+    return _UNFINISHED_NAME.search(name) is not None
 
 
 def parse_count(text: str) -> int | None:

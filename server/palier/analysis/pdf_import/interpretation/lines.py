@@ -1,24 +1,18 @@
-"""Groups words into phrases and lines, and removes running headers and footers."""
+"""Groups words into phrases and lines, in reading order."""
 
 import re
-from collections import Counter
 from dataclasses import dataclass, replace
 from functools import cached_property
+from itertools import pairwise
+from statistics import median
 
-from palier.analysis.pdf_import.interpretation.conditions import CONDITION_LABEL
-from palier.analysis.pdf_import.interpretation.vocabulary import (
-    correct_room_word,
-    find_leading_item,
-    fold_text,
-    parse_room_name,
-)
-from palier.analysis.pdf_import.page import Page, TextBox, merge_boxes
+from palier.analysis.pdf_import.interpretation.conditions import CODE, CONDITION_LABEL
+from palier.analysis.pdf_import.interpretation.vocabulary import fold_text, parse_room_name
+from palier.analysis.pdf_import.page import CHECKED_BOX, EMPTY_BOX, Page, TextBox, merge_boxes
 
-_PHRASE_GAP = 0.62
+_MAX_SPACE = 0.62
 """In line heights. A wider gap between two words separates two cells."""
 _MAX_ROTATED_LINE_WIDTH = 18
-_MARGIN_RATIO = 0.12
-_PAGE_NUMBER = re.compile(r"\bpage \d+|^\W*\d+\s*(?:/|sur|of)\s*\d+\W*$|^paraphes?\b")
 
 
 @dataclass(eq=False)
@@ -33,13 +27,21 @@ class Line:
     def text(self) -> str:
         return self.box.text
 
+    @property
+    def delimited_text(self) -> str:
+        """The text with a bar between phrases, unless their gaps come from justification."""
+        gaps = [b.left - a.right for a, b in pairwise(self.box.words)]
+        if len(gaps) >= 5 and sum(gap > 0.4 * self.box.height for gap in gaps) > len(gaps) / 2:
+            return self.text
+        text = " | ".join(phrase.text for phrase in self.phrases)
+        return re.sub(r"(?<=[:=,;/(\[→–—-]) \||\| (?=[:=,;/)\]→–—-])", "", text)
+
 
 def build_lines(page: Page) -> list[Line]:
     words = _remove_overprinted_words(page.words)
-    if page.is_scanned:
-        words = [replace(word, text=correct_room_word(word.text)) for word in words]
     rows = _group_by_row([word for word in words if not word.is_rotated])
-    lines = [Line(_build_phrases(row, page)) for row in rows]
+    max_space = _estimate_max_space(rows) if page.is_scanned else _MAX_SPACE
+    lines = [Line(_build_phrases(row, page, max_space)) for row in rows]
     lines += _build_rotated_lines([word for word in words if word.is_rotated], page)
     return sorted(lines, key=lambda line: line.box.centre_y)
 
@@ -61,23 +63,37 @@ def _group_by_row(words: list[TextBox]) -> list[list[TextBox]]:
     return [sorted(row, key=lambda word: word.left) for row in rows]
 
 
-def _build_phrases(row: list[TextBox], page: Page) -> list[TextBox]:
+def _estimate_max_space(rows: list[list[TextBox]]) -> float:
+    """A scan does not tell a space from a narrow gap between cells, but most gaps are spaces."""
+    gaps = [(b.left - a.right) / a.height for row in rows for a, b in pairwise(row)]
+    spaces = [gap for gap in gaps if gap < 1]
+    return max(0.48, 1.6 * median(spaces)) if len(spaces) >= 10 else _MAX_SPACE
+
+
+def _build_phrases(row: list[TextBox], page: Page, max_space: float) -> list[TextBox]:
     groups = [[row[0]]]
-    for word in row[1:]:
-        previous = groups[-1][-1]
-        gap = word.left - previous.right
-        height = max(previous.height, word.height)
-        is_new_cell = gap > _PHRASE_GAP * height or (
-            gap > 0.3 * height
-            and page.find_vertical_rules(
-                previous.right, word.top - 1, word.left + 0.5, word.bottom + 1
-            )
-        )
-        if is_new_cell and not (len(groups[-1]) == 1 and previous.text in "•-–*"):
-            groups.append([word])
-        else:
-            groups[-1].append(word)
+    for previous, word in pairwise(row):
+        is_bullet = previous.text == "•" or (previous is row[0] and previous.text in "-–*")
+        is_bulleted = is_bullet and word.left - previous.right < 2.5 * word.height
+        if not is_bulleted and _starts_cell(previous, word, page, max_space):
+            groups.append([])
+        groups[-1].append(word)
     return [merge_boxes(group) for group in groups]
+
+
+def _starts_cell(previous: TextBox, word: TextBox, page: Page, max_space: float) -> bool:
+    gap = (word.left - previous.right) / max(previous.height, word.height)
+    # Headings are often set with wide spaces.
+    may_be_heading = word.text.isupper() or (word.text.isdigit() and previous.is_bold)
+    if gap > (max(max_space, _MAX_SPACE) if may_be_heading else max_space):
+        return True
+    if gap <= 0.3:
+        return False
+    if not word.follows_space and previous.text not in (CHECKED_BOX, EMPTY_BOX):
+        return True
+    return bool(
+        page.find_vertical_rules(previous.right, word.top - 1, word.left + 0.5, word.bottom + 1)
+    )
 
 
 def _build_rotated_lines(words: list[TextBox], page: Page) -> list[Line]:
@@ -87,7 +103,7 @@ def _build_rotated_lines(words: list[TextBox], page: Page) -> list[Line]:
         if phrases and _is_same_rotated_line(phrases[-1], word):
             phrases[-1] = merge_boxes([phrases[-1], word])
         else:
-            phrases.append(word)
+            phrases.append(merge_boxes([word]))
 
     for phrase in phrases:
         # A diagonal label belongs to the column in which it starts.
@@ -122,7 +138,7 @@ def _merge_wrapped_labels(band: list[TextBox], page: Page) -> list[TextBox]:
         if (
             previous
             and phrase.left - previous.right < 5
-            and not all(CONDITION_LABEL.search(fold_text(box.text)) for box in (previous, phrase))
+            and not all(map(_is_whole_label, (previous, phrase)))
             and not page.find_vertical_rules(
                 previous.right - 2, phrase.top - 2, phrase.left + 2, phrase.bottom + 2
             )
@@ -133,50 +149,15 @@ def _merge_wrapped_labels(band: list[TextBox], page: Page) -> list[TextBox]:
     return labels
 
 
+def _is_whole_label(box: TextBox) -> bool:
+    return bool(CONDITION_LABEL.search(fold_text(box.text)) or re.fullmatch(CODE, box.text))
+
+
 def _convert_side_label(label: TextBox, page: Page) -> Line:
     """Turn a room name printed sideways along its rows into a heading at the top of its cell."""
     rules = page.find_horizontal_rules(label.left - 1, 0, label.right + 1, label.top - 1)
     top = rules[-1] if rules else label.top
-    return Line([TextBox(label.text, label.left, top - 5, label.right, top + 5, is_bold=True)])
-
-
-def remove_running_lines(pages: list[Page], lines_by_page: list[list[Line]]) -> list[list[Line]]:
-    """Remove page numbers, and margin lines that repeat on other pages."""
-    keys_by_page = [
-        {line: _build_margin_key(line) for line in lines if _is_in_margin(line, page)}
-        for page, lines in zip(pages, lines_by_page, strict=True)
-    ]
-    page_counts = Counter(key for keys in keys_by_page for key in set(keys.values()))
-
-    def is_running(line: Line, key: tuple[str, int] | None) -> bool:
-        if key is None:
-            return False
-        if _PAGE_NUMBER.search(fold_text(line.text)):
-            return True
-        first_text = line.phrases[0].text
-        is_content = (
-            find_leading_item(first_text)
-            or any(parse_room_name(phrase.text) for phrase in line.phrases)
-            or CONDITION_LABEL.search(key[0])
-            or re.search(
-                r"\betat\b(?! des lieux)|observation|commentaire|condition(?! rep)", key[0]
-            )
-        )
-        return (
-            page_counts[key] >= 2
-            and (len(key[0]) > 12 or key[0].strip("- ") == "0")
-            and not is_content
-        )
-
-    return [
-        [line for line in lines if not is_running(line, keys.get(line))]
-        for lines, keys in zip(lines_by_page, keys_by_page, strict=True)
-    ]
-
-
-def _is_in_margin(line: Line, page: Page) -> bool:
-    return not _MARGIN_RATIO < line.box.centre_y / page.height < 1 - _MARGIN_RATIO
-
-
-def _build_margin_key(line: Line) -> tuple[str, int]:
-    return re.sub(r"\d+", "0", fold_text(line.text)), round(line.box.centre_y / 20)
+    style = replace(label.style, is_bold=True)
+    return Line(
+        [merge_boxes([TextBox(label.text, label.left, top - 5, label.right, top + 5, style)])]
+    )

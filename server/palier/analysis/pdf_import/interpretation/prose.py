@@ -6,38 +6,49 @@ from palier.analysis.pdf_import.interpretation.conditions import (
     CONDITION_LABEL,
     Legend,
     extract_rating,
+    parse_rating,
 )
 from palier.analysis.pdf_import.interpretation.entries import Entry, parse_count
 from palier.analysis.pdf_import.interpretation.vocabulary import (
+    PART_KEYS,
     SEPARATORS,
+    SURFACE_KEYS,
     find_leading_item,
     fold_text,
     parse_room_name,
 )
 from palier.catalog.lookup import build_lookup_key, get_item_index
 
-_SENTENCE_END = re.compile(r"(?<=[^\W\d]{2}|\w\)|\s\d)[.!]\s+|\s*;\s*|\s/\s(?=[A-ZÉ])")
+_SENTENCE_END = re.compile(r"(?<=[^\W\d]{2}|\w\)|\s\d)[.!]\s+|\s*;\s*|\s/\s(?=[A-ZÉ][a-zé])")
 _CLAUSE_SEPARATOR = re.compile(
-    r"(,\s+(?:et\s+|mais\s+)?|\s+(?:et|and|ainsi que|tandis que)\s+(?!interrupteur|switch))"
+    r"(,\s+(?:et\s+|mais\s+)?|\s+(?:et|and|ainsi que|tandis que)\s+"
+    r"(?!interrupteur|poign|switch|socket|frame|taps))"
 )
 _ROOM_INTRODUCTION = re.compile(r"(?:dans |in the )([^,:]{2,40})[,:]\s*")
 _INTRODUCTION = re.compile(
-    r"(?:(?:je|nous|on) (?:constat|not|relev|observ)\w+ (?:que |qu')?|presence (?:de |d')"
-    r"|on y accede par |il (?:y a|existe) |there (?:is|are) "
-    r"|(?:la piece |elle )(?:comporte|dispose d[e']) ?)?"
+    r"(?:(?:je|nous|on|il est) (?:constat|not|relev|observ|trouv)\w+ (?:que |qu')?)?"
+    r"(?:(?:la )?(?:presence|existence) (?:de |d')|on y accede par |il (?:y a|existe) "
+    r"|there (?:is|are) |(?:la piece |cette piece |elle )"
+    r"(?:comporte|comprend|(?:dispose|est (?:equipee|dotee|munie)) d[e']) ?)?"
     r"(?P<article>l'|(?:les?|la|des|au|aux|the|an?) )?"
 )
 _PREDICATE = re.compile(
-    r"\s(?:est|sont|is|are|en|presenten?t?|fonctionnen?t?|avec|a l'etat|dans un)\s|\s*[,(:]"
+    r"\s(?:est|sont|en|qui|dont|lequel|laquelle|se trouven?t?|presenten?t?|fonctionnen?t?|avec"
+    r"|a l'etat|dans un|is|are|was|were|which)\s|\s*[,(:]"
 )
-_QUALIFIER = re.compile(r"(?: (?!en )[\w'-]+){1,2}(?= (?:est|sont) )")
+_QUALIFIER = re.compile(r"(?: (?!en |qui |lequel |laquelle )[\w'-]+){1,2}(?= (?:est|sont) )")
 _LOCATION = re.compile(r"\W*aux? ", re.IGNORECASE)
 _SURFACE_COVERING = re.compile(
     r"(?P<covering>peinture|revêtement|papier peint|carrelage|enduit) (?:du|des|au|aux) "
     r"(?P<surface>sols?|murs?|plafonds?)\b",
     re.IGNORECASE,
 )
-_SURFACES = ("floor", "walls", "ceiling")
+_GENERAL_SUBJECT = re.compile(
+    r"(?:ils?|elles?|ce(?:ux|lui|lles?|la)?|it|they|this)\b|(?:l')?etat|ensemble|tout|reste|piece"
+    r"|logement|appartement|maison|lieux|locataire|bailleur|preneur"
+    r"|room|property|tenant|overall|general"
+)
+_FINAL_CODE = re.compile(r"\s(?:T?BE|EU|ME)\b")
 _FLOOR_COVERING = re.compile(r"parquet|moquette|lino(?:leum)?|stratifie")
 
 
@@ -52,12 +63,27 @@ def read_prose(
         if introduction and (room_name := parse_room_name(sentence[slice(*introduction.span(1))])):
             sentence = sentence[introduction.end() :]
         found = _read_sentence(sentence, legend, is_list_item and not entries)
-        if found:
+        last = entries[-1] if entries else previous
+        if found and not (
+            last and last.rating and _is_remark(found, sentence, is_list_item and not entries)
+        ):
             found[0].room_name = room_name
             entries += found
-        elif last := entries[-1] if entries else previous:
+        elif last:
             last.add_text(sentence, legend)
     return entries
+
+
+def _is_remark(entries: list[Entry], sentence: str, is_list_item: bool) -> bool:
+    """After a rated item, "Poignée un peu dure" describes that item."""
+    first = entries[0]
+    item = find_leading_item(first.name)
+    if item and item.key in PART_KEYS and len(entries) == 1 and not is_list_item:
+        return not re.search("etat", fold_text(sentence))
+    is_bare = sentence.lower().startswith(first.name.lower()) and first.quantity is None
+    return (
+        len(entries) == 1 and is_bare and not (is_list_item or first.rating) and bool(first.details)
+    )
 
 
 def _read_sentence(sentence: str, legend: Legend, is_list_item: bool) -> list[Entry]:
@@ -77,7 +103,11 @@ def _read_sentence(sentence: str, legend: Legend, is_list_item: bool) -> list[En
     predicate = ""
     for entry, text in reversed(subjects):
         predicate = text.strip(SEPARATORS) or predicate
-        entry.add_text(re.sub(r"^(?:est|sont|is|are)\s", "", predicate), legend)
+        text = re.sub(r"^(?:qui )?(?:est|sont|is|are)\s", "", predicate)
+        if label := CONDITION_LABEL.match(fold_text(text)):
+            # Right after the name, an adjective rates the item even without punctuation.
+            text = f"{text[: label.end()]}, {text[label.end() :]}"
+        entry.add_text(text, legend)
     return [entry for entry, _ in subjects]
 
 
@@ -113,17 +143,30 @@ def _parse_subject(
                 return Entry("Sol", is_structured=False), clause
             # "Patère murale est…" has a longer name, while "Murs blancs sont…" has a description.
             qualifier = _QUALIFIER.match(fold_text(clause), word.end())
-            is_surface = get_item_index()[build_lookup_key(name)].category in _SURFACES
+            is_surface = get_item_index()[build_lookup_key(name)].category in SURFACE_KEYS
             end = qualifier.end() if qualifier and not is_surface else word.end()
             return Entry(clause[:end], quantity=quantity, is_structured=False), clause[end:]
 
     folded = fold_text(clause)
-    ends = [m.start() for m in (_PREDICATE.search(folded), CONDITION_LABEL.search(folded)) if m]
+    ends = [
+        m.start()
+        for m in (
+            _PREDICATE.search(folded),
+            CONDITION_LABEL.search(folded),
+            _FINAL_CODE.search(clause),
+        )
+        if m
+    ]
     name = clause[: min(ends, default=len(clause))].strip(SEPARATORS)
     is_introduced = introduction["article"] or quantity is not None or is_list_item
     is_rated = extract_rating(sentence if is_first else clause, legend)[0]
-    is_general = re.match(r"ensemble|tout|piece|logement|reste|etat|appartement|maison", folded)
-    if 0 < len(name.split()) <= 4 and is_rated and not is_general:
+    is_general = _GENERAL_SUBJECT.match(folded)
+    if (
+        0 < len(name.split()) <= 6
+        and is_rated
+        and not is_general
+        and not parse_rating(name, legend)
+    ):
         if _FLOOR_COVERING.match(folded):
             return Entry("Sol", is_structured=False), clause
         if is_introduced or (is_first and (name[0].isupper() or find_leading_item(name))):

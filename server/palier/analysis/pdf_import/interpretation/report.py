@@ -1,11 +1,13 @@
-from palier.analysis.pdf_import.interpretation.blocks import Block, split_into_blocks
-from palier.analysis.pdf_import.interpretation.conditions import DEFAULT_LEGEND, parse_legend
+from palier.analysis.pdf_import.interpretation.blocks import Block, BlockSplitter
 from palier.analysis.pdf_import.interpretation.dates import find_inspection_date
 from palier.analysis.pdf_import.interpretation.keys import read_keys
-from palier.analysis.pdf_import.interpretation.lines import Line, build_lines, remove_running_lines
+from palier.analysis.pdf_import.interpretation.legend import find_legend
+from palier.analysis.pdf_import.interpretation.lines import Line, build_lines
+from palier.analysis.pdf_import.interpretation.margins import remove_running_lines
 from palier.analysis.pdf_import.interpretation.meters import read_meters
 from palier.analysis.pdf_import.interpretation.rooms import build_rooms
 from palier.analysis.pdf_import.interpretation.sections import Section, SectionReader
+from palier.analysis.pdf_import.interpretation.styles import ItemStyle
 from palier.analysis.pdf_import.interpretation.vocabulary import is_report_title
 from palier.analysis.pdf_import.page import Page
 from palier.analysis.pdf_import.schemas import ImportedMeter, ImportedReport
@@ -16,19 +18,18 @@ _TITLE_LINE_COUNT = 15
 
 def interpret_pages(pages: list[Page], language: Language) -> ImportedReport:
     lines_by_page = [build_lines(page) for page in pages]
-    line_texts = [line.text for lines in lines_by_page for line in lines]
+    all_lines = [line for lines in lines_by_page for line in lines]
     has_title = any(
         is_report_title(phrase.text)
         for lines in lines_by_page[:2]
         for line in lines[:_TITLE_LINE_COUNT]
         for phrase in line.phrases
     )
-    blocks = [
-        block
-        for page, lines in zip(pages, remove_running_lines(pages, lines_by_page), strict=True)
-        for block in split_into_blocks(Block(page, lines))
-    ]
-    sections = SectionReader(blocks, DEFAULT_LEGEND | parse_legend(line_texts)).read_sections()
+    lines_by_page = remove_running_lines(pages, lines_by_page)
+    legend = find_legend(all_lines)
+    item_style = ItemStyle([line for lines in lines_by_page for line in lines])
+    blocks = BlockSplitter(item_style, legend).split_pages(list(map(Block, pages, lines_by_page)))
+    sections = SectionReader(blocks, item_style, legend).read_sections()
     rooms = build_rooms(sections, language, has_title, any(page.is_scanned for page in pages))
     if not rooms:
         return ImportedReport()
@@ -42,7 +43,7 @@ def interpret_pages(pages: list[Page], language: Language) -> ImportedReport:
     }
     return ImportedReport(
         rooms=rooms,
-        inspection_date=find_inspection_date(line_texts),
+        inspection_date=find_inspection_date([line.text for line in all_lines]),
         meters=_read_all_meters(blocks, meter_lines),
         keys=[
             key

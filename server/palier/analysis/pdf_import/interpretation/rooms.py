@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from palier.analysis.pdf_import.interpretation.entries import Entry, join_split_entries
 from palier.analysis.pdf_import.interpretation.sections import Section
 from palier.analysis.pdf_import.interpretation.vocabulary import (
+    count_letters,
     find_leading_item,
     find_leading_room_type,
     fold_text,
@@ -16,7 +17,9 @@ from palier.schemas import MAX_TEXT_LENGTH, Language
 
 _DEFAULT_ROOM_NAMES: dict[Language, str] = {"fr": "Logement", "en": "Whole property"}
 _ACRONYMS = {"WC", "W.C", "W.C.", "VMC", "TV", "SDB", "SDE", "PVC", "RDC", "RJ45", "DAAF"}
-_OVERALL_RATING = re.compile(r"etat (?:general|global|de la piece)|(?:overall|general) condition")
+_OVERALL_RATING = re.compile(
+    r"etat (?:general|global|de la piece)|proprete|(?:overall|general) condition"
+)
 _OCR_CONFIDENCE_FACTOR = 0.8
 
 
@@ -35,7 +38,8 @@ def build_rooms(
     ):
         sections = [section for section in sections if not section.is_summary]
     rooms = [room for section in sections for room in _split_by_room_name(section)]
-    rooms = _merge_continued_rooms([room for room in rooms if _is_plausible(room)])
+    rooms = [room for room in rooms if _is_plausible(room) and not _is_overview(room, rooms)]
+    rooms = _merge_continued_rooms(rooms)
     entries = [entry for room in rooms for entry in room.entries]
     has_condition_column = any(section.has_condition_column for section in sections)
     if not _is_report(entries, has_title, has_condition_column):
@@ -55,7 +59,7 @@ def build_rooms(
 
 def _split_by_room_name(section: Section) -> list[_Room]:
     rooms: dict[str | None, _Room] = {}
-    name = section.name
+    name = section.name if section.kind == "room" else None
     for entry in join_split_entries(section.entries):
         name = entry.room_name or name
         rooms.setdefault(name, _Room(name, [])).entries.append(entry)
@@ -63,7 +67,7 @@ def _split_by_room_name(section: Section) -> list[_Room]:
         items = [
             entry for entry in room.entries if not _OVERALL_RATING.match(fold_text(entry.name))
         ]
-        room.entries = items or room.entries
+        room.entries = [entry for entry in items or room.entries if count_letters(entry.name) >= 2]
     return list(rooms.values())
 
 
@@ -77,8 +81,19 @@ def _is_plausible(room: _Room) -> bool:
     return rated_count >= (1 if room.name else 2) or is_list
 
 
+def _is_overview(room: _Room, rooms: list[_Room]) -> bool:
+    """Whether `room` is one row that rates a whole room, which has its own items elsewhere."""
+    key = build_lookup_key(room.name or "")
+    return [build_lookup_key(entry.name) for entry in room.entries] == [key] and any(
+        build_lookup_key(other.name or "") == key and len(other.entries) > 1 for other in rooms
+    )
+
+
 def _merge_continued_rooms(rooms: list[_Room]) -> list[_Room]:
-    """Merge rooms of the same name, unless they list the same items and so are two rooms."""
+    """Merge rooms of the same name, unless they list the same items and so are two rooms.
+
+    A table that names the room on each row and repeats its items is a summary, and is dropped.
+    """
     merged: list[_Room] = []
     for room in rooms:
         key = build_lookup_key(room.name or "")
@@ -90,7 +105,11 @@ def _merge_continued_rooms(rooms: list[_Room]) -> list[_Room]:
         new_entries = [e for e in room.entries if build_lookup_key(e.name) not in known_names]
         if len(new_entries) > len(room.entries) / 2 or room.name is None:
             namesakes[-1].entries += room.entries
-        elif any(entry.rating for entry in room.entries):
+        elif (
+            any(entry.rating for entry in room.entries)
+            and not room.entries[0].room_name
+            and len(room.entries) > len(namesakes[-1].entries) / 2
+        ):
             merged.append(room)
     return merged
 

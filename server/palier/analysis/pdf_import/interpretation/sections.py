@@ -2,40 +2,39 @@
 
 from dataclasses import dataclass, field
 from itertools import dropwhile
-from typing import Literal
 
 from palier.analysis.pdf_import.interpretation.blocks import Block
-from palier.analysis.pdf_import.interpretation.columns import Column, find_column
-from palier.analysis.pdf_import.interpretation.conditions import (
-    Legend,
-    extract_rating,
-    parse_legend,
-)
+from palier.analysis.pdf_import.interpretation.bodies import read_body, read_rooms_of_item
+from palier.analysis.pdf_import.interpretation.conditions import Legend
 from palier.analysis.pdf_import.interpretation.entries import Entry
 from palier.analysis.pdf_import.interpretation.free_text import read_free_text
-from palier.analysis.pdf_import.interpretation.headers import Header, detect_header
-from palier.analysis.pdf_import.interpretation.headings import HeadingClassifier
+from palier.analysis.pdf_import.interpretation.headings import (
+    Context,
+    Heading,
+    HeadingClassifier,
+    HeadingKind,
+)
+from palier.analysis.pdf_import.interpretation.legend import is_legend_line
 from palier.analysis.pdf_import.interpretation.lines import Line
-from palier.analysis.pdf_import.interpretation.tables import infer_columns, read_table
-from palier.analysis.pdf_import.interpretation.ticks import is_tick
+from palier.analysis.pdf_import.interpretation.styles import ItemStyle
+from palier.analysis.pdf_import.interpretation.table.columns import Column, find_column
+from palier.analysis.pdf_import.interpretation.table.headers import Header, HeaderFinder
 from palier.analysis.pdf_import.interpretation.vocabulary import (
-    SectionKind,
-    find_leading_item,
-    fold_text,
+    clean_room_name,
+    find_section_kind,
     is_category,
     parse_room_name,
 )
 from palier.analysis.pdf_import.page import TextBox
-from palier.catalog.lookup import normalize_text
 
-_LOOKAHEAD_LINE_COUNT = 4
+_MAX_INTRODUCTION_LINE_COUNT = 3
 
 
 @dataclass
 class Section:
     """The content under one heading. A room without a name holds the items under no heading."""
 
-    kind: SectionKind | Literal["room"]
+    kind: HeadingKind
     name: str | None = None
     entries: list[Entry] = field(default_factory=list)
     lines: list[Line] = field(default_factory=list)
@@ -45,13 +44,17 @@ class Section:
 
 
 class SectionReader:
-    def __init__(self, blocks: list[Block], legend: Legend) -> None:
+    def __init__(self, blocks: list[Block], item_style: ItemStyle, legend: Legend) -> None:
+        lines = [line for block in blocks for line in block.lines]
         self._blocks = blocks
         self._legend = legend
-        self._headings = HeadingClassifier([line for block in blocks for line in block.lines])
+        self._item_style = item_style
+        self._headings = HeadingClassifier(lines, self._item_style, legend)
         self._sections = [Section("room")]
         self._columns: list[Column] | None = None
         self._columns_left = 0.0
+        self._was_beside_another = False
+        self._has_rooms_in_headers = False
 
     def read_sections(self) -> list[Section]:
         for block in self._blocks:
@@ -60,136 +63,122 @@ class SectionReader:
 
     def _read_block(self, block: Block) -> None:
         self._move_columns(block)
+        headers = {
+            block.lines.index(header.lines[0]): header
+            for header in HeaderFinder(block, self._item_style, self._legend).find_headers()
+        }
+        header_lines = {line for header in headers.values() for line in header.lines}
         body: list[Line] = []
-        index = 0
-        while index < len(block.lines):
-            line = block.lines[index]
-            header = detect_header(block.lines, index, block.page, self._legend)
-            next_header = None
-            if len(line.phrases) <= 2 and index + 1 < len(block.lines):
-                next_header = detect_header(block.lines, index + 1, block.page, self._legend)
-            heading = self._headings.classify(
-                line,
-                precedes_table=next_header is not None and _has_condition_column(next_header),
-                is_in_room=self._sections[-1].name is not None,
-            )
-            if header and not (heading and next_header):
+        for index, line in enumerate(block.lines):
+            if header := headers.get(index):
                 self._read_body(body, block)
                 body = []
-                self._start_table(header, block.lines[index : index + header.line_count])
-                index += header.line_count
+                self._start_table(header)
+            elif line in header_lines:
                 continue
-            if heading and (next_header or heading[0] != "room" or not self._is_room_cell(line)):
+            elif heading := self._find_heading(line, headers.get(index + 1), body):
                 self._read_body(body, block)
-                body = []
-                self._sections.append(Section(*heading, lines=[line]))
-            elif room := self._find_embedded_room(block, index):
-                self._read_body(body, block)
-                rest = [phrase for phrase in line.phrases if phrase is not room]
-                body = [Line(rest)] if find_leading_item(rest[0].text) else []
-                self._sections.append(Section("room", parse_room_name(room.text), lines=[line]))
+                body = [Line(heading.content)] if heading.content else []
+                self._sections.append(Section(heading.kind, heading.name, lines=[line]))
             else:
                 body.append(line)
-            index += 1
         self._read_body(body, block)
 
-    def _find_embedded_room(self, block: Block, index: int) -> TextBox | None:
-        """A room name beside other text is a heading if rated items follow it."""
-        room = self._headings.find_embedded_room(block.lines[index])
-        if room is None or any(column.role == "room" for column in self._columns or []):
-            return None
-        following = block.lines[index : index + _LOOKAHEAD_LINE_COUNT]
-        texts = [phrase.text for line in following for phrase in line.phrases if phrase is not room]
-        if fold_text(room.text).startswith("entree") and "sortie" in map(normalize_text, texts):
-            return None  # It labels the move-in value.
-        has_rating = any(extract_rating(text, self._legend)[0] or is_tick(text) for text in texts)
-        return room if has_rating and any(map(find_leading_item, texts)) else None
+    def _find_heading(
+        self, line: Line, next_header: Header | None, body: list[Line]
+    ) -> Heading | None:
+        section = self._sections[-1]
+        context = Context(
+            precedes_table=next_header is not None and next_header.has_condition_column,
+            room_lines=section.lines + body if section.name else [],
+        )
+        heading = self._headings.classify(line, context)
+        if heading and heading.kind == "room" and not next_header:
+            return (
+                None if section.kind == "item" or self._is_room_cell(line.phrases[0]) else heading
+            )
+        return heading
 
-    def _is_room_cell(self, line: Line) -> bool:
-        """A cell that spans the rows of a room may be centred between two of them."""
-        return bool(self._columns and find_column(line.phrases[0], self._columns).role == "room")
+    def _is_room_cell(self, phrase: TextBox) -> bool:
+        """A cell of a room column is not a heading, even when it is alone on its line."""
+        if not self._columns or phrase.style.size > 1.3 * self._item_style.style.size:
+            return False
+        column = find_column(phrase, self._columns)
+        later_columns = self._columns[self._columns.index(column) + 1 :]
+        return column.role == "room" and all(
+            phrase.right < (other.left_rule or other.label.centre_x) for other in later_columns
+        )
 
     def _move_columns(self, block: Block) -> None:
         """A table that continues in another column of the page keeps its proportions."""
         offset = block.left - self._columns_left
-        if self._columns and abs(offset) > 120:
+        if self._columns and abs(offset) > 120 and (block.gutter or self._was_beside_another):
             self._columns = [column.shift(offset) for column in self._columns]
         self._columns_left = block.left
+        self._was_beside_another = block.gutter is not None
 
-    def _start_table(self, header: Header, lines: list[Line]) -> None:
+    def _start_table(self, header: Header) -> None:
         section = self._sections[-1]
-        is_subheading = header.title and section.name and is_category(header.title.text)
-        title = None if is_subheading else header.title
-        heading = title and self._headings.classify(
-            Line([title]), precedes_table=True, is_in_room=section.name is not None
-        )
-        has_rooms = any(column.role in ("room", "room_cell") for column in header.columns)
-        is_repeated = has_rooms and any(entry.room_name for entry in section.entries)
-        if heading:
-            self._sections.append(Section(*heading))
-        elif (
-            _has_condition_column(header)
-            and not is_repeated
-            and (has_rooms or section.kind in ("other", "summary"))
-        ):
-            name = section.name if has_rooms else None
-            self._sections.append(Section("room", name, is_summary=section.kind == "summary"))
-        self._columns = header.columns
-        self._sections[-1].lines += lines
-        self._sections[-1].has_condition_column |= _has_condition_column(header)
+        is_first_table = len(section.lines) <= _MAX_INTRODUCTION_LINE_COUNT and not section.entries
+        if heading := self._classify_title(header, is_first_table):
+            section = Section(heading.kind, heading.name)
+            self._sections.append(section)
+        elif _starts_rooms(header, section, is_first_table):
+            name = section.name if is_first_table else None
+            section = Section("room", name, is_summary=section.kind == "summary")
+            self._sections.append(section)
+        self._columns = header.columns if section.kind in ("room", "item") else None
+        section.lines += header.lines
+        section.has_condition_column |= header.has_condition_column
+
+    def _classify_title(self, header: Header, is_first_table: bool) -> Heading | None:
+        if header.title is None:
+            return None
+        text = header.title.text
+        if name := parse_room_name(text):
+            self._has_rooms_in_headers = True
+            return Heading("room", name)
+        if kind := find_section_kind(text):
+            return Heading(kind)
+        is_in_room = self._sections[-1].name is not None
+        is_room = self._has_rooms_in_headers and header.has_condition_column and not is_first_table
+        if is_room and not (is_in_room and is_category(text)):
+            return Heading("room", clean_room_name(text))
+        return None
 
     def _read_body(self, lines: list[Line], block: Block) -> None:
         section = self._sections[-1]
         section.lines += lines
-        lines = [line for line in lines if not self._is_legend(line)]
+        follows_break = bool(lines) and len(section.lines) > len(lines)
+        lines = [line for line in lines if not is_legend_line(line)]
         if section.kind == "other" and lines:
             self._read_inline_rooms(lines, block)
+        if section.kind == "item" and section.name and lines:
+            section.entries += read_rooms_of_item(
+                section.name, lines, self._columns, block.page, self._legend
+            )
         if section.kind != "room" or not lines:
             return
-        previous = section.entries[-1] if section.entries else None
-        columns = self._columns if self._fits_columns(lines) else None
-        if columns := columns or infer_columns(lines, self._legend):
-            section.entries += read_table(lines, columns, block.page, self._legend, previous)
-        else:
-            section.entries += read_free_text(lines, block.page, self._legend, previous)
+        entries = read_body(lines, self._columns, self._item_style.style, block.page, self._legend)
+        entries = [entry for entry in entries if entry.name or entry.is_filled]
+        if entries:
+            entries[0].follows_break = follows_break
+        section.entries += entries
 
     def _read_inline_rooms(self, lines: list[Line], block: Block) -> None:
         """Paragraphs that each start with a room's name may follow any heading."""
-        entries = read_free_text(lines, block.page, self._legend, None)
+        entries = read_free_text(lines, block.page, self._legend)
         entries = list(dropwhile(lambda entry: entry.room_name is None, entries))
         if any(entry.rating for entry in entries):
             self._sections.append(Section("room", entries=entries, is_summary=True))
 
-    def _is_legend(self, line: Line) -> bool:
-        return line.text.count("=") >= 2 or (len(parse_legend([line.text])) >= 3)
 
-    def _fits_columns(self, lines: list[Line]) -> bool:
-        """False for a list or prose that follows a table: its lines run across the columns."""
-        if not self._columns:
-            return False
-        if self._columns[0].role == "room" and self._columns[0].right_rule:
-            boundary = self._columns[0].right_rule
-            return not any(
-                line.phrases[0].left < boundary < line.phrases[0].right for line in lines
-            )
-        first, second = self._columns[0].label, self._columns[1].label
-        spanning_lines = [
-            line
-            for line in lines
-            if line.phrases[0].left < first.right
-            and (
-                line.phrases[0].right > second.centre_x
-                or (
-                    len(line.phrases) == 1 and ":" in line.text and extract_rating(line.text, {})[0]
-                )
-            )
-        ]
-        return len(spanning_lines) <= 0.5 * len(lines)
-
-
-def _has_condition_column(header: Header) -> bool:
-    return any(
-        column.role in ("condition", "tick", "room_cell", "item_cell")
-        or "etat" in fold_text(column.label.text)
-        for column in header.columns
-    )
+def _starts_rooms(header: Header, section: Section, is_first_table: bool) -> bool:
+    """Whether the table of `header` rates items that do not belong to `section`."""
+    is_own_table = section.kind == "item" or (section.kind in ("keys", "meters") and is_first_table)
+    if is_own_table or not header.has_condition_column:
+        return False
+    if any(column.role in ("room", "room_cell") for column in header.columns):
+        # The header is only repeated if earlier rows have named their rooms.
+        return not any(entry.room_name for entry in section.entries)
+    return section.kind != "room"

@@ -61,7 +61,7 @@ def _find_marked_label(page: Page, labels: list[TextBox]) -> int | None:
         return TextBox("", left, label.top - 1.5, right, label.bottom + 1.5)
 
     boxes = [get_margin(label, label.left - gap, label.left - 0.5) for label in labels]
-    if gap > 8 and all(_measure_ink(page, box)[0] > _MIN_TICK_AREA for box in boxes):
+    if all(_measure_ink(page, box)[0] > _MIN_TICK_AREA for box in boxes):
         return find_inked_region(page, boxes)
     width = min(gap - 1, 8)
     circled = [
@@ -73,6 +73,13 @@ def _find_marked_label(page: Page, labels: list[TextBox]) -> int | None:
         )
     ]
     return circled[0] if len(circled) == 1 else None
+
+
+def _find_highlighted_label(labels: list[TextBox]) -> int | None:
+    """The index of the only label whose weight or colour differs from that of the others."""
+    counts = [sum(a.style.differs_from(b.style) for b in labels) for a in labels]
+    is_unique = len(labels) >= 3 and sorted(counts) == [1] * (len(labels) - 1) + [len(labels) - 1]
+    return counts.index(max(counts)) if is_unique else None
 
 
 def read_options(
@@ -114,9 +121,18 @@ def read_options(
     chosen = [
         rating for rating, start, end in options if marks.get(end if is_mark_after else start - 1)
     ]
+    unboxed = [
+        rating
+        for rating, start, end in options
+        if (end if is_mark_after else start - 1) not in marks
+    ]
+    if not chosen and len(unboxed) == 1 and len(options) >= 3 and page.is_scanned:
+        chosen = unboxed  # A pen stroke that overflows its box hides the box.
     if not chosen and not has_boxes:
         labels = [merge_boxes(words[start:end]) for _, start, end in options]
-        marked_index = _find_marked_label(page, labels)
+        marked_index = _find_highlighted_label(labels)
+        if marked_index is None:
+            marked_index = _find_marked_label(page, labels)
         chosen = [] if marked_index is None else [options[marked_index][0]]
     rest = [
         word

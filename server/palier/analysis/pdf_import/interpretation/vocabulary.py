@@ -5,8 +5,6 @@ import unicodedata
 from functools import cache, lru_cache
 from typing import Literal
 
-from rapidfuzz.distance import Hamming
-
 from palier.catalog.lookup import (
     build_lookup_key,
     find_item,
@@ -15,37 +13,49 @@ from palier.catalog.lookup import (
     get_room_type_index,
     normalize_text,
 )
-from palier.catalog.models import CatalogItem, get_catalog
+from palier.catalog.models import CatalogItem
 
 SectionKind = Literal["keys", "meters", "summary", "other"]
 
-SEPARATORS = " \t:;,.-–—•·*/|>→"
+SURFACE_KEYS = ("floor", "walls", "ceiling")
+PART_KEYS = ("handle", "light_bulb", "seals")
+"""Items that a remark about another item often starts with."""
+SEPARATORS = " ~\t:;,.-–—•·*/|>→=↳"
 
 _MAX_NAME_WORD_COUNT = 5
 _MAX_HEADING_WORD_COUNT = 7
 _NUMBERING = re.compile(
-    r"^\W*(?:(?:\d{1,2}(?:\.\d+)*|[IVX]{1,4}|[A-Z])\s?[.)/°–—-]+\s*|\d{1,2}\s+)"
+    r"^\W*(?:(?:(?i:section|partie|fiche|article) )?"
+    r"(?:\d{1,2}(?:\.\d+)*|[IVX]{1,4}|[A-Z](?!\.[A-Z]\b))\s?[.)/°:·–—-]+(?!\d)\s*"
+    r"|\d{1,2}(?:\.\d+)*\s+(?!(?i:e|er|ère|ème)\b))?"
 )
 _ROOM_LABEL = re.compile(
-    r"^(?:(?:piece|room|local|zone)\s*(?:n\W?\s*)?\d*\s*[:–—-]"
+    r"^(?:(?:(?:nom|designation|type) de (?:la )?)?(?:piece|room|local|zone|area|espace)"
+    r"\s*(?:n\W?\s*)?(?:\d*(?:\s?(?:/|sur|of)\s?\d+)?\s*[:·–—-]|\d+\.?\s(?=[a-z]{2}))"
     r"|(?:etat|description|inventaire) (?:du |des )|(?:dans |(?:etat|description|inventaire) de )?"
     r"l(?:a |e |es |'))\s*"
 )
 _ROOM_SUFFIX = re.compile(
-    r"[\s(:,–—-]*(?:\(?\b(?:suite|continued|cont\.)\)?|(?:surface\W*)?\d+(?:[.,]\d+)?\s*m[²2]\)?"
-    r"|\(si [^)]*\)|\(?\d+ (?:elements?|photos?)\)?)\s*$"
+    r"[\s(:,·–—-]*(?:\b(?:suite|continued|cont\.|cont'd)\)?\s*$"
+    r"|(?:surface\W*|environ |env\. )?\d+(?:[.,]\d+)?\s*m[²2]|\(si "
+    r"|\b\d+ (?:elements?|photos?|items?)"
+    r"|\b(?:proprete|etat (?:general|global)|etage|niveau)\b[^:]*:)"
 )
 _ROOM_QUALIFIER = re.compile(
     r"^(?:(?:grande?|petite?|premiere?|seconde?|deuxieme|troisieme|\d ?(?:ere?|eme|e)|rdc"
-    r"|rez de chaussee|etage(?: \d)?|niveau \d|coin|espace|front|rear|back|second) )+"
+    r"|rez de chaussee|etage(?: \d)?|niveau \d|coin|espace|front|rear|back|second"
+    r"|main|master|guest|family|small|large|first|ground|floor|upstairs|downstairs) )+"
 )
 _OTHER_ROOM = re.compile(
-    r"(?:piece (?:n )?\d|autre piece|mezzanine|veranda|atelier|debarras|remise$|lingerie|chaufferie"
-    r"|local (?:a )?(?:velo|technique|poubelle)|salle de \w+|suite parentale|arriere cuisine"
-    r"|dependance|annexe$|annexes$|abri|patio|sas$|lounge|hallway|landing|(?:master|main|guest) "
-    r"(?:bed|bath)room|en ?suite$|utility|reception room)"
+    r"piece (?:(?:n )?\d|a vivre|de \w+)|autre piece|salle de \w+|s d [be]\b|suite parentale|studio"
+    r"|alcove|mezzanine|veranda|atelier|debarras|reduit|cagibi|remise$|lingerie|chaufferie|sas$"
+    r"|local (?:a )?(?:velo|technique|poubelle)|arriere cuisine|cabinet de toilette|dependance"
+    r"|annexes?$|abri|parties? (?:communes|exterieures)|circulations?$"
+    r"|\w+ room\b|en ?suite$|utility|reception|conservatory|porch|cloakroom"
 )
-_NOT_A_ROOM = re.compile(r"\b(?:sortie|le \d|du locataire|dans les lieux|est|sont|en bon|etat)\b")
+_NOT_A_ROOM = re.compile(
+    r"\b(?:sortie|le \d|du locataire|dans les lieux|(?<!cote )est(?= )|sont|en bon|etat|photo)\b"
+)
 _SECTIONS: dict[SectionKind, re.Pattern[str]] = {
     "keys": re.compile(
         r"(?:(?:remise|restitution|liste|inventaire|detail|jeux?|trousseaux?) des? |les )?"
@@ -56,20 +66,23 @@ _SECTIONS: dict[SectionKind, re.Pattern[str]] = {
     ),
     "summary": re.compile(
         r"(?:tableau )?(?:recapitulatif|synthese|bilan|resume|summary|chiffrage|grille de vetuste"
-        r"|(?:liste des )?(?:degradations|ecarts|differences|anomalies) (?:constat|relev|imput))"
+        r"|(?:liste des )?(?:degradations|ecarts|differences|anomalies) (?:constat|relev|imput)"
+        r"|(?:travaux|reparations|points) a |maintenance issues|actions required)"
     ),
     "other": re.compile(
         r"(?:signatures?|paraphes|fait a|(?:le |les )?(?:s )?(?:bailleurs?|locataires?|preneurs?)"
         r"|les parties|parties$|mentions legales|informations? (?:legales?|generales?)|conclusions?"
         r"|(?:observations?|remarques?|commentaires?) (?:general|complementaire|divers|et reserve"
         r"|bailleur|locataire|du |des )|autres commentaires gen|general (?:remarks|comments)"
-        r"|annexe photo|photographies|sommaire|landlord|tenant)"
+        r"|annexe photo|photographies|sommaire|landlord|tenant|declarations?|legende|bareme)"
     ),
 }
 _CATEGORY = re.compile(
     r"(?:(?:revetements?|menuiseries?|equipements?|electricite|plomberie|sanitaires?|chauffage"
     r"|mobilier|meubles|electromenager|ouvertures?|ouvrants|surfaces|divers|autres?|elements?"
-    r"|amenagements?|rangements|vaisselle|linge|literie|electriques?|structure|et) ?)+"
+    r"|amenagements?|rangements|vaisselle|linge|literie|electriques?|structure|et"
+    r"|accessoires|(?:gros|second) oeuvre|decor(?:ation)?|fixtures|fittings|furniture|and"
+    r"|appliances|installations?|ventilation|interieure?s?|exterieure?s?|finitions) ?)+"
 )
 _REPORT_TITLE = re.compile(
     r"etats? des lieux|inventaire|constat|condition report|inventory|check (?:in|out)"
@@ -121,7 +134,7 @@ def clean_room_name(text: str) -> str:
     name = remove_numbering(text)
     if label := _ROOM_LABEL.match(fold_text(name)):
         name = name[label.end() :]
-    if suffix := _ROOM_SUFFIX.search(fold_text(name)):
+    if suffix := _ROOM_SUFFIX.search(fold_text(name), 2):
         name = name[: suffix.start()]
     return name.strip(SEPARATORS)
 
@@ -129,25 +142,40 @@ def clean_room_name(text: str) -> str:
 @lru_cache(maxsize=4096)
 def parse_room_name(text: str) -> str | None:
     """The room that the whole of `text` names, or None."""
-    if len(text) > 70:
+    if len(text) > 90:
         return None
     name = clean_room_name(text)
     key = normalize_text(name)
     if not key or len(key.split()) > _MAX_HEADING_WORD_COUNT or _NOT_A_ROOM.search(key):
         return None
-    is_labelled = re.match(r"(?:piece|room)\b[^:]{0,6}:", fold_text(remove_numbering(text)))
+    if re.search(r"\s[>›]\s", name):
+        return None  # A path to an item.
+    is_labelled = re.match(
+        r"(?:\w+ de la )?(?:piece|room)\b[^:]{0,6}:", fold_text(remove_numbering(text))
+    )
     return name if is_labelled or (":" not in name and find_leading_room_type(name)) else None
 
 
-def correct_room_word(word: str) -> str:
-    """Replace a capitalised word that is one misread letter away from a room type's name."""
-    if len(word) < 6 or not (word.isalpha() and word[0].isupper()):
-        return word
-    names = [room_type.name.fr for room_type in get_catalog().room_types]
-    for name in names:
-        if len(name) == len(word) and Hamming.distance(name, word, processor=fold_text) == 1:
-            return name.upper() if word.isupper() else name
-    return word
+def is_room_only(text: str) -> bool:
+    """Whether `text` names a room and no item. "Bureau" and "WC" name both."""
+    name = parse_room_name(text)
+    return name is not None and not find_leading_item(name)
+
+
+def find_trailing_room(text: str) -> str | None:
+    """The room that ends a running header such as "État des lieux – Dossier 12 – Cuisine"."""
+    *earlier, last = re.split(r"\s[–—/·-]\s", text)
+    is_move_in = normalize_text(last) == "entree" and len(earlier) == 1
+    return parse_room_name(last) if earlier and not is_move_in else None
+
+
+def is_room_note(text: str) -> bool:
+    """Whether `text` is what a heading adds to a room's name, such as its floor area."""
+    return _ROOM_SUFFIX.match(fold_text(text)) is not None
+
+
+def count_letters(text: str) -> int:
+    return sum(map(str.isalpha, text))
 
 
 def find_section_kind(text: str) -> SectionKind | None:

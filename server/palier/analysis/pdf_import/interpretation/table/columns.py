@@ -22,40 +22,46 @@ ColumnRole = Literal[
     "description",
     "flag",  # Its label applies to the rows that have a tick or "oui": "Propre", "Fonctionne".
     "ignored",
+    "unknown",  # Until its cells give it a role.
     "mixed",  # Any cells of a table that has no header.
     "room_cell",  # In a matrix with one column per room.
     "item_cell",  # In a matrix with one column per item.
 ]
 
+MATRIX_ROLES: tuple[ColumnRole, ...] = ("room_cell", "item_cell")
+
 _PHASE = re.compile(
-    r"\b(?:(?:rappel |constat |edl |etat des lieux )?(?:a l |a la |d |de |en |at )?"
-    r"(?:entree|sortie|arrivee|depart|(?:move|check) (?:in|out))(?: du| le)?(?: \d+){0,3}"
-    r"|initial|final)\b"
+    r"\b(?:(?:rappel |constat |edl |etat des lieux )?(?:a l |a la |d |de |en |at |on )?"
+    r"(?:entree|sortie|arrivee|depart|arrival|departure|(?:move|check) ?(?:in|out))"
+    r"(?: du| le)?(?: \d+){0,3}"
+    r"|initial|final|precedente?|anterieur|actuel|avant|apres|edl[es]|previous|current)\b"
 )
-_MOVE_OUT = re.compile(r"sortie|depart|final|\bout\b|^s$")
+_MOVE_OUT = re.compile(r"sortie|depart|final|out\b|^s$|actuel|apres|edls|current")
 _ROLE_PATTERNS: dict[ColumnRole, str] = {
     "name": (
         r"(?:elements?|designations?|equipements?|meubles?|mobiliers?|objets?|articles?|postes?"
         r"|libelles?|intitules?|items?|composants?|rubriques?|ouvrages?|fixtures?|nom|biens"
-        r"|features?)(?: (?!de |du |en )\w+){0,2}|(?:designation|nature|description|nom)"
-        r" (?:de l|des?|du) \w+|pieces? (?:et )?elements?|points? (?:de )?controles?"
+        r"|features?|supports?|area item)(?: (?!de |du |en )\w+){0,2}"
+        r"|(?:designation|nature|description|nom) (?:de l|des?|du) \w+"
+        r"|pieces? (?:et )?elements?|points? (?:de )?controles?"
     ),
     "room": r"pieces?|rooms?|locaux|local|localisation|emplacement|parties? privatives?|zones?",
     "quantity": r"quantites?|qtes?|qt|qty|quantity|nombr ?e?|nbre?|nb|q",
     "condition": (
         r"(?:etats?|conditions?)(?: (?:general|constate|actuel|d usure|de conservation|\d))?"
-        r"|note|notation|appreciation|evaluation|usure|statut|rating|cotation|code|e|s|in|out"
+        r"|note|notation|appreciation|evaluation|usure|statut|rating|grade|status|cotation|code"
+        r"|e|s|in|out"
     ),
     "description": (
         r"(?:autres )?(?:observations?|commentaires?|remarques?|descriptions?|descriptifs?"
         r"|details?|precisions?|natures?|revetements?|materiaux?|matieres?|couleurs?|types?"
         r"|marques?|defauts?|degradations?|anomalies?|constats?|constatations?|comments?|notes"
-        r"|remarks?|obs|materials?|reserves?|caracteristiques?|finitions?"
+        r"|remarks?|obs|materials?|reserves?|caracteristiques?|finitions?|aspect|finish"
         r"|etat (?:et )?(?:obs|comm|desc|rem)\w+)(?: \w+){0,4}"
     ),
     "flag": (
         r"(?:etat (?:de )?)?(?:proprete?|fonctionnement|marche|entretien|nettoyage)|sale|a nettoyer"
-        r"|fonctionnel|fonctionne|fonct|non teste|teste|clean"
+        r"|fonctionnel|fonctionne|nett|fonct|non teste|teste|clean|tested|en marche|nv|non verifie"
         r"|cleanliness|working|absent|manquant|oui|non"
     ),
     "ignored": (
@@ -68,7 +74,7 @@ _COMMON_LABELS = ["element", "designation", "observations", "commentaires", "des
 _COMMON_LABELS += ["quantite", "etat"]
 
 
-@dataclass
+@dataclass(eq=False)
 class Column:
     role: ColumnRole
     label: TextBox
@@ -78,6 +84,14 @@ class Column:
     """0 for move-in and 1 for move-out, where a table has both."""
     left_rule: float | None = None
     right_rule: float | None = None
+    group: str = ""
+    """In a matrix, the room or the item that the column is about."""
+    extent: tuple[float, float] | None = None
+    """The left and right of the cells, which may be aligned differently from `label`."""
+
+    @property
+    def left(self) -> float:
+        return self.extent[0] if self.extent else self.label.left
 
     def shift(self, offset: float) -> "Column":
         return replace(
@@ -87,11 +101,12 @@ class Column:
             ),
             left_rule=self.left_rule and self.left_rule + offset,
             right_rule=self.right_rule and self.right_rule + offset,
+            extent=None,
         )
 
 
 @lru_cache(maxsize=4096)
-def _find_role(text: str) -> ColumnRole | None:
+def find_role(text: str) -> ColumnRole | None:
     if re.search(r":\s*\S", text):
         return None
     key = normalize_text(re.sub(r"\(.*?(?:\)|$)", " ", text))
@@ -107,30 +122,37 @@ def _find_role(text: str) -> ColumnRole | None:
 
 
 def parse_column(label: TextBox, legend: Legend) -> Column | None:
-    is_move_out = _MOVE_OUT.search(normalize_text(label.text))
+    phase = int(is_move_out(label.text))
     without_phase = _PHASE.sub("", fold_text(label.text)).strip()
-    rating = (
-        parse_rating(without_phase, legend) if without_phase and "°" not in label.text else None
-    )
+    rating = None
+    if without_phase and "°" not in label.text:
+        rating = parse_rating(label.text, legend) or parse_rating(without_phase, legend)
     if rating or without_phase == "m":
-        return Column("tick", label, rating, int(bool(is_move_out)))
-    role = _find_role(label.text)
-    return Column(role, label, phase=int(bool(is_move_out))) if role else None
+        return Column("tick", label, rating, phase)
+    role = find_role(label.text)
+    return Column(role, label, phase=phase) if role else None
+
+
+def is_move_out(text: str) -> bool:
+    return _MOVE_OUT.search(normalize_text(text)) is not None
+
+
+def has_phase(text: str) -> bool:
+    return _PHASE.search(normalize_text(text)) is not None or text in ("E", "S")
 
 
 def resolve_lone_tick(column: Column) -> None:
     """A grid has several tick columns: alone, "Usure" heads a column of conditions."""
-    if role := _find_role(column.label.text):
-        column.role, column.rating = role, None
+    column.role, column.rating = find_role(column.label.text) or "description", None
 
 
 def resolve_reversed_phases(columns: list[Column], labels: list[TextBox]) -> None:
     """The move-out columns are on the right, unless the labels above them say otherwise."""
     phase_labels = sorted(
-        (label for label in labels if _PHASE.search(normalize_text(label.text))),
+        (label for label in labels if has_phase(label.text)),
         key=lambda label: label.left,
     )
-    phases = [int(bool(_MOVE_OUT.search(normalize_text(label.text)))) for label in phase_labels]
+    phases = [int(is_move_out(label.text)) for label in phase_labels]
     if phases == [1, 0]:
         boundary = (phase_labels[0].centre_x + phase_labels[1].centre_x) / 2
         for column in columns:
@@ -142,6 +164,9 @@ def find_column(phrase: TextBox, columns: list[Column]) -> Column:
     x = min(phrase.centre_x, phrase.left + 6)
     for column in columns:
         if column.left_rule and column.right_rule and column.left_rule < x < column.right_rule:
+            return column
+    for column in columns:
+        if column.extent and column.extent[0] <= x <= column.extent[1]:
             return column
 
     def measure_distance(column: Column) -> float:
