@@ -24,6 +24,8 @@ def create_app(extra_routers: Sequence[APIRouter] = ()) -> FastAPI:
         title="Palier",
         # The interactive documentation page loads its scripts from a third party.
         docs=None,
+        # FastAPI would otherwise look for OpenTelemetry providers at each request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         lifespan=open_read_pool,
         middleware=[
             Middleware(CorrelationIdMiddleware),

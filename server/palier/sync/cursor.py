@@ -2,22 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, update
-from sqlmodel import Session, col
+from sqlmodel import Session
 
 from palier.columns import get_current_time
+from palier.database import execute_sql
 from palier.errors import ApiError
 from palier.read_pool import ReadPool
 from palier.sync.hints import publish_cursor
 from palier.sync.rows import SyncedRow
-from palier.teams.models import Team
 
-_INCREMENT_COUNTER = (
-    update(Team)
-    .where(col(Team.id) == bindparam("locked_team_id"))
-    .values(change_counter=Team.change_counter + 1)
-    .returning(col(Team.change_counter))
-)
+_INCREMENT_COUNTER = """
+    UPDATE team SET change_counter = change_counter + 1 WHERE id = $1 RETURNING change_counter
+"""
 
 
 async def read_team_cursor(read_pool: ReadPool, team_id: UUID) -> int:
@@ -33,10 +29,9 @@ def lock_team(session: Session, team_id: UUID) -> int:
     """
     cursors: dict[UUID, int] = session.info.setdefault("team_cursors", {})
     if team_id not in cursors:
-        result = session.connection().execute(_INCREMENT_COUNTER, {"locked_team_id": team_id})
-        if (cursor := result.scalar()) is None:
+        if (row := execute_sql(session, _INCREMENT_COUNTER, team_id).fetchone()) is None:
             raise ApiError(401, "membership_ended", f"Team {team_id} was erased.")
-        cursors[team_id] = cursor
+        cursors[team_id] = row["change_counter"]
         publish_cursor(session, team_id, cursors[team_id])
     return cursors[team_id]
 

@@ -5,7 +5,6 @@ from datetime import UTC, datetime
 from sqlmodel import Session
 
 from palier.columns import get_current_time
-from palier.database import execute_sql
 from palier.sync.models import DatabaseRestore
 from palier.sync.timestamps import format_timestamp
 
@@ -15,11 +14,6 @@ SELECT_LAST_RESTORE = "SELECT max(restored_at) AS restored_at FROM database_rest
 
 def format_sync_epoch(restored_at: datetime | None) -> str:
     return format_timestamp(restored_at or INITIAL_EPOCH)
-
-
-def get_sync_epoch(session: Session) -> str:
-    [row] = execute_sql(session, SELECT_LAST_RESTORE)
-    return format_sync_epoch(row["restored_at"])
 
 
 def start_sync_epoch(session: Session) -> str:

@@ -14,7 +14,7 @@ from palier.sync.context import Conflict, PushContext
 from palier.sync.cursor import lock_team
 from palier.sync.deletion import apply_delete, apply_restore
 from palier.sync.entities import ENTITIES
-from palier.sync.epoch import get_sync_epoch
+from palier.sync.epoch import SELECT_LAST_RESTORE, format_sync_epoch
 from palier.sync.evidence import append_evidence
 from palier.sync.hierarchy import find_descendants
 from palier.sync.references import build_not_found_error, prefetch_rows
@@ -34,13 +34,16 @@ from palier.sync.validation import parse_payload
 Outcome = dict[str, Any]
 """Empty for an applied op; otherwise it has the key `conflicts` or `rejection`."""
 
-_SELECT_OUTCOMES = "SELECT op_id, outcome FROM op_result WHERE team_id = $1 AND op_id = ANY($2)"
-_INSERT_OUTCOMES = """
-    INSERT INTO op_result (team_id, op_id, outcome) SELECT $1, key, value FROM jsonb_each($2)
+_SELECT_EPOCH_AND_OUTCOMES = f"""
+    SELECT ({SELECT_LAST_RESTORE}), coalesce(jsonb_object_agg(op_id, outcome), '{{}}') AS outcomes
+    FROM op_result WHERE team_id = $1 AND op_id = ANY($2)
 """
-_UPSERT_REPORT_WRITES = """
-    INSERT INTO report_write (report_id, device_id, team_id, cursor)
-    SELECT unnest(CAST($1 AS uuid[])), $2, $3, $4
+_INSERT_OUTCOMES_AND_REPORT_WRITES = """
+    WITH inserted_outcome AS (
+        INSERT INTO op_result (team_id, op_id, outcome) SELECT $1, key, value FROM jsonb_each($2)
+    )
+    INSERT INTO report_write (team_id, report_id, device_id, cursor)
+    SELECT $1, unnest(CAST($3 AS uuid[])), $4, $5
     ON CONFLICT (report_id, device_id) DO UPDATE SET cursor = excluded.cursor
 """
 
@@ -48,20 +51,21 @@ _UPSERT_REPORT_WRITES = """
 def push_ops(session: Session, member: Member, request: SyncRequest) -> PushResult:
     if len(request.ops) > MAX_OP_COUNT:
         raise ApiError(413, "too_many_ops", f"A request may have at most {MAX_OP_COUNT} ops.")
-    sync_epoch = get_sync_epoch(session)
-    if request.sync_epoch not in (None, sync_epoch):
-        raise ApiError(409, "sync_epoch_changed", "The server was restored. Pull from cursor 0.")
 
     # The lock also serialises concurrent replays of an op.
     store = RowStore(session, member.team_id, lock_team(session, member.team_id))
-    context = PushContext(store, member, request.device_id or member.user_id)
     ops = {op.id: op for op in request.ops}
-    op_results = execute_sql(session, _SELECT_OUTCOMES, member.team_id, list(ops)).fetchall()
-    outcomes = {result["op_id"]: result["outcome"] for result in op_results}
-    new_outcomes = _apply_ops(context, [op for op in ops.values() if op.id not in outcomes])
+    [stored] = execute_sql(session, _SELECT_EPOCH_AND_OUTCOMES, member.team_id, list(ops))
+    sync_epoch = format_sync_epoch(stored["restored_at"])
+    if request.sync_epoch not in (None, sync_epoch):
+        raise ApiError(409, "sync_epoch_changed", "The server was restored. Pull from cursor 0.")
+
+    context = PushContext(store, member, request.device_id or member.user_id)
+    new_ops = [op for op in ops.values() if op.id not in stored["outcomes"]]
+    new_outcomes = _apply_ops(context, new_ops)
     _store_effects(context, new_outcomes)
 
-    outcomes |= new_outcomes
+    outcomes: dict[str, Outcome] = stored["outcomes"] | new_outcomes
     return PushResult(
         applied_ids=[op_id for op_id in ops if not outcomes[op_id]],
         conflicts=[
@@ -151,10 +155,15 @@ def _republish_rows(store: RowStore, op: SyncOp) -> None:
 def _store_effects(context: PushContext, outcomes: dict[str, Outcome]) -> None:
     store = context.store
     store.flush_rows()
-    execute_sql(store.session, _INSERT_OUTCOMES, store.team_id, to_json(outcomes).decode())
-    if report_ids := list(context.edited_report_ids):
-        parameters = (report_ids, context.device_id, store.team_id, store.cursor)
-        execute_sql(store.session, _UPSERT_REPORT_WRITES, *parameters)
+    execute_sql(
+        store.session,
+        _INSERT_OUTCOMES_AND_REPORT_WRITES,
+        store.team_id,
+        to_json(outcomes).decode(),
+        list(context.edited_report_ids),
+        context.device_id,
+        store.cursor,
+    )
     for report_id in context.signed_report_ids:
         report = store.session.get_one(Report, report_id)
         if report.status == "signed":
