@@ -19,9 +19,9 @@ import { NewReportScreen } from '../screens/NewReportScreen';
 async function insertFinalisedMoveIn(workspace, content = JSON.stringify(moveIn)) {
   const propertyId = await insertProperty(workspace);
   const reportId = await insertReport(workspace, { id: moveIn.reportId, propertyId });
-  for (const role of ['tenant', 'landlord']) {
+  for (const [order, role] of ['tenant', 'landlord'].entries()) {
     const contactId = await insertContact(workspace, { fullName: `Previous ${role}`, role });
-    await insertRecord(workspace, 'report_party', { reportId, contactId, role });
+    await insertRecord(workspace, 'report_party', { reportId, contactId, role, order });
   }
   await workspace.database.write((transaction) =>
     finaliseReport(transaction, reportId, { content, sha256: '0'.repeat(64) }),
