@@ -67,12 +67,13 @@ class TextBox:
 
 
 def merge_boxes(boxes: Sequence[TextBox]) -> TextBox:
+    """The result has the style of the longest of `boxes`."""
     return TextBox(
-        " ".join(box.text for box in boxes),
-        min(box.left for box in boxes),
-        min(box.top for box in boxes),
-        max(box.right for box in boxes),
-        max(box.bottom for box in boxes),
+        " ".join([box.text for box in boxes]),
+        min([box.left for box in boxes]),
+        min([box.top for box in boxes]),
+        max([box.right for box in boxes]),
+        max([box.bottom for box in boxes]),
         max(boxes, key=lambda box: len(box.text)).style,
         boxes[0].is_rotated,
         [word for box in boxes for word in box.words or [box]],

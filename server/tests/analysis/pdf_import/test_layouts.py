@@ -9,9 +9,11 @@ from benchmarks.import_fixtures import (
     agency_layouts,
     comparison_layouts,
     form_layouts,
+    header_layouts,
     layouts,
     mixed_layouts,
     prose_layouts,
+    structure_layouts,
     web_layouts,
 )
 from benchmarks.import_fixtures.rendering import scan_pdf
@@ -40,6 +42,8 @@ PRODUCER_LAYOUTS = [
     web_layouts.render_hierarchical_names,
     prose_layouts.render_bailiff_record,
     prose_layouts.render_condition_groups,
+    *header_layouts.LAYOUTS,
+    *structure_layouts.LAYOUTS,
 ]
 
 
@@ -68,7 +72,15 @@ def test_a_wrapped_cell_keeps_its_whole_text():
 
 
 @requires_tesseract
-@pytest.mark.parametrize("layout", [layouts.render_ruled_table, layouts.render_rotated_tick_grid])
+@pytest.mark.parametrize(
+    "layout",
+    [
+        layouts.render_ruled_table,
+        layouts.render_rotated_tick_grid,
+        layouts.render_inline_checkboxes,
+        agency_layouts.render_dense_agency_grid,
+    ],
+)
 def test_a_skewed_scan_is_read(layout):
     rooms = create_rooms(seed=7, room_count=2)
 

@@ -12,6 +12,7 @@ _MAX_LETTER_SPACING = 0.3
 @dataclass
 class Letter:
     box: TextBox
+    """Holds a whole word when written spaces delimit it."""
     follows_written_space: bool = False
     follows_inserted_space: bool = False
     """PDFium inserts spaces between cells, but also between letters that are spaced."""
@@ -20,7 +21,7 @@ class Letter:
 def group_letters(letters: list[Letter]) -> list[TextBox]:
     # Some producers write no spaces, and only leave gaps between words.
     written_count = sum(letter.follows_written_space for letter in letters)
-    has_spaces = written_count > 0.02 * len(letters)
+    has_spaces = written_count > 0.02 * sum(len(letter.box.text) for letter in letters)
     runs = [letters[:1]] if letters else []
     for previous, letter in pairwise(letters):
         if letter.follows_written_space or (
@@ -46,9 +47,12 @@ def _are_contiguous(last: TextBox, box: TextBox) -> bool:
 
 def _split_run(run: list[Letter]) -> list[TextBox]:
     """Split where a gap exceeds the letter spacing, or where the text jumps to another cell."""
+    if len(run) == 1:
+        run[0].box.follows_space = run[0].follows_written_space
+        return [run[0].box]
     size = max(run[0].box.style.size, 1)
     gaps = [_measure_gap(first.box, second.box) / size for first, second in pairwise(run)]
-    spacing = max(0, sorted(gaps)[len(gaps) // 3]) if gaps else 0
+    spacing = max(0, sorted(gaps)[len(gaps) // 3])
     spacing = spacing if spacing < _MAX_LETTER_SPACING else 0
     # In a fixed-width font, a space is as wide as any letter.
     max_space = max(0.36, 1.1 * min(letter.box.right - letter.box.left for letter in run) / size)

@@ -8,7 +8,6 @@ from PIL import Image
 from palier.analysis.pdf_import.extraction.rotated_labels import recognize_rotated_labels
 from palier.analysis.pdf_import.extraction.scan_image import (
     deskew_image,
-    dilate,
     erase_rules,
     flatten_background,
 )
@@ -18,7 +17,7 @@ from palier.analysis.pdf_import.extraction.segmentation import (
     Region,
     find_checkboxes,
     find_fragments,
-    find_outline,
+    find_outlines,
 )
 from palier.analysis.pdf_import.extraction.tesseract import RecognizedWord, recognize_fragments
 from palier.analysis.pdf_import.page import Page, Pixels
@@ -75,15 +74,9 @@ def _recognize(image: Image.Image, pixels_per_unit: float) -> _Recognition:
     ]
     for box, _ in checkboxes:
         pixels[_pad_region(box).slices] = 255
-    for region in fragments:
-        is_label_sized = (
-            region.height < 25 * pixels_per_unit and region.width < 110 * pixels_per_unit
-        )
-        if (
-            is_label_sized
-            and (outline := find_outline(ink[region.slices], pixels_per_unit)) is not None
-        ):
-            pixels[region.slices][dilate(dilate(outline, 1).T, 1).T] = 255
+    for fragment in fragments:
+        for region, outline in find_outlines(ink, fragment, pixels_per_unit):
+            pixels[region.slices][outline] = 255
     regions = [
         _pad_region(region)
         for region in find_fragments(pixels < _INK_LEVEL, pixels_per_unit)

@@ -28,9 +28,7 @@ _OCR_THREAD_COUNT = min(4, os.cpu_count() or 1)
 def extract_pages(document: pdfium.PdfDocument) -> list[Page]:
     """`document` must have its forms initialised."""
     words_by_page = [_extract_words(document, index) for index in range(len(document))]
-    scanned_indices = [
-        index for index, words in enumerate(words_by_page) if _is_scanned(document[index], words)
-    ]
+    scanned_indices = [index for index, words in enumerate(words_by_page) if words is None]
     if len(scanned_indices) > MAX_SCANNED_PAGE_COUNT:
         raise ApiError(
             413,
@@ -40,7 +38,7 @@ def extract_pages(document: pdfium.PdfDocument) -> list[Page]:
         )
     pages = _recognize_pages(document, scanned_indices)
     for index, words in enumerate(words_by_page):
-        if index not in pages:
+        if words is not None:
             image, pixels_per_unit = _render_page(document[index], _TEXT_PIXELS_PER_UNIT)
             pages[index] = Page(words, np.asarray(image), pixels_per_unit)
     return [pages[index] for index in range(len(document))]
@@ -50,14 +48,17 @@ def _get_units_per_point(page: pdfium.PdfPage) -> float:
     return float(SHORT_SIDE_LENGTH / max(1, min(page.get_size())))
 
 
-def _extract_words(document: pdfium.PdfDocument, index: int) -> list[TextBox]:
+def _extract_words(document: pdfium.PdfDocument, index: int) -> list[TextBox] | None:
+    """None for a page that needs recognition."""
     page = document[index]
     transform = PageTransform(page, _get_units_per_point(page))
     words = extract_text_words(page, transform) + extract_annotation_words(
         document, page, transform
     )
+    words = [word for word in words if word.height > 1]
+    is_scanned = _is_scanned(page, words)
     page.close()
-    return [word for word in words if word.height > 1]
+    return None if is_scanned else words
 
 
 def _is_scanned(page: pdfium.PdfPage, words: list[TextBox]) -> bool:

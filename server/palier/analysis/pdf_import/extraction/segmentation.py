@@ -13,6 +13,7 @@ Mask = NDArray[np.bool_]
 _MAX_ACCENT_HEIGHT = 2.8
 _MIN_CELL_GAP = 5
 _MAX_LINE_HEIGHT = 16
+_MAX_OUTLINE_HEIGHT = 25
 _MIN_BOX_SIDE = 4.5
 
 
@@ -117,8 +118,22 @@ def _has_four_sides(glyph: Mask) -> bool:
     return all(side.any(axis=0).mean() > 0.88 for side in sides)
 
 
-def find_outline(glyphs: Mask, pixels_per_unit: float) -> Mask | None:
-    """The ring around the text of a fragment, or its two ends if erased lines joined them."""
+def find_outlines(
+    ink: Mask, fragment: Region, pixels_per_unit: float
+) -> Iterator[tuple[Region, Mask]]:
+    """Yield each badge or pen circle around a label, as a mask of the region that holds it."""
+    if fragment.height > _MAX_OUTLINE_HEIGHT * pixels_per_unit:
+        return
+    wide_glyphs = [
+        glyph for glyph in _cut_columns(ink, fragment, 1) if glyph.width > 0.9 * fragment.height
+    ]
+    for region in {fragment, *wide_glyphs}:
+        if (outline := _find_outline(ink[region.slices], pixels_per_unit)) is not None:
+            yield region, dilate(dilate(outline, 1).T, 1).T
+
+
+def _find_outline(glyphs: Mask, pixels_per_unit: float) -> Mask | None:
+    """A whole ring, or its two ends once the straight lines between them are erased."""
     left, right = (_grow_component(glyphs, column) for column in (0, -1))
     outline = left | right
     rows = np.flatnonzero(

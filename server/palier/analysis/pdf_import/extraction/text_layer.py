@@ -43,19 +43,25 @@ def extract_text_words(page: pdfium.PdfPage, transform: PageTransform) -> list[T
     letters: list[Letter] = []
     end = 0
     for match in _WORD.finditer(text):
-        gap = range(end, match.start())
-        is_written = any(not pdfium_c.FPDFText_IsGenerated(text_page.raw, index) for index in gap)
-        if boxes := _read_letters(text_page, match, transform):
-            letters += [Letter(boxes[0], is_written, not is_written), *map(Letter, boxes[1:])]
+        follows_space = _has_written_space(text_page, range(end, match.start()))
         end = match.end()
+        is_delimited = follows_space and _has_written_space(
+            text_page, range(end, min(end + 1, len(text)))
+        )
+        if boxes := _read_boxes(text_page, match, transform, is_delimited):
+            letters += [Letter(boxes[0], follows_space, not follows_space), *map(Letter, boxes[1:])]
     text_page.close()
     return group_letters(letters)
 
 
-def _read_letters(
-    text_page: pdfium.PdfTextPage, match: re.Match[str], transform: PageTransform
+def _has_written_space(text_page: pdfium.PdfTextPage, indices: range) -> bool:
+    return any(not pdfium_c.FPDFText_IsGenerated(text_page.raw, index) for index in indices)
+
+
+def _read_boxes(
+    text_page: pdfium.PdfTextPage, match: re.Match[str], transform: PageTransform, is_word: bool
 ) -> list[TextBox]:
-    """One box per character of `match`, and none for a watermark."""
+    """One box per character of `match`, or a single one if `is_word`. None for a watermark."""
     angle = math.degrees(pdfium_c.FPDFText_GetCharAngle(text_page.raw, match.start()))
     angle = (angle + transform.rotation) % 180
     is_rotated = 25 < angle < 155
@@ -63,14 +69,23 @@ def _read_letters(
     if is_rotated and abs(angle - 90) > 10 and style.size > _MAX_DIAGONAL_FONT_SIZE:
         return []
     text = match[0].translate(_WINGDINGS_GLYPHS) if "Wingdings" in style.face else match[0]
-    letters = []
     rectangle = pdfium_c.FS_RECTF()
-    for index, character in enumerate(text, match.start()):
-        pdfium_c.FPDFText_GetLooseCharBox(text_page.raw, index, rectangle)
-        letter = transform.create_box(character, rectangle)
-        letter.style, letter.is_rotated = style, is_rotated
-        letters.append(letter)
-    return letters
+
+    def read_box(offset: int) -> TextBox:
+        pdfium_c.FPDFText_GetLooseCharBox(text_page.raw, match.start() + offset, rectangle)
+        box = transform.create_box(text[offset], rectangle)
+        box.style, box.is_rotated = style, is_rotated
+        return box
+
+    if is_word and not is_rotated:
+        first, last = read_box(0), read_box(len(text) - 1)
+        if (
+            0 < last.right - first.left < len(text) * style.size
+            and abs(last.bottom - first.bottom) < 3
+        ):
+            first.text, first.right = text, last.right
+            return [first]
+    return [read_box(offset) for offset in range(len(text))]
 
 
 def _read_style(text_page: pdfium.PdfTextPage, index: int, transform: PageTransform) -> TextStyle:

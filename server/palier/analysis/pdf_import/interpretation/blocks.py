@@ -108,7 +108,12 @@ class BlockSplitter:
         """
         names = list(filter(self._style.is_name, aligned))
         keys = {item.key for name in names if (item := find_leading_item(name.text))}
-        if len(keys.difference(PART_KEYS)) < 2 or self._count_names_beside(lines, names) < 2:
+        # At the foot of a page, two rooms may have a single row each.
+        min_count = 1 if names and self._has_title_pair(lines) else 2
+        if (
+            len(keys.difference(PART_KEYS)) < min_count
+            or self._count_names_beside(lines, names) < min_count
+        ):
             return False
         left_count = sum(self._has_value(line.left) for line in lines)
         right_count = sum(self._has_value(line.right) for line in lines)
@@ -130,6 +135,12 @@ class BlockSplitter:
             top < box.top < bottom and self._style.is_name(box) and not parse_room_name(box.text)
             for line in lines
             for box in line.left[:2]
+        )
+
+    def _has_title_pair(self, lines: list[DividedLine]) -> bool:
+        return any(
+            all(side and self._style.is_room_title(side[0]) for side in (line.left, line.right))
+            for line in lines
         )
 
     def _has_own_heading(self, lines: list[DividedLine], name: TextBox) -> bool:

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import replace
+from statistics import median
 
 from palier.analysis.pdf_import.interpretation.cards import read_cards
 from palier.analysis.pdf_import.interpretation.conditions import (
@@ -27,6 +28,7 @@ from palier.analysis.pdf_import.interpretation.vocabulary import (
 from palier.analysis.pdf_import.page import Page, TextStyle
 
 _MAX_NAME_WORD_COUNT = 7
+_MAX_CARD_LINE_WORD_COUNT = 10
 _REQUIRED_GAIN = 1.15
 """How much better a reading must score than an earlier one, which relied on more structure."""
 
@@ -79,7 +81,8 @@ def _list_readings(
     if item_style.is_bold:
         yield read_cards(lines, item_style, page, legend)
     yield read_free_text(lines, page, legend)
-    if not item_style.is_bold:
+    is_prose = median(len(line.box.words) for line in lines) > _MAX_CARD_LINE_WORD_COUNT
+    if not item_style.is_bold and not is_prose:
         yield read_cards(lines, item_style, page, legend)
 
 

@@ -122,6 +122,7 @@ def get_match_rating(match: re.Match[str]) -> Rating:
     return next(rating for index, (rating, _) in enumerate(_PATTERNS) if match[f"rating{index}"])
 
 
+@lru_cache(maxsize=4096)
 def normalize_code(text: str) -> str:
     """Remove punctuation, and the scale of a score such as "4/5"."""
     return re.sub(r"[\s.()\[\]*☆]|(?<=\d)\s?/\s?\d+$", "", text.replace("−", "-")).upper()
@@ -164,7 +165,7 @@ def extract_rating(text: str, legend: Legend) -> tuple[Rating | None, str]:
     """
     if rating := parse_rating(text, legend) or parse_rating(text.strip(SEPARATORS), legend):
         return rating, ""
-    mention = _choose_mention(_find_labels(text) + _find_codes(text, legend), fold_text(text))
+    mention = _choose_mention([*_find_labels(text), *_find_codes(text, legend)], fold_text(text))
     if mention is None:
         return None, text
     before = _LINKING_WORD.sub("", text[: mention.start]).strip(SEPARATORS + "([")
@@ -188,12 +189,13 @@ def _choose_mention(mentions: list[_Mention], folded: str) -> _Mention | None:
     return (later or labelled or mentions)[0]
 
 
-def _find_labels(text: str) -> list[_Mention]:
-    return [
+@lru_cache(maxsize=4096)
+def _find_labels(text: str) -> tuple[_Mention, ...]:
+    return tuple(
         _Mention(get_match_rating(match), *match.span())
         for match in CONDITION_LABEL.finditer(fold_text(text))
         if _UNAMBIGUOUS_LABEL.search(match[0]) or _is_clause(text, *match.span())
-    ]
+    )
 
 
 def _find_codes(text: str, legend: Legend) -> list[_Mention]:
@@ -227,6 +229,7 @@ def _is_clause(text: str, start: int, end: int) -> bool:
     return bool(is_closed and (is_opened or is_material(text[:start])))
 
 
+@lru_cache(maxsize=4096)
 def is_material(text: str) -> bool:
     """What is said of a material, as in "parquet chêne neuf", is said of the item."""
     return len(text) <= _MAX_MATERIAL_LENGTH and all(

@@ -33,7 +33,7 @@ _QUANTITY_IN_NAME = re.compile(
     r"^(\d{1,3})\s*[x×]?\s+(?=[^\W\d])|\s*(?:\(\s*[x×]?\s*(\d{1,3})\s*\)|\s[x×]\s?(\d{1,3}))$"
 )
 _CAPTION = re.compile(r"^(?:photos?|fig\w*|ref)\W+(?:n\W+)?\d|- photo \d")
-_UNFINISHED_NAME = re.compile(r"(?:[/,(&+-]|\b(?:de|du|des|et|ou|à|au|aux|en|of|and|d['’]))$")
+_UNFINISHED_NAME = re.compile(r"(?:[/,(&+-]|\b(?:de|du|des|et|ou|à|au|aux|en|sous|of|and|d['’]))$")
 _PATH_SEPARATOR = re.compile(r"\s[>›–—-]\s")
 _QUANTITY_IN_TEXT = re.compile(r"(?i)\(?\b(?:quantit[ée]|qt[ée]|nombre|qty)\s*:?\s*(\d{1,3})\b\)?")
 
@@ -132,6 +132,9 @@ def join_split_entries(entries: list[Entry]) -> list[Entry]:
         if previous and entry.name and _continues_name(previous, entry):
             previous.name = join_wrapped_text([previous.name, entry.name])
             previous.add_part(entry)
+        elif previous and not previous.rating and entry.follows_break and _is_covering(entry.name):
+            previous.add_detail(entry.name)
+            previous.add_part(entry)
         elif entry.name:
             joined.append(entry)
         elif previous and previous.rating and entry.rating and following and not following.rating:
@@ -145,6 +148,10 @@ def _continues_name(previous: Entry, entry: Entry) -> bool:
     is_lower_case = entry.name[0].islower() and previous.name[0].isupper()
     is_incomplete = previous.rating is None or entry.rating is None
     return entry.follows_break and is_incomplete and (is_lower_case or is_unfinished(previous.name))
+
+
+def _is_covering(name: str) -> bool:
+    return bool(name) and is_material(name) and not find_leading_item(name)
 
 
 def is_caption(text: str) -> bool:

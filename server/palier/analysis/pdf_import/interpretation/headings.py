@@ -52,6 +52,7 @@ class Context:
     precedes_table: bool
     room_lines: list[Line]
     """The lines of the current room so far. Empty outside a room."""
+    follows_item_heading: bool
 
 
 class HeadingClassifier:
@@ -82,7 +83,7 @@ class HeadingClassifier:
         ]
 
     def classify(self, line: Line, context: Context) -> Heading | None:
-        if self._is_item_heading(line):
+        if self._is_item_heading(line, context):
             return Heading("item", remove_numbering(line.text))
         titles = list_titles(line)
         for title in titles:
@@ -166,16 +167,13 @@ class HeadingClassifier:
             return not is_repeated
         return context.precedes_table and not (context.room_lines and self._room_titles)
 
-    def _is_item_heading(self, line: Line) -> bool:
+    def _is_item_heading(self, line: Line, context: Context) -> bool:
         """In a report that is arranged by item, "Murs" heads one row per room."""
         is_title = len(line.phrases) == 1 and (line.box.is_bold or line.text.isupper())
-        if self._room_titles or not is_title or not find_leading_item(remove_numbering(line.text)):
+        is_item = find_leading_item(remove_numbering(line.text)) and not parse_room_name(line.text)
+        if self._room_titles or not is_title or not (is_item or context.follows_item_heading):
             return False
-        if (
-            parse_room_name(line.text)
-            or self._has_rating(line.text)
-            or self._overlaps_neighbour(line)
-        ):
+        if self._has_rating(line.text) or self._overlaps_neighbour(line):
             return False
         rows = [
             row for row in self._get_next_lines(line, 2) if find_role(row.phrases[0].text) != "room"

@@ -91,6 +91,7 @@ class SectionReader:
         context = Context(
             precedes_table=next_header is not None and next_header.has_condition_column,
             room_lines=section.lines + body if section.name else [],
+            follows_item_heading=section.kind == "item",
         )
         heading = self._headings.classify(line, context)
         if heading and heading.kind == "room" and not next_header:

@@ -1,6 +1,7 @@
 """Finds the chosen option, whether it is a character, a field, a drawing or a pen stroke."""
 
 import re
+from dataclasses import dataclass
 from itertools import pairwise
 from statistics import median
 
@@ -12,13 +13,22 @@ from palier.analysis.pdf_import.interpretation.conditions import (
     Rating,
     parse_rating,
 )
-from palier.analysis.pdf_import.interpretation.vocabulary import fold_text
+from palier.analysis.pdf_import.interpretation.vocabulary import count_letters, fold_text
 from palier.analysis.pdf_import.page import CHECKED_BOX, EMPTY_BOX, Page, TextBox, merge_boxes
 
 _TICK = re.compile(rf"[\[(]?\s*[{CHECKED_BOX}xX×√●•■◼⬛vV]\s*[\])]?")
 _UNTICKED = re.compile(rf"{EMPTY_BOX}|\[\s*\]|\(\s*\)")
 _MIN_TICK_AREA = 3.5
 """In square units of full black. A cross of 6 points has about 8."""
+_MAX_UNMARKED_WORD_COUNT = 45
+
+
+@dataclass
+class _Option:
+    rating: Rating | None
+    start: int
+    end: int
+    """The range of the label's words."""
 
 
 def is_tick(text: str) -> bool:
@@ -90,53 +100,64 @@ def read_options(
     Returns the chosen rating and the words that are not options, or None without such choices.
     """
     words = [word for phrase in phrases for word in phrase.words or [phrase]]
-    options: list[tuple[Rating | None, int, int]] = []
-    index = 0
-    while index < len(words):
-        for count in range(min(3, len(words) - index), 0, -1):
-            parts = words[index : index + count]
-            text = " ".join(word.text for word in parts)
-            is_label = count == 1 or CONDITION_LABEL.fullmatch(fold_text(text))
-            is_spaced = any(b.left - a.right > 0.6 * a.height for a, b in pairwise(parts))
-            rating = parse_rating(text, legend) if is_label and not is_spaced else None
-            if rating or text == "M":
-                options.append((rating, index, index + count))
-                index += count - 1
-                break
-        index += 1
-
     marks = {
         index: is_tick(word.text)
         for index, word in enumerate(words)
         if is_tick(word.text) or _UNTICKED.fullmatch(word.text)
     }
-    is_contiguous = all(b[1] - a[2] <= 2 for a, b in pairwise(options))
-    label_count = len({rating for rating, _, _ in options})
-    has_boxes = sum(start - 1 in marks or end in marks for _, start, end in options) >= 2
+    if len(words) < 2 or (not marks and len(words) > _MAX_UNMARKED_WORD_COUNT):
+        return None
+    options = _find_options(words, legend)
+    label_count = len({option.rating for option in options})
+    has_boxes = sum(option.start - 1 in marks or option.end in marks for option in options) >= 2
+    separators = [word for a, b in pairwise(options) for word in words[a.end : b.start]]
+    is_contiguous = all(count_letters(word.text) <= 2 for word in separators)
     if label_count < 2 or not (has_boxes or (label_count >= 3 and is_contiguous)):
         return None
 
-    first_start, last_end = options[0][1], options[-1][2]
-    is_mark_after = last_end in marks and first_start - 1 not in marks
-    chosen = [
-        rating for rating, start, end in options if marks.get(end if is_mark_after else start - 1)
-    ]
-    unboxed = [
-        rating
-        for rating, start, end in options
-        if (end if is_mark_after else start - 1) not in marks
-    ]
-    if not chosen and len(unboxed) == 1 and len(options) >= 3 and page.is_scanned:
-        chosen = unboxed  # A pen stroke that overflows its box hides the box.
-    if not chosen and not has_boxes:
-        labels = [merge_boxes(words[start:end]) for _, start, end in options]
-        marked_index = _find_highlighted_label(labels)
-        if marked_index is None:
-            marked_index = _find_marked_label(page, labels)
-        chosen = [] if marked_index is None else [options[marked_index][0]]
+    chosen = _find_ticked_option(options, marks, page)
+    if chosen is None and not has_boxes:
+        chosen = _find_marked_option(options, words, page)
     rest = [
         word
         for index, word in enumerate(words)
-        if not first_start <= index < last_end and index not in marks and word.text not in "[]"
+        if not (options[0].start <= index < options[-1].end or index in marks or word.text in "[]")
     ]
-    return (chosen[-1] if chosen else None), rest
+    return (chosen.rating if chosen else None), rest
+
+
+def _find_options(words: list[TextBox], legend: Legend) -> list[_Option]:
+    options: list[_Option] = []
+    for start in range(len(words)):
+        if options and start < options[-1].end:
+            continue
+        for end in range(min(start + 3, len(words)), start, -1):
+            parts = words[start:end]
+            text = " ".join(word.text for word in parts)
+            is_label = len(parts) == 1 or CONDITION_LABEL.fullmatch(fold_text(text))
+            if not is_label or any(b.left - a.right > 0.6 * a.height for a, b in pairwise(parts)):
+                continue
+            if (rating := parse_rating(text, legend)) or text == "M":
+                options.append(_Option(rating, start, end))
+                break
+    return options
+
+
+def _find_ticked_option(
+    options: list[_Option], marks: dict[int, bool], page: Page
+) -> _Option | None:
+    """`marks` tells, by word index, whether each box is ticked."""
+    is_mark_after = options[-1].end in marks and options[0].start - 1 not in marks
+    states = [marks.get(option.end if is_mark_after else option.start - 1) for option in options]
+    ticked = [option for option, state in zip(options, states, strict=True) if state]
+    if not ticked and page.is_scanned and len(options) >= 3 and states.count(None) == 1:
+        return options[states.index(None)]  # A pen stroke that overflows its box hides the box.
+    return ticked[-1] if ticked else None
+
+
+def _find_marked_option(options: list[_Option], words: list[TextBox], page: Page) -> _Option | None:
+    labels = [merge_boxes(words[option.start : option.end]) for option in options]
+    index = _find_highlighted_label(labels)
+    if index is None:
+        index = _find_marked_label(page, labels)
+    return None if index is None else options[index]

@@ -95,6 +95,7 @@ def _fold_character(character: str) -> str:
     return "'" if character in "’‘`" else unicodedata.normalize("NFD", character.lower())[0]
 
 
+@lru_cache(maxsize=16384)
 def fold_text(text: str) -> str:
     """Lower-case and unaccent `text` without changing its length, so that match spans apply."""
     return "".join(map(_fold_character, text))
@@ -174,10 +175,12 @@ def is_room_note(text: str) -> bool:
     return _ROOM_SUFFIX.match(fold_text(text)) is not None
 
 
+@lru_cache(maxsize=4096)
 def count_letters(text: str) -> int:
     return sum(map(str.isalpha, text))
 
 
+@lru_cache(maxsize=4096)
 def find_section_kind(text: str) -> SectionKind | None:
     key = normalize_text(remove_numbering(text))
     if len(key.split()) > _MAX_HEADING_WORD_COUNT + 1:

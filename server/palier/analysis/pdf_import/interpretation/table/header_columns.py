@@ -72,7 +72,7 @@ def _select_column_labels(labels: list[TextBox], legend: Legend) -> list[TextBox
         elif len(below) == 1:
             merged = merge_boxes([label, below[0]])
             lower = parse_column(below[0], legend)
-            if not lower or (lower.role != "tick" and find_role(merged.text)):
+            if not lower or (lower.role not in ("tick", "name") and find_role(merged.text)):
                 selected[selected.index(below[0])] = merged
     return sorted(selected, key=lambda label: label.centre_x)
 

@@ -42,7 +42,10 @@ def group_label_rows(lines: list[Line], page: Page, legend: Legend) -> list[Labe
 def _continues_row(row: LabelRow, labels: list[TextBox], page: Page) -> bool:
     above, below = row.box, merge_boxes(labels)
     gap = (below.top - above.bottom) / min(below.height, 14)
-    is_new_item = find_leading_item(labels[0].text) and labels[0].text[0].isupper()
+    first = labels[0]
+    is_new_item = (
+        first.left < above.left + 60 and first.text[0].isupper() and find_leading_item(first.text)
+    )
     if gap < (-0.6 if is_new_item and len(row.labels) > 2 else -0.25):
         return True
     return (

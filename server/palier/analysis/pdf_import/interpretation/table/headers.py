@@ -220,7 +220,10 @@ class HeaderFinder:
             return False  # "Entrée" is the heading of the entrance.
         is_indented = labels[0].left > lower_left + _MIN_GROUP_INDENT
         if len(labels) == 1:
-            return is_indented and find_role(labels[0].text) is not None
+            role = find_role(labels[0].text)
+            return role is not None and (
+                is_indented or (role == "name" and labels[0].right < lower_left)
+            )
         has_corner = labels[0].right < lower_left
         groups = labels[has_corner:]
         has_phases = any(has_phase(label.text) for label in groups)
@@ -233,8 +236,12 @@ class HeaderFinder:
 
     def _is_lower_level(self, index: int) -> bool:
         labels = self._labels[index]
-        if len(labels) < 2 or not self._is_near_next(index - 1):
+        if not self._is_near_next(index - 1):
             return False
+        if len(labels) == 1:
+            # The label of the names may be centred between two levels.
+            is_name_label = find_role(labels[0].text) == "name" and index + 1 < len(self._rows)
+            return is_name_label and self._is_lower_level(index + 1)
         if self._has_values(labels) or self._is_item(labels[0]):
             return False
         is_known = _count_roles(labels, *_LABEL_ROLES) >= max(2, len(labels) - 1)

@@ -43,9 +43,9 @@ def _assign_columns(
 
 
 def _is_value(column: Column, text: str, legend: Legend) -> bool:
-    """The first line of a rating that wraps, such as "État", is a value too."""
-    if column.role == "condition" and text[0].isupper():
-        return True
+    """The first line of a rating that wraps, such as "État", is a value. "d'usage" is not."""
+    if column.role == "condition" and (text[0].isupper() or text.startswith(("d'", "d’"))):
+        return text[0].isupper()
     return column.role != "description" and bool(is_tick(text) or parse_rating(text, legend))
 
 
