@@ -61,6 +61,9 @@ class TextBox:
     def is_bold(self) -> bool:
         return self.style.is_bold
 
+    def set_baseline(self, baseline: float, font_size: float) -> None:
+        self.top, self.bottom = baseline - 0.95 * font_size, baseline + 0.25 * font_size
+
     def measure_overlap(self, left: float, right: float) -> float:
         """The horizontal overlap with a range. A negative value is the gap to it."""
         return min(self.right, right) - max(self.left, left)

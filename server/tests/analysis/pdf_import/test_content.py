@@ -47,6 +47,39 @@ def test_a_remark_about_a_part_does_not_rate_the_item():
     assert list_conditions(report)["Porte"] is None
 
 
+def test_a_cleanliness_rating_is_not_the_condition():
+    cards = "".join(
+        f"<p><b>{name}</b></p>{build_table([], [['Propreté', 'Bon'], ['État', condition]])}"
+        for name, condition in [("Sol", ""), ("Murs", "Neuf"), ("Plafond", "")]
+    )
+
+    report = import_html(f"<h2>Séjour</h2>{cards}")
+
+    assert list_conditions(report) == {"Sol": None, "Murs": "new", "Plafond": None}
+
+
+def test_quantities_beside_conditions_are_not_a_legend():
+    rows = [["Chaises", 4, "Neuf"], ["Table", 1, "Bon"], ["Lampes", 2, "Usagé"], ["Tapis", 1, ""]]
+
+    report = import_html(f"<h2>Séjour</h2>{build_table([], rows)}")
+
+    assert list_conditions(report)["Tapis"] is None
+
+
+def test_a_material_in_brackets_moves_to_the_description():
+    [item] = import_rows([["Sol (parquet)", "Bon", ""]]).rooms[0].items
+
+    assert (item.name, item.description) == ("Sol", "Parquet")
+
+
+def test_a_table_of_keys_with_a_condition_column_is_not_a_room():
+    keys = build_table(["Désignation", "Nombre", "État"], [["Porte", 2, "Bon"], ["Cave", 1, "Bon"]])
+
+    report = import_html(f"<h2>Clés</h2>{keys}{KITCHEN}")
+
+    assert [room.name for room in report.rooms] == ["Cuisine"]
+
+
 def test_an_unknown_room_is_kept():
     table = build_table(HEADER, [["Sol", "Usagé", ""]])
 
@@ -111,6 +144,40 @@ def test_a_covering_describes_its_surface(body):
         "Sol": "fair",
         "Plafond": "new",
     }
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "<p>Nous pénétrons dans la cuisine. Le sol est neuf. Les murs sont neufs.</p>",
+        "<h2>Cuisine</h2><p>Sol, murs à l'état neuf.</p>",
+        "<h2>Cuisine</h2><p>Sont neufs : sol, murs.</p>",
+        "<h2>Cuisine</h2><p>État du sol : neuf</p><p>État des murs : neuf</p>",
+        "<h2>Cuisine</h2><p>Je constate la présence d'un sol neuf. Les murs sont peints. Ils "
+        "sont neufs.</p>",
+    ],
+)
+def test_each_wording_gives_the_same_items(body):
+    report = import_html(body)
+
+    assert (report.rooms[0].name, list_conditions(report)) == (
+        "Cuisine",
+        {"Sol": "new", "Murs": "new"},
+    )
+
+
+def test_a_reminder_of_the_move_in_condition_is_not_taken():
+    report = import_rows([["Sol", "Mauvais (à l'entrée : neuf)", ""]])
+
+    assert list_conditions(report) == {"Sol": "poor"}
+
+
+def test_a_room_goes_on_after_its_remarks():
+    table = build_table(HEADER, [["Hotte", "Usagé", ""]])
+
+    report = import_html(f"{KITCHEN}<h3>Observations générales</h3><p>Propre</p>{table}")
+
+    assert [(room.name, len(room.items)) for room in report.rooms] == [("Cuisine", 3)]
 
 
 def test_prose_shares_a_condition_between_subjects():

@@ -13,11 +13,11 @@ class PageTransform:
         self.units_per_point = units_per_point
 
     def create_box(self, text: str, rectangle: pdfium_c.FS_RECTF) -> TextBox:
-        x0, y0 = self._map_point(rectangle.left, rectangle.top)
-        x1, y1 = self._map_point(rectangle.right, rectangle.bottom)
+        x0, y0 = self.map_point(rectangle.left, rectangle.top)
+        x1, y1 = self.map_point(rectangle.right, rectangle.bottom)
         return TextBox(text, min(x0, x1), min(y0, y1), max(x0, x1), max(y0, y1))
 
-    def _map_point(self, x: float, y: float) -> tuple[float, float]:
+    def map_point(self, x: float, y: float) -> tuple[float, float]:
         left, bottom, right, top = self._bounds
         match self.rotation:
             case 90:

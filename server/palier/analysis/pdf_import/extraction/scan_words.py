@@ -94,7 +94,7 @@ def _align_word_heights(words: list[TextBox]) -> None:
         baseline = _estimate_font(word)[1]
         if abs(baseline - line_baseline) < 0.45 * font_size:
             baseline = line_baseline
-        word.top, word.bottom = baseline - 0.95 * font_size, baseline + 0.25 * font_size
+        word.set_baseline(baseline, font_size)
         word.style = TextStyle(font_size)
 
 

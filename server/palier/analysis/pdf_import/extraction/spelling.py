@@ -34,6 +34,8 @@ def _get_lexicon() -> dict[str, str]:
 
 
 def correct_spelling(text: str, confidence: float) -> str:
+    if text == "$":
+        return "S"
     return _WORD.sub(lambda match: _correct_word(match[0], confidence), text)
 
 

@@ -70,11 +70,17 @@ def _read_boxes(
         return []
     text = match[0].translate(_WINGDINGS_GLYPHS) if "Wingdings" in style.face else match[0]
     rectangle = pdfium_c.FS_RECTF()
+    origin = ctypes.c_double(), ctypes.c_double()
 
     def read_box(offset: int) -> TextBox:
         pdfium_c.FPDFText_GetLooseCharBox(text_page.raw, match.start() + offset, rectangle)
         box = transform.create_box(text[offset], rectangle)
         box.style, box.is_rotated = style, is_rotated
+        if not is_rotated and 0.3 < box.height / max(style.size, 0.1) < 2:
+            # Fonts declare very different heights, and some declare none.
+            pdfium_c.FPDFText_GetCharOrigin(text_page.raw, match.start() + offset, *origin)
+            baseline = transform.map_point(origin[0].value, origin[1].value)[1]
+            box.set_baseline(baseline, style.size)
         return box
 
     if is_word and not is_rotated:

@@ -55,7 +55,9 @@ def read_rooms_of_item(
     """Read rows that are named after rooms, under a heading that names their item."""
     if columns:
         columns = [replace(c, role="name") if c.role == "room" else c for c in columns]
-    entries = read_body(lines, columns, lines[0].phrases[0].style, page, legend)
+        entries = read_table(lines, fit_columns(columns, lines, legend), page, legend)
+    else:
+        entries = read_body(lines, None, lines[0].phrases[0].style, page, legend)
     return [
         replace(entry, name=item_name, room_name=entry.room_name or clean_room_name(entry.name))
         for entry in entries

@@ -95,9 +95,10 @@ _MATERIAL_KINDS = {Kind.ATTRIBUTE, Kind.COVERING, Kind.COPULA, Kind.OF, Kind.STO
 _CLAUSE_END = re.compile(rf"\s*(?:$|{_DELIMITER}|-|(?:et|avec|mais|sauf|with|and|but)\b)")
 _NOT_A_RATING = re.compile(
     r"\b(?:(?:pas|plus|non|not|ni|sans|aucune?|traces?|marques?|signes?)"
-    r"|(?:proprete|nettoyage|entretien|cleanliness|fonctionnement)\s*:?)\s*$"
+    r"|(?:proprete|nettoyage|entretien|cleanliness|fonctionnement)\s*[:|]?)\s*$"
 )
 _LINKING_WORD = re.compile(r"(?i)\b(?:[ée]tat|condition|est|sont|is|are|et)\W*$")
+_MOVE_IN_LABEL = re.compile(r"(?:entree|(?:move|check).in|precedent|avant)\s*[:=]\s*$")
 _MOVE_OUT = re.compile(r"\bsortie\b|→|->|(?:move|check).out")
 _ARROW = re.compile(r"→|[-=—]?[>»]|—")
 
@@ -183,6 +184,7 @@ def _choose_mention(mentions: list[_Mention], folded: str) -> _Mention | None:
     )
     if not mentions or is_option_list:
         return None
+    mentions = [m for m in mentions if not _MOVE_IN_LABEL.search(folded[: m.start])] or mentions
     move_out = _MOVE_OUT.search(folded)
     later = [mention for mention in mentions if move_out and mention.start >= move_out.start()]
     labelled = [mention for mention in mentions if _VALUE_LABEL.search(folded[: mention.start])]

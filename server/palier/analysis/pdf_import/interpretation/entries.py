@@ -34,6 +34,9 @@ _QUANTITY_IN_NAME = re.compile(
 )
 _CAPTION = re.compile(r"^(?:photos?|fig\w*|ref)\W+(?:n\W+)?\d|- photo \d")
 _UNFINISHED_NAME = re.compile(r"(?:[/,(&+-]|\b(?:de|du|des|et|ou|à|au|aux|en|sous|of|and|d['’]))$")
+_CONDITION_AFFIX = re.compile(
+    r"^etat (?:du |des |de l'|de la )(?!piece|lieux|logement)|\s[–—-] etat$"
+)
 _PATH_SEPARATOR = re.compile(r"\s[>›–—-]\s")
 _QUANTITY_IN_TEXT = re.compile(r"(?i)\(?\b(?:quantit[ée]|qt[ée]|nombre|qty)\s*:?\s*(\d{1,3})\b\)?")
 
@@ -109,6 +112,8 @@ def create_entry(label: str) -> Entry:
         label,
     )
     name = name.strip(SEPARATORS)
+    if affix := _CONDITION_AFFIX.search(fold_text(name)):
+        name = name[: affix.start()] + name[affix.end() :]
     path = _PATH_SEPARATOR.split(name, maxsplit=1)
     room_name = parse_room_name(path[0]) if len(path) == 2 else None
     if room_name and (

@@ -18,6 +18,7 @@ from palier.analysis.pdf_import.interpretation.vocabulary import (
     SectionKind,
     clean_room_name,
     count_letters,
+    find_entered_room,
     find_leading_item,
     find_section_kind,
     find_trailing_room,
@@ -85,6 +86,8 @@ class HeadingClassifier:
     def classify(self, line: Line, context: Context) -> Heading | None:
         if self._is_item_heading(line, context):
             return Heading("item", remove_numbering(line.text))
+        if not self._room_titles and (name := find_entered_room(line.text)):
+            return Heading("room", name, line.phrases)
         titles = list_titles(line)
         for title in titles:
             if parse_room_name(title.text) and self._is_room_heading(title, context):
@@ -165,7 +168,12 @@ class HeadingClassifier:
             return False
         if self._restarts_list(title.line, context):
             return not is_repeated
-        return context.precedes_table and not (context.room_lines and self._room_titles)
+        precedes_items = context.precedes_table or (
+            self._precedes_surface(title.line)
+            and not is_category(name)
+            and not find_leading_item(name)
+        )
+        return precedes_items and not (context.room_lines and self._room_titles)
 
     def _is_item_heading(self, line: Line, context: Context) -> bool:
         """In a report that is arranged by item, "Murs" heads one row per room."""
@@ -245,7 +253,7 @@ def _may_name_room(name: str) -> bool:
         and len(name.split()) <= _MAX_TITLE_WORD_COUNT
         and not name[0].islower()
         and not re.search(r"[:=]", name)
-        and not is_report_title(name)
+        and not (is_report_title(name) or find_role(name) == "condition")
         and not extract_rating(name, {})[0]
     )
 

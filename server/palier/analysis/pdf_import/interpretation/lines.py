@@ -87,9 +87,9 @@ def _starts_cell(previous: TextBox, word: TextBox, page: Page, max_space: float)
     may_be_heading = word.text.isupper() or (word.text.isdigit() and previous.is_bold)
     if gap > (max(max_space, _MAX_SPACE) if may_be_heading else max_space):
         return True
-    if gap <= 0.3:
+    if gap <= (0.15 if word.text[0].isupper() and not page.is_scanned else 0.3):
         return False
-    if not word.follows_space and previous.text not in (CHECKED_BOX, EMPTY_BOX):
+    if gap > 0.3 and not word.follows_space and previous.text not in (CHECKED_BOX, EMPTY_BOX):
         return True
     return bool(
         page.find_vertical_rules(previous.right, word.top - 1, word.left + 0.5, word.bottom + 1)

@@ -41,7 +41,9 @@ def read_paragraph(text: str, legend: Legend, previous: Entry | None) -> list[En
     if not labelled or not _is_label(labelled["label"], legend):
         return read_prose(text, legend, None if bullet else previous, is_list_item=bool(bullet))
     label, value = labelled["label"], labelled["value"]
-    if entries := _read_room_list(label, value, legend) or _read_condition_list(label, value):
+    if entries := _read_room_list(label, value, legend) or _read_condition_list(
+        label, value, legend
+    ):
         return entries
 
     next_label = next(filter(_labels_item, _NEXT_LABEL.finditer(value)), None)
@@ -74,11 +76,14 @@ def _read_room_list(label: str, value: str, legend: Legend) -> list[Entry]:
     return entries
 
 
-def _read_condition_list(label: str, value: str) -> list[Entry]:
-    """Read "Bon état : sol, murs, plafond"."""
-    rating = parse_rating(label, {})
-    entries = [replace(create_entry(name), rating=rating) for name in value.rstrip(".").split(",")]
-    return entries if rating and any(find_item(entry.name) for entry in entries) else []
+def _read_condition_list(label: str, value: str, legend: Legend) -> list[Entry]:
+    """Read "Bon état : sol, murs, plafond", and the sentences that follow it."""
+    rating, rest = extract_rating(label, {})
+    names, _, following = value.partition(". ")
+    entries = [replace(create_entry(name), rating=rating) for name in names.split(",")]
+    if not rating or rest or not any(find_item(entry.name) for entry in entries):
+        return []
+    return entries + (read_paragraph(following, legend, entries[-1]) if following else [])
 
 
 def _read_labelled_entry(label: str, value: str, legend: Legend) -> Entry:

@@ -8,7 +8,7 @@ from palier.analysis.pdf_import.interpretation.entries import ATTRIBUTE_LABEL, i
 from palier.analysis.pdf_import.interpretation.lines import Line
 from palier.analysis.pdf_import.interpretation.lists import BULLET, LABELLED_TEXT
 from palier.analysis.pdf_import.interpretation.vocabulary import find_leading_item, fold_text
-from palier.analysis.pdf_import.page import TextBox
+from palier.analysis.pdf_import.page import EMPTY_BOX, TextBox
 
 
 def group_paragraphs(lines: list[Line], legend: Legend) -> list[list[Line]]:
@@ -60,6 +60,8 @@ def _starts_entry(above: Line, line: Line, legend: Legend) -> bool:
         labelled and len(labelled["label"].split()) <= 4
     )
     if has_label and line.text[0].isupper():
+        return True
+    if line.text[0].isalpha() and all(EMPTY_BOX in text for text in (above.text, line.text)):
         return True
     last_sentence = re.split(r"[.;]\s", above.text)[-1]
     are_both_rated = all(extract_rating(text, legend)[0] for text in (last_sentence, line.text))

@@ -6,6 +6,7 @@ from palier.analysis.pdf_import.interpretation.conditions import (
     CONDITION_LABEL,
     Legend,
     extract_rating,
+    is_material,
     parse_rating,
 )
 from palier.analysis.pdf_import.interpretation.entries import Entry, parse_count
@@ -17,7 +18,7 @@ from palier.analysis.pdf_import.interpretation.vocabulary import (
     fold_text,
     parse_room_name,
 )
-from palier.catalog.lookup import build_lookup_key, get_item_index
+from palier.catalog.lookup import build_lookup_key, find_item, get_item_index
 
 _SENTENCE_END = re.compile(r"(?<=[^\W\d]{2}|\w\)|\s\d)[.!]\s+|\s*;\s*|\s/\s(?=[A-ZÉ][a-zé])")
 _CLAUSE_SEPARATOR = re.compile(
@@ -36,7 +37,7 @@ _PREDICATE = re.compile(
     r"\s(?:est|sont|en|qui|dont|lequel|laquelle|se trouven?t?|presenten?t?|fonctionnen?t?|avec"
     r"|a l'etat|dans un|is|are|was|were|which)\s|\s*[,(:]"
 )
-_QUALIFIER = re.compile(r"(?: (?!en |qui |lequel |laquelle )[\w'-]+){1,2}(?= (?:est|sont) )")
+_QUALIFIER = re.compile(r"(?: (?!en |qui |lequel |laquelle )[\w'-]+){1,2}(?= (?:est|sont|is|are) )")
 _LOCATION = re.compile(r"\W*aux? ", re.IGNORECASE)
 _SURFACE_COVERING = re.compile(
     r"(?P<covering>peinture|revêtement|papier peint|carrelage|enduit) (?:du|des|au|aux) "
@@ -114,6 +115,8 @@ def _read_sentence(sentence: str, legend: Legend, is_list_item: bool) -> list[En
 def _starts_new_item(previous_text: str, clause: str, legend: Legend) -> bool:
     """In "Porte en bon état, poignée rayée", the second clause still describes the door."""
     has_article = re.match(r"l'|les? |la |the ", fold_text(clause))
+    if not previous_text.strip() and find_item(clause) and not is_material(clause):
+        return True  # It is one of several subjects, as in "Sol, murs et plafond en bon état".
     has_rating = extract_rating(clause, legend)[0] is not None
     is_previous_rated = extract_rating(previous_text, legend)[0] is not None
     return bool(has_article or (has_rating and (is_previous_rated or not previous_text.strip())))

@@ -20,6 +20,7 @@ _ACRONYMS = {"WC", "W.C", "W.C.", "VMC", "TV", "SDB", "SDE", "PVC", "RDC", "RJ45
 _OVERALL_RATING = re.compile(
     r"etat (?:general|global|de la piece)|proprete|(?:overall|general) condition"
 )
+_LABEL_NAMES = ("element", "designation", "surface", "superficie", "etage")
 _OCR_CONFIDENCE_FACTOR = 0.8
 
 
@@ -64,11 +65,15 @@ def _split_by_room_name(section: Section) -> list[_Room]:
         name = entry.room_name or name
         rooms.setdefault(name, _Room(name, [])).entries.append(entry)
     for room in rooms.values():
-        items = [
-            entry for entry in room.entries if not _OVERALL_RATING.match(fold_text(entry.name))
-        ]
-        room.entries = [entry for entry in items or room.entries if count_letters(entry.name) >= 2]
+        named = [entry for entry in room.entries if _is_item_name(entry.name)]
+        items = [entry for entry in named if not _OVERALL_RATING.match(fold_text(entry.name))]
+        room.entries = items or named
     return list(rooms.values())
+
+
+def _is_item_name(name: str) -> bool:
+    """A header that was not recognized, or the floor area, leaves a row named after a label."""
+    return count_letters(name) >= 2 and build_lookup_key(name) not in _LABEL_NAMES
 
 
 def _is_plausible(room: _Room) -> bool:

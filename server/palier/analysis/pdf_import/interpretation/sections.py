@@ -87,10 +87,10 @@ class SectionReader:
     def _find_heading(
         self, line: Line, next_header: Header | None, body: list[Line]
     ) -> Heading | None:
-        section = self._sections[-1]
+        section, room = self._sections[-1], self._find_open_room()
         context = Context(
             precedes_table=next_header is not None and next_header.has_condition_column,
-            room_lines=section.lines + body if section.name else [],
+            room_lines=room.lines + body if room else [],
             follows_item_heading=section.kind == "item",
         )
         heading = self._headings.classify(line, context)
@@ -99,6 +99,16 @@ class SectionReader:
                 None if section.kind == "item" or self._is_room_cell(line.phrases[0]) else heading
             )
         return heading
+
+    def _find_open_room(self) -> Section | None:
+        """The current room. It may go on after a few lines of remarks under their own heading."""
+        *earlier, section = self._sections
+        if section.name:
+            return section
+        is_short_note = (
+            section.kind == "other" and len(section.lines) <= _MAX_INTRODUCTION_LINE_COUNT
+        )
+        return earlier[-1] if is_short_note and earlier[-1].name else None
 
     def _is_room_cell(self, phrase: TextBox) -> bool:
         """A cell of a room column is not a heading, even when it is alone on its line."""
@@ -125,7 +135,8 @@ class SectionReader:
             section = Section(heading.kind, heading.name)
             self._sections.append(section)
         elif _starts_rooms(header, section, is_first_table):
-            name = section.name if is_first_table else None
+            room = self._find_open_room()
+            name = room.name if room and (is_first_table or room is not section) else None
             section = Section("room", name, is_summary=section.kind == "summary")
             self._sections.append(section)
         self._columns = header.columns if section.kind in ("room", "item") else None

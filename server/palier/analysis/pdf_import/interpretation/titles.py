@@ -61,6 +61,9 @@ def list_titles(line: Line) -> list[Title]:
 def _merge_numbering(phrases: list[TextBox]) -> list[TextBox]:
     if len(phrases) > 1 and _NUMBER_CELL.fullmatch(fold_text(phrases[0].text)):
         return [replace(merge_boxes(phrases[:2]), style=phrases[1].style), *phrases[2:]]
+    if len(phrases) > 1 and phrases[1].text.isdigit() and parse_room_name(phrases[0].text):
+        is_own_number = phrases[1].left - phrases[0].right < 1.2 * phrases[0].height
+        return [merge_boxes(phrases[:2]), *phrases[2:]] if is_own_number else phrases
     return phrases
 
 

@@ -20,7 +20,7 @@ SectionKind = Literal["keys", "meters", "summary", "other"]
 SURFACE_KEYS = ("floor", "walls", "ceiling")
 PART_KEYS = ("handle", "light_bulb", "seals")
 """Items that a remark about another item often starts with."""
-SEPARATORS = " ~\t:;,.-–—•·*/|>→=↳"
+SEPARATORS = " «»~\t:;,.-–—•·*/|>→=↳"
 
 _MAX_NAME_WORD_COUNT = 5
 _MAX_HEADING_WORD_COUNT = 7
@@ -33,7 +33,7 @@ _ROOM_LABEL = re.compile(
     r"^(?:(?:(?:nom|designation|type) de (?:la )?)?(?:piece|room|local|zone|area|espace)"
     r"\s*(?:n\W?\s*)?(?:\d*(?:\s?(?:/|sur|of)\s?\d+)?\s*[:·–—-]|\d+\.?\s(?=[a-z]{2}))"
     r"|(?:etat|description|inventaire) (?:du |des )|(?:dans |(?:etat|description|inventaire) de )?"
-    r"l(?:a |e |es |'))\s*"
+    r"l(?:a |e |es |')(?:piece (?=«))?)\s*"
 )
 _ROOM_SUFFIX = re.compile(
     r"[\s(:,·–—-]*(?:\b(?:suite|continued|cont\.|cont'd)\)?\s*$"
@@ -52,6 +52,10 @@ _OTHER_ROOM = re.compile(
     r"|local (?:a )?(?:velo|technique|poubelle)|arriere cuisine|cabinet de toilette|dependance"
     r"|annexes?$|abri|parties? (?:communes|exterieures)|circulations?$"
     r"|\w+ room\b|en ?suite$|utility|reception|conservatory|porch|cloakroom"
+)
+_ENTERED_ROOM = re.compile(
+    r"(?:\w+,? )?(?:je |j'|nous |on )(?:me |nous )?(?:penetr|rend|entr|pass|acced|dirig|visit)\w+"
+    r"(?: \w+)?(?: (?:dans|a|au|vers))? ([^.,:;]{2,40})(?:[.,:;]|$)"
 )
 _NOT_A_ROOM = re.compile(
     r"\b(?:sortie|le \d|du locataire|dans les lieux|(?<!cote )est(?= )|sont|en bon|etat|photo)\b"
@@ -168,6 +172,12 @@ def find_trailing_room(text: str) -> str | None:
     *earlier, last = re.split(r"\s[–—/·-]\s", text)
     is_move_in = normalize_text(last) == "entree" and len(earlier) == 1
     return parse_room_name(last) if earlier and not is_move_in else None
+
+
+def find_entered_room(text: str) -> str | None:
+    """The room of a sentence such as "Nous pénétrons ensuite dans la cuisine"."""
+    match = _ENTERED_ROOM.match(fold_text(text))
+    return parse_room_name(text[slice(*match.span(1))]) if match else None
 
 
 def is_room_note(text: str) -> bool:

@@ -66,7 +66,7 @@ def read_row(row: Row, columns: list[Column], page: Page, legend: Legend) -> Ent
         elif column.role == "condition":
             if ratings and _UNCHANGED.fullmatch(fold_text(text)):
                 continue
-            cell = _read_condition_cell(_split_phases(column, phrases), legend)
+            cell = _read_condition_cell(_select_latest_phase(row, column, phrases), legend)
             if cell.rating:
                 ratings.append((column.phase, cell.rating))
             elif _NO_DEFECT.fullmatch(fold_text(text)) and not ratings:
@@ -111,11 +111,12 @@ def _add_remarks(
             entry.add_detail(text)
 
 
-def _split_phases(column: Column, phrases: list[TextBox]) -> list[TextBox]:
-    """Under "État (entrée / sortie)", a slash separates the two phases."""
+def _select_latest_phase(row: Row, column: Column, phrases: list[TextBox]) -> list[TextBox]:
+    """One cell may hold both phases: on a line labelled "Sortie", or on each side of a slash."""
     if "/" in column.label.text and has_phase(column.label.text):
         return [replace(phrase, text=phrase.text.replace("/", "→")) for phrase in phrases]
-    return phrases
+    labels = [box for _, box in row.cells if fold_text(box.text).strip(" :") in ("sortie", "s")]
+    return [box for box in phrases if labels and box.centre_y > labels[0].top] or phrases
 
 
 def _read_name_cell(row: Row) -> Entry:
@@ -143,7 +144,8 @@ def _read_condition_cell(phrases: list[TextBox], legend: Legend) -> Entry:
         if cell.rating:
             return cell
     splits = [(texts[:count], texts[count:]) for count in (3, 2, 1)]
-    splits += [(texts[-count:], texts[:-count]) for count in (2, 1)]
+    if not has_phase(" ".join(texts)):
+        splits += [(texts[-count:], texts[:-count]) for count in (2, 1)]
     *remark_words, last_word = " ".join(texts).split(" ")
     if last_word in legend and not last_word.isdigit():
         splits.append(([last_word], remark_words))

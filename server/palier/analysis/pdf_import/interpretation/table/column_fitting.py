@@ -15,7 +15,7 @@ from palier.analysis.pdf_import.interpretation.table.columns import (
     find_column,
 )
 from palier.analysis.pdf_import.interpretation.vocabulary import find_leading_item
-from palier.analysis.pdf_import.page import TextBox
+from palier.analysis.pdf_import.page import CHECKED_BOX, TextBox
 
 Extent = tuple[float, float]
 
@@ -40,7 +40,8 @@ def infer_columns(lines: list[Line], legend: Legend) -> list[Column] | None:
         Column("unknown", TextBox("", left, 0, right, 0), extent=(left, right))
         for left, right in extents
     ]
-    if not any(extract_rating(box.text, legend)[0] for line in lines for box in line.phrases):
+    texts = [phrase.text for line in lines for phrase in line.phrases]
+    if not any(CHECKED_BOX in text or extract_rating(text, legend)[0] for text in texts):
         return None
     resolve_roles(columns, lines, legend)
     name_count = next((i + 1 for i, column in enumerate(columns) if column.role == "name"), 0)

@@ -1,12 +1,13 @@
 """Reads the ticks of one row of a grid."""
 
+import re
 from itertools import pairwise
 
 from palier.analysis.pdf_import.interpretation.conditions import Rating
 from palier.analysis.pdf_import.interpretation.table.columns import Column
 from palier.analysis.pdf_import.interpretation.table.rows import Row
 from palier.analysis.pdf_import.interpretation.ticks import find_inked_region, is_tick
-from palier.analysis.pdf_import.page import Page, TextBox, merge_boxes
+from palier.analysis.pdf_import.page import EMPTY_BOX, Page, TextBox, merge_boxes
 
 
 def read_ticks(row: Row, columns: list[Column], page: Page) -> list[tuple[int, Rating]]:
@@ -15,7 +16,9 @@ def read_ticks(row: Row, columns: list[Column], page: Page) -> list[tuple[int, R
     ratings = []
     for phase in sorted({column.phase for column in ticks}):
         group = [column for column in ticks if column.phase == phase]
-        column = _find_typed_tick(row, group) if not page.is_scanned else None
+        # Recognition is reliable for checkboxes, and not for bare crosses.
+        has_boxes = any(box.text == EMPTY_BOX for other, box in row.cells if other in group)
+        column = _find_typed_tick(row, group) if has_boxes or not page.is_scanned else None
         column = column or _find_drawn_tick(row, group, page)
         if column and column.rating:
             ratings.append((phase, column.rating))
@@ -24,10 +27,11 @@ def read_ticks(row: Row, columns: list[Column], page: Page) -> list[tuple[int, R
 
 def _find_typed_tick(row: Row, group: list[Column]) -> Column | None:
     """An inventory counts its pieces in place of ticks. With a line per phase, the lower wins."""
-    marks = [
-        (column, phrase)
-        for column, phrase in row.cells
-        if column in group and (is_tick(phrase.text) or phrase.text.isdigit())
+    cells = [(column, phrase) for column, phrase in row.cells if column in group]
+    marks = [(column, box) for column, box in cells if is_tick(box.text) or box.text.isdigit()]
+    # Some forms mark each phase with its initial, and "S" is the later one.
+    marks = marks or [
+        (column, box) for column, box in cells if re.fullmatch(r"(?:E\W?)?S", box.text)
     ]
     last_top = max((phrase.top for _, phrase in marks), default=0)
     columns = {column for column, phrase in marks if phrase.top > last_top - 5}

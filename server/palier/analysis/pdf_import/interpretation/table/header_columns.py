@@ -14,7 +14,9 @@ from palier.analysis.pdf_import.interpretation.table.columns import (
 )
 from palier.analysis.pdf_import.page import TextBox, merge_boxes
 from palier.catalog.lookup import normalize_text
+from palier.reports.models import Condition
 
+_SCALE: list[Condition] = ["new", "good", "fair", "poor", "broken"]
 _MAX_NAME_LABEL_LEFT = 130
 
 
@@ -25,6 +27,7 @@ def build_columns(phrases: list[TextBox], legend: Legend) -> list[Column]:
     is_name_label = labels[0].left < _MAX_NAME_LABEL_LEFT or not has_move_out
     if is_name_label and normalize_text(labels[0].text) == "entree":
         columns[0].role = "unknown"  # It is the room, and not the move-in column.
+    _fill_scale_gaps(columns)
     ticks = [column for column in columns if column.role == "tick"]
     if len(ticks) >= 2:
         tick_top = min(column.label.top for column in ticks)
@@ -43,6 +46,18 @@ def build_columns(phrases: list[TextBox], legend: Legend) -> list[Column]:
         first = columns[0].label
         columns.insert(0, Column("name", TextBox("", 0, first.top, first.left - 25, first.bottom)))
     return columns
+
+
+def _fill_scale_gaps(columns: list[Column]) -> None:
+    """An unknown or misread label between "Neuf" and "Usagé" can only mean good."""
+    for before, column, after in zip(columns, columns[1:], columns[2:], strict=False):
+        if column.role == "unknown" and before.rating and after.rating:
+            low, high = sorted(
+                _SCALE.index(other.condition) for other in (before.rating, after.rating)
+            )
+            is_very_good = bool(before.rating.note or after.rating.note)
+            if high - low == 2 or (high - low == 1 and is_very_good and high == 2):
+                column.role, column.rating = "tick", Rating(_SCALE[high - 1])
 
 
 def _apply_group_labels(columns: list[Column], group_labels: list[TextBox], legend: Legend) -> None:

@@ -143,7 +143,9 @@ class HeaderFinder:
         labels = self._labels[index]
         if self._is_item(labels[0]) or self._has_rating(labels):
             return False
-        if any(len(label.text.split()) > _MAX_LABEL_WORD_COUNT for label in labels):
+        if any(
+            len(b.text.split()) > _MAX_LABEL_WORD_COUNT and not find_role(b.text) for b in labels
+        ):
             return False
         is_styled = self._has_header_style(labels)
         is_emphasised = all(map(self._item_style.is_emphasised, labels))

@@ -2,6 +2,7 @@
 
 import re
 from itertools import pairwise
+from statistics import median
 
 from palier.analysis.pdf_import.interpretation.conditions import Legend
 from palier.analysis.pdf_import.interpretation.entries import (
@@ -18,6 +19,7 @@ from palier.analysis.pdf_import.interpretation.table.columns import MATRIX_ROLES
 from palier.analysis.pdf_import.interpretation.table.matrices import read_matrix_row
 from palier.analysis.pdf_import.interpretation.table.rows import Row, group_rows
 from palier.analysis.pdf_import.interpretation.vocabulary import (
+    SURFACE_KEYS,
     clean_room_name,
     count_letters,
     find_leading_item,
@@ -84,11 +86,7 @@ def _read_listed_items(row: Row, columns: list[Column], page: Page, legend: Lege
 def _is_item(entry: Entry, row: Row) -> bool:
     if count_letters(entry.name) < 2 or len(entry.name.split()) > _MAX_NAME_WORD_COUNT:
         return False
-    if (
-        _NOT_AN_ITEM.match(fold_text(entry.name))
-        or fold_text(entry.name) in ("element", "designation")
-        or is_caption(entry.name)
-    ):
+    if _NOT_AN_ITEM.match(fold_text(entry.name)) or is_caption(entry.name):
         return False
     if entry.rating or (row.cells and entry.is_filled and not row.is_note):
         return True
@@ -112,10 +110,31 @@ def _find_room_cells(rows: list[Row], page: Page) -> list[tuple[float, str]]:
             cells[-1] = merge_boxes([cells[-1], phrase])
         else:
             cells.append(phrase)
-    result = []
-    for above, cell in pairwise([None, *cells]):
-        assert cell is not None
-        limit = above.bottom if above else 0
-        rules = page.find_horizontal_rules(cell.left, limit, cell.left + 30, cell.top + 1)
-        result.append((rules[-1] if rules else cell.top - 2, cell.text))
-    return result
+    tops = []
+    for above, cell in zip([None, *cells], cells, strict=False):
+        rules = page.find_horizontal_rules(
+            cell.left, above.bottom if above else 0, cell.left + 30, cell.top + 1
+        )
+        tops.append(rules[-1] if rules else cell.top - 2)
+    tops = _find_centred_tops(cells, rows) or tops
+    return [(top, cell.text) for top, cell in zip(tops, cells, strict=True)]
+
+
+def _find_centred_tops(cells: list[TextBox], rows: list[Row]) -> list[float] | None:
+    """The top of each cell, if each is centred on its rows: they then end with the last row."""
+    names = [name for row in rows for name in row.names]
+    if len(cells) < 2 or len(names) < 2 * len(cells) or cells[0].top < names[0].bottom:
+        return None
+    level_items = (
+        find_leading_item(name.text)
+        for name in names
+        for cell in cells
+        if abs(name.top - cell.top) < 3
+    )
+    if sum(bool(item and item.key in SURFACE_KEYS) for item in level_items) == len(cells):
+        return None  # Each is beside the first item of its room.
+    margin = median(below.top - above.bottom for above, below in pairwise(names)) / 2
+    tops = [names[0].top - margin]
+    for cell in cells:
+        tops.append(2 * cell.centre_y - tops[-1])
+    return tops[:-1] if abs(tops[-1] - names[-1].bottom - margin) < names[-1].height else None

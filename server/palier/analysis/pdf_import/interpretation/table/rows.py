@@ -130,7 +130,7 @@ def _add_last_lines(rows: list[Row], lines: list[TableLine], page: Page) -> None
 
 def _find_first_row_start(lines: list[TableLine], rules_above: list[float]) -> int:
     if rules_above:
-        return sum(line.box.centre_y < rules_above[-1] for line in lines)
+        return sum(line.box.centre_y < rules_above[-1] for line in lines[:-1])
     is_top_aligned = len(lines) > 1 and lines[-1].box.top >= lines[-2].box.bottom + 3
     return len(lines) - 1 if is_top_aligned else 0
 
