@@ -8,7 +8,7 @@ from random import Random
 import pytest
 from pypdf import PdfReader
 
-from tests.documents.factories import build_example, read_pdf_text, render_pdf
+from tests.documents.factories import SyncedReport, build_example, read_pdf_text, render_pdf
 
 
 class RandomReport:
@@ -63,3 +63,11 @@ def test_a_room_bookmark_opens_the_first_page_of_the_room(report):
     earlier_pages = reader.pages[: reader.get_destination_page_number(bookmark)]
 
     assert not any("Pièce 2" in page.extract_text() for page in earlier_pages)
+
+
+def test_a_reservation_longer_than_a_page_is_printed_whole(client, owner):
+    lines = [f"mot{index}" for index in range(150)]
+
+    report = SyncedReport(client, owner, build_example(), "\n".join(lines)).pay()
+
+    assert re.findall(r"mot\d+", read_pdf_text(report.download_pdf())) == lines

@@ -92,10 +92,10 @@ figcaption b { color: #204079; }
 
 .key-change { margin-top: 0.8em; }
 .video, .notices p { margin-bottom: 0.6em; }
-.signature { padding: 1em 0; border-top: 0.5pt solid #d7dde7; }
-.pad { float: right; width: 17em; height: 7.5em; border: 0.5pt solid #d7dde7; border-radius: 0.6em; background: #fff; }
+.signature { display: flex; flex-direction: row-reverse; gap: 1.5em; padding: 1em 0; border-top: 0.5pt solid #d7dde7; }
+.pad { flex: none; width: 17em; height: 7.5em; border: 0.5pt solid #d7dde7; border-radius: 0.6em; background: #fff; }
 .pad img { display: block; width: 100%; height: 100%; object-fit: contain; }
-.signer { min-height: 7.7em; margin-right: 18.5em; }
+.signer { flex: 1; min-width: 0; }
 .reservation { margin: 0.5em 0; padding: 0.5em 0.8em; border-left: 1.5pt solid #b45309; background: #fff7e6; }
 .evidence { margin-top: 0.3em; color: #5b6472; font-size: 0.82em; }
 .seal { min-height: 28mm; padding: 1.5em; border-radius: 0.8em; background: #f2f6fc; }

@@ -48,7 +48,7 @@
   .meters td:nth-child(2) { flex: 1; align-self: flex-end; white-space: nowrap; }
   .meters td.number:has(p:not(:empty))::before { content: attr(data-label); color: #5b6472; }
 
-  .signature { display: flex; flex-direction: column-reverse; gap: 8px; }
-  .signer { min-height: 0; margin-right: 0; }
+  .signature { flex-direction: column-reverse; gap: 8px; }
+  .signer { flex: none; }
   .pad:empty { display: none; }
 }
