@@ -12,9 +12,8 @@ from fastapi.requests import HTTPConnection
 from psycopg import AsyncConnection, AsyncRawCursor, OperationalError
 from psycopg.rows import DictRow, dict_row
 from psycopg_pool import AsyncConnectionPool
-from sqlalchemy import make_url
 
-from palier.database import CONNECT_TIMEOUT_SECONDS
+from palier.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 from palier.settings import get_settings
 
 MAX_CONNECTION_COUNT = 10
@@ -39,11 +38,12 @@ class ReadPool:
 
 @asynccontextmanager
 async def open_read_pool(_: FastAPI) -> AsyncIterator[dict[str, ReadPool]]:
-    url = make_url(get_settings().database_url).set(drivername="postgresql")
+    url = parse_database_url(get_settings().database_url)
     async with AsyncConnectionPool(
-        url.render_as_string(hide_password=False),
         connection_class=AsyncConnection[DictRow],
         kwargs={
+            **url.translate_connect_args(username="user", database="dbname"),
+            **url.query,
             "autocommit": True,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # With its default placeholders, psycopg parses a long statement at every execution.

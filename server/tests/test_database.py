@@ -1,8 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
 
+from fastapi.testclient import TestClient
 from sqlalchemy import text
 
 from palier.database import get_engine
+from palier.main import create_app
+from palier.settings import get_settings
 
 BURST_REQUEST_COUNT = 150
 
@@ -37,3 +40,12 @@ def test_only_the_first_request_fails_after_the_connections_are_lost(client, own
     responses = [client.get("/changes", headers=owner.headers) for _ in range(3)]
 
     assert [response.status_code for response in responses] == [503, 200, 200]
+
+
+def test_a_database_url_may_hold_an_encoded_space(owner, override_settings):
+    separator = "&" if "?" in get_settings().database_url else "?"
+    option = "options=-c%20statement_timeout%3D60s"
+    override_settings(database_url=get_settings().database_url + separator + option)
+
+    with TestClient(create_app()) as client:
+        assert client.get("/changes", headers=owner.headers).status_code == 200

@@ -1,7 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import { SEGMENT_BYTE_COUNT } from '@/services/encryption';
+import { StorageFullError } from '@/services/storage';
 
+import { EncryptedFiles } from '../data/EncryptedFiles';
 import { createMediaServices } from '../data/mediaServices';
 import { createDevice, createShot } from './support/devices';
 import { installFakeMediaServer } from './support/fakeMediaServer';
@@ -42,6 +44,15 @@ test('a file is hashed once', async () => {
   await Promise.all([files.getChecksum(fileId), files.getChecksum(fileId)]);
 
   expect(readBytes).toHaveBeenCalledTimes(1);
+});
+
+test('a full disk does not prevent the checksum', async () => {
+  const { files, fileId, sha256 } = await storeFile(10);
+  jest
+    .spyOn(EncryptedFiles.prototype, 'saveChecksum')
+    .mockRejectedValueOnce(new StorageFullError());
+
+  expect(await files.getChecksum(fileId)).toBe(sha256);
 });
 
 test('a checksum survives a restart', async () => {

@@ -10,6 +10,7 @@ import {
   type FileLease,
   savePlaintextCopy,
   sharePlaintextCopy,
+  StorageFullError,
 } from '@/services/storage';
 
 import { buildFileName } from '../domain/captures';
@@ -60,7 +61,10 @@ export class FileStore {
       const savedChecksum = await this.encryptedFiles.findChecksum(fileId);
       if (savedChecksum) return savedChecksum;
       const checksum = await this.computeChecksum(file);
-      await this.encryptedFiles.saveChecksum(fileId, checksum);
+      await this.encryptedFiles.saveChecksum(fileId, checksum).catch((error: unknown) => {
+        // The saved value only spares the next computation.
+        if (!(error instanceof StorageFullError)) throw error;
+      });
       return checksum;
     });
   }

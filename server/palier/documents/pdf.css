@@ -8,10 +8,11 @@ html, svg { font-feature-settings: "calt" 0; }
   @bottom-left { content: element(footer); }
 }
 @page :first { @top-left { content: none !important; } }
-.page-header, .page-footer { display: flex; justify-content: space-between; color: #5b6472; font-size: 7pt; }
-.page-header { position: running(header); }
+.page-header, .page-footer { display: flex; color: #5b6472; font-size: 7pt; }
+.page-header { justify-content: space-between; position: running(header); }
 .page-footer { position: running(footer); }
 .page-header *, .page-footer * { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
+.page-footer .reference { flex: none; }
 .page-header b { flex: none; margin-right: 2em; color: #14284b; }
 
 /* The engine ignores `break-after: avoid`, so a heading reserves the height of a first row. */

@@ -7,10 +7,10 @@ No field has a default, because Mustache resolves a missing key in the enclosing
 
 import json
 from datetime import date
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, BeforeValidator, Field, StringConstraints
+from pydantic import AwareDatetime, BeforeValidator, Field, StringConstraints, model_validator
 
 from palier.directory.models import EnergySource, PropertyType, SupplyMode
 from palier.media.models import AnnotationPoint, AnnotationShape, MediaKind
@@ -58,7 +58,7 @@ class SnapshotAnnotationLabel(ApiModel):
     width: float
     height: float
     corner_radius: float
-    font_size: float
+    font_size: Annotated[float, Field(ge=0, le=10_000)]
     text_colour: HexColour
     lines: list[SnapshotLabelLine]
 
@@ -95,6 +95,15 @@ class SnapshotMedia(ApiModel):
     thumbnail: SnapshotFile | None
     """A small JPEG of a photo, or the poster frame of a video."""
     annotations: list[SnapshotAnnotation]
+
+    @model_validator(mode="after")
+    def check_label_sizes(self) -> Self:
+        """The PDF's layout engine stops drawing at a glyph that is many pages tall."""
+        long_edge = max(self.width, self.height, 1)
+        for annotation in self.annotations:
+            if annotation.label and annotation.label.font_size > long_edge:
+                raise ValueError(f"A label's fontSize exceeds the image's edge of {long_edge}.")
+        return self
 
 
 class SnapshotItemState(ApiModel):

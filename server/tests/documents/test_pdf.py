@@ -154,6 +154,33 @@ def test_an_annotation_cannot_hold_markup(field, value):
         parse_snapshot(json.dumps(snapshot))
 
 
+@pytest.mark.parametrize(("edge", "font_size"), [(100_000, 70_000), (1, 10_000)])
+def test_a_label_too_large_to_draw_is_refused(edge, font_size):
+    snapshot = build_example(room_count=2).snapshot
+    media = snapshot["rooms"][1]["media"][1]
+    media.update(width=edge, height=edge)
+    media["annotations"][1]["label"]["fontSize"] = font_size
+
+    with pytest.raises(ValueError, match="fontSize"):
+        parse_snapshot(json.dumps(snapshot))
+
+
+def test_a_long_phone_number_wraps():
+    snapshot = build_example().snapshot
+    snapshot["parties"][1]["phone"] = "06 39 98 12 34 ou " * 12 + "FIN"
+
+    assert snapshot["parties"][1]["phone"] in read_pdf_text(render_pdf(snapshot))
+
+
+def test_a_long_team_name_leaves_the_reference_in_the_footer():
+    snapshot = build_example().snapshot
+    snapshot["team"]["name"] = "Agence " * 28
+
+    last_page = PdfReader(BytesIO(render_pdf(snapshot))).pages[-1]
+
+    assert snapshot["referenceText"] in last_page.extract_text()
+
+
 def test_both_languages_have_the_same_labels():
     def list_keys(labels):
         return {name: list(group) for name, group in labels.items() if isinstance(group, dict)}

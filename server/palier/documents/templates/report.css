@@ -7,7 +7,7 @@ section { margin-top: 2.6em; }
 h2 { margin-bottom: 0.6em; color: #14284b; font-size: 1.6em; font-weight: 700; line-height: 1.3; letter-spacing: -0.01em; }
 .room h2 { margin-bottom: 0; padding: 0.45em 0.48em; border-radius: 0.35em 0.35em 0 0; color: #fff; background: #14284b; font-size: 1.3em; }
 .text { white-space: pre-line; }
-.unbroken { white-space: nowrap; }
+.unbroken { display: inline-block; max-width: 100%; }
 .muted, .count { color: #5b6472; }
 .label { display: block; color: #5b6472; font-size: 0.85em; font-weight: 400; }
 .hash { font-size: 0.9em; word-break: break-all; }
