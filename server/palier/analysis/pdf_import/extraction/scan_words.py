@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import replace
-from itertools import groupby
+from itertools import dropwhile, groupby
 from statistics import median
 
 import numpy as np
@@ -16,6 +16,8 @@ _MIN_CONFIDENCE = 15
 _MIN_BOLD_RATIO = 1.2
 """Of a line's stroke weight to that of the page's regular text."""
 _DARK_BAND_LEVEL = 150
+_RULE_REMNANTS = (":", ";", "!", "‘", "'", "{", "}")
+"""What a faint ruling line before a cell's text is recognized as."""
 
 
 def build_words(
@@ -56,6 +58,7 @@ def _build_lines(
     words: list[RecognizedWord], fragment: Region, pixels_per_unit: float
 ) -> list[list[TextBox]]:
     kept = [word for word in words if word.confidence >= _MIN_CONFIDENCE or len(word.text) >= 5]
+    kept = list(dropwhile(lambda word: word.text in _RULE_REMNANTS, kept))
     lines = [
         [_build_word(word, fragment, pixels_per_unit) for word in line_words]
         for _, line_words in groupby(kept, lambda word: word.line_number)

@@ -141,11 +141,12 @@ def _find_outline(glyphs: Mask, pixels_per_unit: float) -> Mask | None:
     )
     if rows.size < 3 * pixels_per_unit:
         return None
-    is_tall = all(
-        end.any(axis=1).sum() > max(1.15 * rows.size, 0.7 * len(glyphs)) for end in (left, right)
-    )
-    is_inside = min(rows[0], len(glyphs) - 1 - rows[-1]) > 0.6 * pixels_per_unit
-    return outline if is_tall and is_inside else None
+    margin = 0.6 * pixels_per_unit
+    for end in (left, right):
+        end_rows = np.flatnonzero(end.any(axis=1))
+        if end_rows.size == 0 or min(rows[0] - end_rows[0], end_rows[-1] - rows[-1]) < margin:
+            return None
+    return outline
 
 
 def _grow_component(glyphs: Mask, column: int) -> Mask:

@@ -12,7 +12,7 @@ from palier.catalog.models import get_catalog
 _FORM_WORDS = (
     "état neuf très usage usagé usure moyen mauvais passable dégradé abîmé vétuste excellent "
     "correct hors service remplacer réparer normale new good fair poor condition "
-    "élément désignation "
+    "sols murs élément désignation "
     "observations commentaires remarques description quantité nombre nature propreté pièce "
     "sortie compteurs relevé clés signatures"
 )
@@ -44,14 +44,15 @@ def _find_correction(key: str, confidence: float) -> str | None:
     lexicon = _get_lexicon()
     if key in lexicon or key.removesuffix("s") in lexicon:
         return None
-    if confidence < _SURE_CONFIDENCE and len(key) >= 4:
-        max_distance = 1 if len(key) < 8 else 2
-        closest = process.extractOne(
-            key, lexicon.keys(), scorer=Levenshtein.distance, score_cutoff=max_distance
-        )
-        return lexicon[closest[0]] if closest else None
     swaps = (f"{key[:i]}l{key[i + 1 :]}" for i, letter in enumerate(key) if letter == "i")
-    return next((lexicon[swap] for swap in swaps if swap in lexicon), None)
+    if swap := next((swap for swap in swaps if swap in lexicon), None):
+        return lexicon[swap]
+    if confidence >= _SURE_CONFIDENCE or len(key) < 4:
+        return None
+    closest = process.extractOne(
+        key, lexicon.keys(), scorer=Levenshtein.distance, score_cutoff=1 if len(key) < 8 else 2
+    )
+    return lexicon[closest[0]] if closest else None
 
 
 def _correct_word(word: str, confidence: float) -> str:
