@@ -147,6 +147,8 @@ class HeaderFinder:
             len(b.text.split()) > _MAX_LABEL_WORD_COUNT and not find_role(b.text) for b in labels
         ):
             return False
+        if len(labels) == 2 and labels[0].text[0].isupper() and labels[1].text[0].islower():
+            return False  # The second is the last line of a cell, as in "Bon / état".
         is_styled = self._has_header_style(labels)
         is_emphasised = all(map(self._item_style.is_emphasised, labels))
         if not is_emphasised and not _count_roles(labels, "name", "room", "condition"):
