@@ -6,6 +6,7 @@ from benchmarks.import_fixtures.rendering import RULED, build_table, render_html
 from palier.analysis.pdf_import.importer import import_pdf
 
 HEADER = ["Élément", "État", "Observations"]
+PAGE_BREAK = "<div style='break-before: page'></div>"
 KITCHEN = "<h2>Cuisine</h2>" + build_table(HEADER, [["Sol", "Bon", ""], ["Murs", "Neuf", ""]])
 
 
@@ -45,6 +46,45 @@ def test_a_remark_about_a_part_does_not_rate_the_item():
     report = import_rows([["Porte", "", "Poignée cassée"], ["Sol", "Bon", ""]])
 
     assert list_conditions(report)["Porte"] is None
+
+
+def import_phases_across_page_break(move_out_label):
+    header = ["Élément", "", "État", "Observations"]
+    first_page = [
+        ["Sol", "Entrée", "Neuf", "Parquet"],
+        ["", "Sortie", "Bon état", ""],
+        ["Murs", "Entrée", "Neuf", "Peinture"],
+    ]
+    second_page = [
+        ["", "Sortie", move_out_label, ""],
+        ["Plafond", "Entrée", "Neuf", "Peinture"],
+        ["", "Sortie", "Bon état", ""],
+    ]
+    tables = build_table(header, first_page) + PAGE_BREAK + build_table(header, second_page)
+    return import_pdf(render_html(f"<h2>Séjour</h2>{tables}"), "fr")
+
+
+def test_a_move_out_row_after_a_page_break_replaces_the_move_in_condition():
+    report = import_phases_across_page_break("Mauvais état")
+
+    assert list_conditions(report) == {"Sol": "good", "Murs": "poor", "Plafond": "good"}
+
+
+def test_a_blank_move_out_row_after_a_page_break_keeps_the_move_in_condition():
+    report = import_phases_across_page_break("")
+
+    assert list_conditions(report) == {"Sol": "good", "Murs": "new", "Plafond": "good"}
+
+
+def test_a_move_out_line_after_a_page_break_replaces_the_move_in_condition():
+    report = import_html(
+        "<h2>Séjour</h2><p><b>Sol</b><br>État d'entrée : Neuf<br>État de sortie : Bon état</p>"
+        f"<p><b>Murs</b><br>État d'entrée : Neuf</p>{PAGE_BREAK}"
+        "<p>État de sortie : Mauvais état</p>"
+        "<p><b>Plafond</b><br>État d'entrée : Neuf<br>État de sortie : Bon état</p>"
+    )
+
+    assert list_conditions(report) == {"Sol": "good", "Murs": "poor", "Plafond": "good"}
 
 
 def test_a_cleanliness_rating_is_not_the_condition():

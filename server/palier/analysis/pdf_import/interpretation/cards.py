@@ -19,7 +19,7 @@ from palier.analysis.pdf_import.interpretation.entries import (
 )
 from palier.analysis.pdf_import.interpretation.lines import Line
 from palier.analysis.pdf_import.interpretation.styles import split_leading_run
-from palier.analysis.pdf_import.interpretation.table.columns import find_role
+from palier.analysis.pdf_import.interpretation.table.columns import find_role, is_move_out
 from palier.analysis.pdf_import.interpretation.ticks import read_options
 from palier.analysis.pdf_import.interpretation.vocabulary import (
     SEPARATORS,
@@ -210,6 +210,7 @@ def _read_card(card: _Card, page: Page, legend: Legend) -> Entry:
             # Without a label, a second rating is the later one only beside the title.
             if rating and (label or not entry.rating or phrase.top < card.title.bottom):
                 entry.rating = rating
+                entry.is_move_out = label is not None and is_move_out(label.text)
             entry.add_detail(rest)
         elif ATTRIBUTE_LABEL.match(fold_text(phrase.text)):
             entry.add_attributes(phrase.text, legend)

@@ -12,6 +12,7 @@ from palier.analysis.pdf_import.interpretation.conditions import (
     extract_rating,
     is_material,
 )
+from palier.analysis.pdf_import.interpretation.table.columns import is_move_out
 from palier.analysis.pdf_import.interpretation.vocabulary import (
     SEPARATORS,
     find_leading_item,
@@ -53,6 +54,8 @@ class Entry:
     """True for a table row or a labelled line, and False for a sentence."""
     follows_break: bool = False
     """True for the first entry of a page or of a column."""
+    is_move_out: bool = False
+    """True when `rating` has a move-out label, such as "Sortie"."""
 
     @property
     def is_filled(self) -> bool:
@@ -65,7 +68,9 @@ class Entry:
             self.details.append(text)
 
     def add_part(self, part: "Entry") -> None:
-        self.rating = self.rating or part.rating
+        is_later_phase = part.is_move_out and not self.is_move_out
+        if part.rating and (is_later_phase or not self.rating):
+            self.rating, self.is_move_out = part.rating, part.is_move_out
         self.quantity = self.quantity if part.quantity is None else part.quantity
         self.details += part.details
 
@@ -93,7 +98,8 @@ class Entry:
             value = text[label.end() : end]
             if label["condition"]:
                 rating, value = extract_rating(value.strip(SEPARATORS), legend)
-                self.rating = rating or self.rating
+                if rating:
+                    self.rating, self.is_move_out = rating, is_move_out(label["condition"])
                 self.add_detail(value)
             elif label["quantity"]:
                 self.quantity = parse_count(value.strip(" -–|,;."))
@@ -142,7 +148,7 @@ def join_split_entries(entries: list[Entry]) -> list[Entry]:
             previous.add_part(entry)
         elif entry.name:
             joined.append(entry)
-        elif previous and previous.rating and entry.rating and following and not following.rating:
+        elif previous and following and _precedes_name(previous, entry, following):
             following.add_part(entry)
         elif previous:
             previous.add_part(entry)
@@ -153,6 +159,12 @@ def _continues_name(previous: Entry, entry: Entry) -> bool:
     is_lower_case = entry.name[0].islower() and previous.name[0].isupper()
     is_incomplete = previous.rating is None or entry.rating is None
     return entry.follows_break and is_incomplete and (is_lower_case or is_unfinished(previous.name))
+
+
+def _precedes_name(previous: Entry, part: Entry, following: Entry) -> bool:
+    """Whether `part`, which has no name, holds the rating of `following`."""
+    completes_previous = part.is_move_out and not previous.is_move_out
+    return bool(previous.rating and part.rating and not following.rating and not completes_previous)
 
 
 def _is_covering(name: str) -> bool:

@@ -69,6 +69,7 @@ def read_row(row: Row, columns: list[Column], page: Page, legend: Legend) -> Ent
             cell = _read_condition_cell(_select_latest_phase(row, column, phrases), legend)
             if cell.rating:
                 ratings.append((column.phase, cell.rating))
+                entry.is_move_out = cell.is_move_out or _find_move_out_label(row) is not None
             elif _NO_DEFECT.fullmatch(fold_text(text)) and not ratings:
                 ratings.append((column.phase, Rating("good")))
             elif _RATING_FRAGMENT.fullmatch(fold_text(text)):
@@ -115,8 +116,16 @@ def _select_latest_phase(row: Row, column: Column, phrases: list[TextBox]) -> li
     """One cell may hold both phases: on a line labelled "Sortie", or on each side of a slash."""
     if "/" in column.label.text and has_phase(column.label.text):
         return [replace(phrase, text=phrase.text.replace("/", "→")) for phrase in phrases]
-    labels = [box for _, box in row.cells if fold_text(box.text).strip(" :") in ("sortie", "s")]
-    return [box for box in phrases if labels and box.centre_y > labels[0].top] or phrases
+    label = _find_move_out_label(row)
+    move_out_phrases = [
+        box for box in phrases if label and box is not label and box.centre_y > label.top
+    ]
+    return move_out_phrases or phrases
+
+
+def _find_move_out_label(row: Row) -> TextBox | None:
+    labels = (box for _, box in row.cells if fold_text(box.text).strip(" :") in ("sortie", "s"))
+    return next(labels, None)
 
 
 def _read_name_cell(row: Row) -> Entry:
