@@ -128,7 +128,7 @@ class Page:
             # A deskewed line still drifts by a pixel.
             is_edge[1:] |= is_edge[:-1].copy()
         indices = np.flatnonzero(is_edge.mean(axis=1) >= min_coverage)
+        if indices.size == 0:
+            return []
         groups = np.split(indices, np.flatnonzero(np.diff(indices) > 3) + 1)
-        return [
-            (float(group.mean()) + 1.5) / self.pixels_per_unit for group in groups if group.size
-        ]
+        return [(float(group.mean()) + 1.5) / self.pixels_per_unit for group in groups]

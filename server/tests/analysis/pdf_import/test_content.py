@@ -87,6 +87,22 @@ def test_a_move_out_line_after_a_page_break_replaces_the_move_in_condition():
     assert list_conditions(report) == {"Sol": "good", "Murs": "poor", "Plafond": "good"}
 
 
+def test_a_justified_line_is_not_a_table_header():
+    line = "(traces d'usage). Placard : état dégradé (ras). Bureau : état moyen (poignée cassée)."
+    report = import_html(
+        "<h2>Chambre</h2><p style='font-size: 11pt; text-align-last: justify'>"
+        "Sol : parquet stratifié état neuf. Murs : toile de verre peinte en blanc état moyen<br>"
+        f"{line}</p>"
+    )
+
+    assert list_conditions(report) == {
+        "Sol": "new",
+        "Murs": "fair",
+        "Placard": "poor",
+        "Bureau": "fair",
+    }
+
+
 def test_a_cleanliness_rating_is_not_the_condition():
     cards = "".join(
         f"<p><b>{name}</b></p>{build_table([], [['Propreté', 'Bon'], ['État', condition]])}"

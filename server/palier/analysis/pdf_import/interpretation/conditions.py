@@ -150,8 +150,9 @@ def parse_rating(text: str, legend: Legend) -> Rating | None:
 
     For a change such as "Bon → Mauvais", this is the later one.
     """
-    ratings = [_parse_value(part, legend) for part in _ARROW.split(text, maxsplit=1)]
-    return ratings[-1] if all(ratings) else _parse_value(text, legend)
+    parts = _ARROW.split(text, maxsplit=1)
+    is_change = len(parts) == 2 and all(_parse_value(part, legend) for part in parts)
+    return _parse_value(parts[1] if is_change else text, legend)
 
 
 def _parse_value(text: str, legend: Legend) -> Rating | None:

@@ -12,6 +12,9 @@ from palier.analysis.pdf_import.page import CHECKED_BOX, EMPTY_BOX, Page, TextBo
 
 _MAX_SPACE = 0.62
 """In line heights. A wider gap between two words separates two cells."""
+_MIN_JUSTIFIED_WORD_COUNT = 5
+"""Of lower-case words. The labels of a header, which may be evenly spaced, are capitalized."""
+_GAP_TOLERANCE = 1
 _MAX_ROTATED_LINE_WIDTH = 18
 
 
@@ -71,6 +74,8 @@ def _estimate_max_space(rows: list[list[TextBox]]) -> float:
 
 
 def _build_phrases(row: list[TextBox], page: Page, max_space: float) -> list[TextBox]:
+    if _is_justified_text(row):
+        return [merge_boxes(row)]
     groups = [[row[0]]]
     for previous, word in pairwise(row):
         is_bullet = previous.text == "•" or (previous is row[0] and previous.text in "-–*")
@@ -79,6 +84,15 @@ def _build_phrases(row: list[TextBox], page: Page, max_space: float) -> list[Tex
             groups.append([])
         groups[-1].append(word)
     return [merge_boxes(group) for group in groups]
+
+
+def _is_justified_text(row: list[TextBox]) -> bool:
+    """Justification widens all spaces of a line equally, up to the width of a gap between cells."""
+    lower_case_count = sum(word.text[0].islower() for word in row)
+    if lower_case_count < _MIN_JUSTIFIED_WORD_COUNT:
+        return False
+    gaps = [b.left - a.right for a, b in pairwise(row)]
+    return max(gaps) - min(gaps) < _GAP_TOLERANCE
 
 
 def _starts_cell(previous: TextBox, word: TextBox, page: Page, max_space: float) -> bool:

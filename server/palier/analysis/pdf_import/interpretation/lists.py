@@ -79,9 +79,11 @@ def _read_room_list(label: str, value: str, legend: Legend) -> list[Entry]:
 def _read_condition_list(label: str, value: str, legend: Legend) -> list[Entry]:
     """Read "Bon état : sol, murs, plafond", and the sentences that follow it."""
     rating, rest = extract_rating(label, {})
+    if not rating or rest:
+        return []
     names, _, following = value.partition(". ")
     entries = [replace(create_entry(name), rating=rating) for name in names.split(",")]
-    if not rating or rest or not any(find_item(entry.name) for entry in entries):
+    if not any(find_item(entry.name) for entry in entries):
         return []
     return entries + (read_paragraph(following, legend, entries[-1]) if following else [])
 

@@ -1,6 +1,7 @@
 """Reads entries from sentences such as "Le sol, en parquet, est en bon état"."""
 
 import re
+from functools import lru_cache
 
 from palier.analysis.pdf_import.interpretation.conditions import (
     CONDITION_LABEL,
@@ -19,6 +20,7 @@ from palier.analysis.pdf_import.interpretation.vocabulary import (
     parse_room_name,
 )
 from palier.catalog.lookup import build_lookup_key, find_item, get_item_index
+from palier.catalog.models import CatalogItem
 
 _SENTENCE_END = re.compile(r"(?<=[^\W\d]{2}|\w\)|\s\d)[.!]\s+|\s*;\s*|\s/\s(?=[A-ZÉ][a-zé])")
 _CLAUSE_SEPARATOR = re.compile(
@@ -122,6 +124,11 @@ def _starts_new_item(previous_text: str, clause: str, legend: Legend) -> bool:
     return bool(has_article or (has_rating and (is_previous_rated or not previous_text.strip())))
 
 
+@lru_cache(maxsize=4096)
+def _get_exact_item(name: str) -> CatalogItem | None:
+    return get_item_index().get(build_lookup_key(name))
+
+
 def _parse_subject(
     clause: str, sentence: str, legend: Legend, is_first: bool, is_list_item: bool
 ) -> tuple[Entry, str] | None:
@@ -141,12 +148,12 @@ def _parse_subject(
     words = list(re.finditer(r"[^\s,:()]+", clause))[:5]
     for word in reversed(words):
         name = clause[: word.end()]
-        if build_lookup_key(name) in get_item_index() and not re.search(r"[,:(]", name):
+        if not re.search(r"[,:(]", name) and (item := _get_exact_item(name)):
             if _FLOOR_COVERING.fullmatch(fold_text(name)):
                 return Entry("Sol", is_structured=False), clause
             # "Patère murale est…" has a longer name, while "Murs blancs sont…" has a description.
             qualifier = _QUALIFIER.match(fold_text(clause), word.end())
-            is_surface = get_item_index()[build_lookup_key(name)].category in SURFACE_KEYS
+            is_surface = item.category in SURFACE_KEYS
             end = qualifier.end() if qualifier and not is_surface else word.end()
             return Entry(clause[:end], quantity=quantity, is_structured=False), clause[end:]
 
