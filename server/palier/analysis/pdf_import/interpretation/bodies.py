@@ -101,7 +101,7 @@ def _is_complete(entries: list[Entry], columns: list[Column]) -> bool:
     rated_count = sum(entry.rating is not None for entry in named)
     return (
         is_labelled
-        and plausible_count >= 0.9 * len(named)
+        and plausible_count >= 0.8 * len(named)
         and rated_count >= max(1, 0.5 * len(named))
     )
 

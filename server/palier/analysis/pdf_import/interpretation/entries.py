@@ -33,6 +33,8 @@ ATTRIBUTE_LABEL = re.compile(
 _QUANTITY_IN_NAME = re.compile(
     r"^(\d{1,3})\s*[x×]?\s+(?=[^\W\d])|\s*(?:\(\s*[x×]?\s*(\d{1,3})\s*\)|\s[x×]\s?(\d{1,3}))$"
 )
+QUANTITY_FIELD = re.compile(r"(?i)\s*\((?:nombre|nb|quantit[ée]|qt[ée])[\s:)]*(\d{1,3})?[\s)]*$")
+"""The blank that a form prints after a name, filled or not: "Prises (nombre : 2)"."""
 _CAPTION = re.compile(r"^(?:photos?|fig\w*|ref)\W+(?:n\W+)?\d|- photo \d")
 _UNFINISHED_NAME = re.compile(r"(?:[/,(&+-]|\b(?:de|du|des|et|ou|à|au|aux|en|sous|of|and|d['’]))$")
 _CONDITION_AFFIX = re.compile(
@@ -126,6 +128,8 @@ def create_entry(label: str) -> Entry:
         re.search("[>›]", name) or find_leading_item(path[1]) or not find_leading_item(room_name)
     ):
         return replace(create_entry(path[1]), room_name=room_name)
+    if match := QUANTITY_FIELD.search(name):
+        return Entry(name[: match.start()], quantity=int(match[1]) if match[1] else None)
     if match := _QUANTITY_IN_NAME.search(name):
         quantity = int(next(group for group in match.groups() if group))
         return Entry(name.replace(match[0], "", 1).strip(SEPARATORS), quantity=quantity)

@@ -10,7 +10,7 @@ from palier.analysis.pdf_import.interpretation.conditions import (
     is_material,
     parse_rating,
 )
-from palier.analysis.pdf_import.interpretation.entries import Entry, parse_count
+from palier.analysis.pdf_import.interpretation.entries import ATTRIBUTE_LABEL, Entry, parse_count
 from palier.analysis.pdf_import.interpretation.vocabulary import (
     PART_KEYS,
     SEPARATORS,
@@ -134,6 +134,8 @@ def _parse_subject(
 ) -> tuple[Entry, str] | None:
     """The item that `clause` starts with, and the rest of the clause."""
     clause = clause.strip(SEPARATORS)
+    if ATTRIBUTE_LABEL.match(fold_text(clause)):
+        return None
     introduction = _INTRODUCTION.match(fold_text(clause))
     assert introduction is not None
     clause = clause[introduction.end() :]

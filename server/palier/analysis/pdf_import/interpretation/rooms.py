@@ -65,15 +65,19 @@ def _split_by_room_name(section: Section) -> list[_Room]:
         name = entry.room_name or name
         rooms.setdefault(name, _Room(name, [])).entries.append(entry)
     for room in rooms.values():
-        named = [entry for entry in room.entries if _is_item_name(entry.name)]
+        named = [entry for entry in room.entries if _has_item_name(entry)]
         items = [entry for entry in named if not _OVERALL_RATING.match(fold_text(entry.name))]
         room.entries = items or named
     return list(rooms.values())
 
 
-def _is_item_name(name: str) -> bool:
-    """A header that was not recognized, or the floor area, leaves a row named after a label."""
-    return count_letters(name) >= 2 and build_lookup_key(name) not in _LABEL_NAMES
+def _has_item_name(entry: Entry) -> bool:
+    """False for a label such as "Surface", and for unrated fragments such as "Le / à"."""
+    name = entry.name
+    if count_letters(name) < 2 or build_lookup_key(name) in _LABEL_NAMES:
+        return False
+    has_word = any(count_letters(word) >= 3 for word in name.split())
+    return bool(has_word or entry.rating or entry.quantity or find_leading_item(name))
 
 
 def _is_plausible(room: _Room) -> bool:

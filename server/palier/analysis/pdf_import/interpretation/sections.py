@@ -71,7 +71,10 @@ class SectionReader:
         body: list[Line] = []
         for index, line in enumerate(block.lines):
             if header := headers.get(index):
-                self._read_body(body, block)
+                if _is_table_caption(body):
+                    self._sections[-1].lines += body
+                else:
+                    self._read_body(body, block)
                 body = []
                 self._start_table(header)
             elif line in header_lines:
@@ -183,6 +186,11 @@ class SectionReader:
         entries = list(dropwhile(lambda entry: entry.room_name is None, entries))
         if any(entry.rating for entry in entries):
             self._sections.append(Section("room", entries=entries, is_summary=True))
+
+
+def _is_table_caption(lines: list[Line]) -> bool:
+    """Whether `lines`, which precede a header, only name a category such as "Équipements"."""
+    return len(lines) == 1 and is_category(lines[0].text)
 
 
 def _starts_rooms(header: Header, section: Section, is_first_table: bool) -> bool:

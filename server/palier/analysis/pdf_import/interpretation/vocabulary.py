@@ -87,6 +87,7 @@ _CATEGORY = re.compile(
     r"|amenagements?|rangements|vaisselle|linge|literie|electriques?|structure|et"
     r"|accessoires|(?:gros|second) oeuvre|decor(?:ation)?|fixtures|fittings|furniture|and"
     r"|appliances|installations?|ventilation|interieure?s?|exterieure?s?|finitions) ?)+"
+    r"(?:de la piece)?"
 )
 _REPORT_TITLE = re.compile(
     r"etats? des lieux|inventaire|constat|condition report|inventory|check (?:in|out)"

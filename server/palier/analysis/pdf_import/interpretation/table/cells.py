@@ -11,6 +11,7 @@ from palier.analysis.pdf_import.interpretation.conditions import (
 )
 from palier.analysis.pdf_import.interpretation.entries import (
     ATTRIBUTE_LABEL,
+    QUANTITY_FIELD,
     Entry,
     create_entry,
     join_wrapped_text,
@@ -132,8 +133,9 @@ def _read_name_cell(row: Row) -> Entry:
     """Words in another style after the name, and the lines under it, describe the item."""
     if not row.names:
         return Entry("")
-    name, suffix = split_leading_run(merge_boxes(row.names))
-    has_suffix = suffix and count_letters(name.text) >= 3
+    cell = merge_boxes(row.names)
+    name, suffix = split_leading_run(cell)
+    has_suffix = suffix and count_letters(name.text) >= 3 and not QUANTITY_FIELD.search(cell.text)
     entry = create_entry(
         name.text if has_suffix else join_wrapped_text([b.text for b in row.names])
     )
