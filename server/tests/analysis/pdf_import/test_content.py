@@ -144,6 +144,19 @@ def test_the_date_blank_of_a_signature_box_is_not_an_item():
     assert list_conditions(report) == {"Sol": "good"}
 
 
+def test_a_name_centred_between_two_lines_keeps_the_condition_above_it():
+    rows = [
+        [name, f"Nature : Bois<br>État : {label}<br>Propreté : Bon<br>Remarque : Rayures"]
+        for name, label in [("Sol", "Neuf"), ("Murs", "Mauvais état"), ("Plafond", "Bon état")]
+    ]
+
+    report = import_html(
+        f"<style>td {{ vertical-align: middle }}</style><h2>Séjour</h2>{build_table([], rows)}"
+    )
+
+    assert list_conditions(report) == {"Sol": "new", "Murs": "poor", "Plafond": "good"}
+
+
 def test_a_cleanliness_rating_is_not_the_condition():
     cards = "".join(
         f"<p><b>{name}</b></p>{build_table([], [['Propreté', 'Bon'], ['État', condition]])}"

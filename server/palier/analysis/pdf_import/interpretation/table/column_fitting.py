@@ -1,6 +1,7 @@
 """Gives columns their position from the cells that they hold."""
 
 from dataclasses import replace
+from itertools import pairwise
 from math import inf
 
 from palier.analysis.pdf_import.interpretation.conditions import Legend, extract_rating
@@ -54,7 +55,7 @@ def infer_columns(lines: list[Line], legend: Legend) -> list[Column] | None:
 
 def _find_extents(lines: list[Line]) -> list[Extent]:
     """The horizontal ranges that blank strips separate, in the lines that have several cells."""
-    rows = [line.phrases for line in lines if len(line.phrases) >= 2]
+    rows = [line.phrases for line in lines if len(line.phrases) >= 2] or _pair_offset_lines(lines)
     phrases = [phrase for row in rows for phrase in row]
 
     def spans_cells(phrase: TextBox) -> bool:
@@ -74,6 +75,16 @@ def _find_extents(lines: list[Line]) -> list[Extent]:
         else:
             extents.append((phrase.left, phrase.right))
     return extents
+
+
+def _pair_offset_lines(lines: list[Line]) -> list[list[TextBox]]:
+    """A name that is vertically centred in its row may fall between two lines of the next cell."""
+    return [
+        [above.box, below.box]
+        for above, below in pairwise(lines)
+        if below.box.top < above.box.bottom - 0.3 * above.box.height
+        and above.box.measure_overlap(below.box.left, below.box.right) < 0
+    ]
 
 
 def _attach_extents(columns: list[Column], extents: list[Extent]) -> None:
