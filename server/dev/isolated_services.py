@@ -163,14 +163,15 @@ def configure_server(environment: dict[str, str]) -> None:
     migrate_database(environment["DATABASE_URL"])
 
 
-def build_api_service(directory: Path, port: int, process_count: int = 1) -> Service:
+def build_api_service(directory: Path, port: int) -> Service:
     """The production application, without the development routes."""
     command = [
         *(sys.executable, "-m", "uvicorn", "--factory", "palier.main:create_app"),
-        *("--port", str(port), "--workers", str(process_count), "--timeout-keep-alive", "130"),
+        *("--port", str(port), "--timeout-keep-alive", "130"),
     ]
     ready_url = f"http://127.0.0.1:{port}/ready"
-    return Service(command, directory / "api.log", lambda: httpx.get(ready_url).raise_for_status())
+    log_path = directory / f"api-{port}.log"
+    return Service(command, log_path, lambda: httpx.get(ready_url).raise_for_status())
 
 
 @contextmanager
