@@ -155,7 +155,7 @@ def resolve_wait(phrases: Sequence[Phrase], index: int) -> Phrase:
 def resolve_homophone_of_number(number: int) -> Rule:
     """Read "to radiators" as "two radiators" at the start of a clause."""
 
-    def resolve(phrases: Sequence[Phrase], index: int) -> Phrase:
+    def resolve_phrase(phrases: Sequence[Phrase], index: int) -> Phrase:
         following = find_next(phrases, index, MODIFIERS)
         previous = find_previous(phrases, index, {Kind.FILLER})
         starts_clause = previous.kind in {*BREAKS, Kind.INTRODUCTION}
@@ -163,7 +163,7 @@ def resolve_homophone_of_number(number: int) -> Rule:
             return Phrase(Kind.NUMBER, phrases[index].text, number=number)
         return phrases[index]
 
-    return resolve
+    return resolve_phrase
 
 
 RULES_BY_WORD: dict[Language, dict[str, Rule]] = {

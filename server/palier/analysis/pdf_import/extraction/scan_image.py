@@ -40,13 +40,13 @@ def erase_rules(pixels: Pixels, pixels_per_unit: float) -> Pixels:
     """Return dark text on white, without the ruling lines that Tesseract reads as letters."""
     pixels = _invert_dark_bands(pixels, pixels_per_unit)
     is_ink = pixels < np.minimum(_estimate_shading(pixels, pixels_per_unit) - 35, 215)
-    is_horizontal = _keep_long_runs(dilate(is_ink, 1), round(28 * pixels_per_unit))
-    is_vertical = _keep_long_runs(dilate(is_ink.T, 1), round(17 * pixels_per_unit))
-    is_rule = dilate(is_horizontal, 1) | dilate(is_vertical, 1).T
+    is_horizontal = _keep_long_runs(dilate_rows(is_ink, 1), round(28 * pixels_per_unit))
+    is_vertical = _keep_long_runs(dilate_rows(is_ink.T, 1), round(17 * pixels_per_unit))
+    is_rule = dilate_rows(is_horizontal, 1) | dilate_rows(is_vertical, 1).T
     is_stroke = is_ink & ~is_rule
     # Letters keep the pixels with which they touch an underline.
-    is_foot = dilate(is_stroke, 2) & is_ink & ~dilate(is_vertical, 2).T
-    is_text = dilate(dilate(is_stroke, 1).T, 1).T & ~is_rule | is_foot
+    is_foot = dilate_rows(is_stroke, 2) & is_ink & ~dilate_rows(is_vertical, 2).T
+    is_text = dilate_both_axes(is_stroke) & ~is_rule | is_foot
     return np.where(is_text, pixels, 255).astype(np.uint8)
 
 
@@ -74,13 +74,18 @@ def _invert_dark_bands(pixels: Pixels, pixels_per_unit: float) -> Pixels:
     return np.where(mask, inverted.clip(0, 255), pixels).astype(np.uint8)
 
 
-def dilate(mask: NDArray[np.bool_], radius: int) -> NDArray[np.bool_]:
+def dilate_rows(mask: NDArray[np.bool_], radius: int) -> NDArray[np.bool_]:
     """Grow `mask` by `radius` rows in both directions."""
     result = mask.copy()
     for offset in range(1, radius + 1):
         result[offset:] |= mask[:-offset]
         result[:-offset] |= mask[offset:]
     return result
+
+
+def dilate_both_axes(mask: NDArray[np.bool_]) -> NDArray[np.bool_]:
+    """Grow `mask` by one pixel in every direction."""
+    return dilate_rows(dilate_rows(mask, 1).T, 1).T
 
 
 def _keep_long_runs(mask: NDArray[np.bool_], min_length: int) -> NDArray[np.bool_]:

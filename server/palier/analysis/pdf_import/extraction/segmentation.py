@@ -6,7 +6,7 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
-from palier.analysis.pdf_import.extraction.scan_image import dilate
+from palier.analysis.pdf_import.extraction.scan_image import dilate_both_axes
 
 Mask = NDArray[np.bool_]
 
@@ -129,7 +129,7 @@ def find_outlines(
     ]
     for region in {fragment, *wide_glyphs}:
         if (outline := _find_outline(ink[region.slices], pixels_per_unit)) is not None:
-            yield region, dilate(dilate(outline, 1).T, 1).T
+            yield region, dilate_both_axes(outline)
 
 
 def _find_outline(glyphs: Mask, pixels_per_unit: float) -> Mask | None:
@@ -153,6 +153,6 @@ def _grow_component(glyphs: Mask, column: int) -> Mask:
     """The ink that is connected to `column` of `glyphs`."""
     component = np.zeros_like(glyphs)
     component[:, column] = glyphs[:, column]
-    while not np.array_equal(grown := dilate(dilate(component, 1).T, 1).T & glyphs, component):
+    while not np.array_equal(grown := dilate_both_axes(component) & glyphs, component):
         component = grown
     return component

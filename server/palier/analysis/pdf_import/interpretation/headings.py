@@ -83,7 +83,7 @@ class HeadingClassifier:
             title for title, count in zip(titles, counts, strict=True) if 3 * count > max(counts)
         ]
 
-    def classify(self, line: Line, context: Context) -> Heading | None:
+    def classify_line(self, line: Line, context: Context) -> Heading | None:
         if self._is_item_heading(line, context):
             return Heading("item", remove_numbering(line.text))
         if not self._room_titles and (name := find_entered_room(line.text)):

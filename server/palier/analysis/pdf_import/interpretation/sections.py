@@ -96,7 +96,7 @@ class SectionReader:
             room_lines=room.lines + body if room else [],
             follows_item_heading=section.kind == "item",
         )
-        heading = self._headings.classify(line, context)
+        heading = self._headings.classify_line(line, context)
         if heading and heading.kind == "room" and not next_header:
             return (
                 None if section.kind == "item" or self._is_room_cell(line.phrases[0]) else heading
